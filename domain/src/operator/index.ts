@@ -1,0 +1,3 @@
+// A separate entry, so that the app's bundle carries none of the back office.
+export * from "./back-office";
+export * from "./catalogue";

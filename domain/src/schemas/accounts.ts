@@ -1,0 +1,130 @@
+import { z } from "zod";
+import { PIX_KEY_RULES, PIX_KEY_TYPES } from "../input/pix-key";
+import { cleanCode } from "../input/text";
+import { BLOCKER_CODES } from "../rules/deletion";
+import { ROLES } from "../rules/orders";
+import { TRANSFER_WAITS } from "../rules/transfers";
+import {
+  cents,
+  emailField,
+  givenPasswordField,
+  instagramField,
+  newPasswordField,
+  phoneField,
+  problem,
+  reject,
+  requiredLine,
+  timestamp,
+  typedText,
+} from "./fields";
+
+export const payoutSettingsSchema = z.object({
+  pixKeyType: z.enum(PIX_KEY_TYPES).nullable(),
+  pixKey: z.string().nullable(),
+});
+export type PayoutSettings = z.infer<typeof payoutSettingsSchema>;
+
+export const userSchema = payoutSettingsSchema.extend({
+  id: z.string(),
+  name: z.string(),
+  email: z.string(),
+  phone: z.string(),
+  instagram: z.string().nullable(),
+  createdAt: timestamp,
+  deletedAt: timestamp.nullable(),
+  salesToSend: z.int(),
+  ordersToConfirm: z.int(),
+  /** The delivered purchase whose time to report ends first. */
+  nextToConfirm: z
+    .object({
+      orderId: z.string(),
+      eventName: z.string(),
+      timeZone: z.string(),
+      reportBy: timestamp,
+    })
+    .nullable(),
+  /** A payout or refund to the user's Pix key has used up its tries. */
+  hasFailedTransfer: z.boolean(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const signUpSchema = z.object({
+  name: requiredLine(100),
+  email: emailField,
+  password: newPasswordField,
+  phone: phoneField,
+  instagram: instagramField.optional(),
+});
+export type SignUpInput = z.input<typeof signUpSchema>;
+
+export const signInSchema = z.object({ email: emailField, password: givenPasswordField });
+export type SignInInput = z.input<typeof signInSchema>;
+
+/** A reset code is read out or retyped, so case, spaces and hyphens don't count. */
+export const plainResetCode = (typed: string) =>
+  cleanCode(typed).replace(/[ -]/g, "").toUpperCase();
+
+export const passwordResetSchema = z.object({
+  email: emailField,
+  code: requiredLine(40).transform(plainResetCode),
+  password: newPasswordField,
+});
+export type PasswordResetInput = z.input<typeof passwordResetSchema>;
+
+export const profileEditSchema = z.object({
+  email: emailField.optional(),
+  phone: phoneField.optional(),
+  instagram: instagramField.optional(),
+  password: newPasswordField.optional(),
+  currentPassword: givenPasswordField.optional(),
+});
+export type ProfileEditInput = z.input<typeof profileEditSchema>;
+
+export const needsCurrentPassword = (
+  edit: z.output<typeof profileEditSchema>,
+  currentEmail: string | null,
+) => edit.password !== undefined || (edit.email !== undefined && edit.email !== currentEmail);
+
+export const payoutSettingsEditSchema = z
+  .object({
+    pixKeyType: z.enum(PIX_KEY_TYPES, problem("unknown_choice")),
+    pixKey: typedText().min(1, "required"),
+    currentPassword: givenPasswordField,
+  })
+  .transform((edit, context) => {
+    const rule = PIX_KEY_RULES[edit.pixKeyType];
+    return {
+      ...edit,
+      pixKey: rule.parse(edit.pixKey) ?? reject(context, rule.problem, ["pixKey"]),
+    };
+  });
+export type PayoutSettingsInput = z.input<typeof payoutSettingsEditSchema>;
+
+export const blockerSchema = z.object({
+  code: z.enum(BLOCKER_CODES),
+  orderId: z.string(),
+  role: z.enum(ROLES),
+  eventName: z.string(),
+  sectorName: z.string(),
+  timeZone: z.string(),
+  qty: z.int(),
+  /** The total for a buyer, the payout for a seller. */
+  amountCents: cents,
+  /** When the order moves on by itself, if it does. */
+  clearsAt: timestamp.nullable(),
+  payoutWaitsFor: z.enum(TRANSFER_WAITS).nullable(),
+});
+export type Blocker = z.infer<typeof blockerSchema>;
+
+export const deletionPreviewSchema = z.object({
+  blockers: z.array(blockerSchema),
+  listings: z.int(),
+  holds: z.int(),
+  unpaidCents: cents,
+  /** What to quote to support, after deletion, to claim `unpaidCents`. */
+  claimReference: z.string(),
+});
+export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;

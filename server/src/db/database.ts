@@ -1,0 +1,42 @@
+import type { SQL } from "drizzle-orm";
+import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
+
+/** The pool, or one open transaction. */
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export interface Connection {
+  db: Db;
+  /** Inside `work`, use only `tx`: the embedded database has one connection, and would hang. */
+  transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
+}
+
+export interface Database extends Connection {
+  /** For the few jobs that read or write whole tables, and so get no time limit. */
+  patient: Connection;
+  /** Set on PostgreSQL, where other processes may share the database. */
+  url: string | null;
+  close(): Promise<void>;
+}
+
+export const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
+
+/** Runs SQL written out in full. Times come back as text, and so may a `bigint`: cast counts. */
+export async function query<Row>(db: Db, statement: SQL): Promise<Row[]> {
+  return ((await db.execute(statement)) as { rows: Row[] }).rows;
+}
+
+/** Builds a hot query once for each connection, since building costs more than running it. */
+export function prepared<Query>(build: (db: Db) => { prepare(name: string): Query }) {
+  const built = new WeakMap<Db, Query>();
+  return (db: Db): Query => {
+    const ready = built.get(db) ?? build(db).prepare("");
+    built.set(db, ready);
+    return ready;
+  };
+}
+
+/** The row of a statement that always returns one. */
+export function only<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error("A statement that must return a row returned none");
+  return row;
+}

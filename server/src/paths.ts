@@ -1,0 +1,9 @@
+import { fileURLToPath } from "node:url";
+
+// This file and the bundle, server/dist/cli.js, both stand two folders below the package's root.
+const inPackage = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
+
+export const MIGRATIONS_DIR = inPackage("server/migrations");
+export const SAMPLE_MEDIA_DIR = inPackage("server/sample-media");
+export const WEB_APP_DIR = inPackage("mobile/dist/web");
+export const PACKAGE_FILE = inPackage("package.json");
