@@ -1,0 +1,2 @@
+export { renderPaymentPage, type PaymentPage } from "./render";
+export { PAYMENT_SCRIPT } from "./script";
