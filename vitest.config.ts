@@ -1,21 +1,28 @@
 import { defineConfig } from "vitest/config";
 
+// It may name a database with real data. Tests make their own, on TEST_DATABASE_URL if that is set.
+delete process.env.DATABASE_URL;
+
 // Generous limits: the suites start databases, servers and browsers, often on two busy cores.
 const patience = { testTimeout: 120_000, hookTimeout: 180_000 };
+
+const project = (name: string, folder: string, options = {}) => ({
+  test: { name, include: [`${folder}/**/*.test.ts`], ...patience, ...options },
+});
+
+const withDatabase = { globalSetup: "server/test/support/global-setup.ts" };
 
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: "domain", include: ["domain/test/**/*.test.ts"] } },
-      {
-        test: {
-          name: "server",
-          include: ["server/test/**/*.test.ts"],
-          exclude: ["server/test/postgres/**"],
-          globalSetup: "server/test/support/global-setup.ts",
-          ...patience,
-        },
-      },
+      project("domain", "domain/test"),
+      project("server", "server/test", {
+        ...withDatabase,
+        exclude: ["server/test/{postgres,conformance}/**"],
+      }),
+      project("postgres", "server/test/postgres"),
+      project("conformance", "server/test/conformance", withDatabase),
+      project("e2e", "e2e", { expect: { poll: { timeout: 30_000 } } }),
     ],
   },
 });
