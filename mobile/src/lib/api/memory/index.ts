@@ -6,7 +6,7 @@ import {
   type Order,
 } from "@repasse/domain";
 import { catalogueSchema, type CatalogueInput } from "@repasse/domain/operator";
-import { fromZonedTime } from "date-fns-tz";
+import { toDate } from "date-fns-tz";
 import type { ApiHost } from "../api";
 import { MemoryClient } from "./client";
 import { move, sweep } from "./lifecycle";
@@ -48,7 +48,7 @@ export class MemoryBackend {
       const venue = found(venues.find(({ id }) => id === event.venueId));
       const dates = event.dates
         .map(({ id, startsAt }) => {
-          return { id, startsAt: fromZonedTime(startsAt, venue.timeZone).toISOString() };
+          return { id, startsAt: toDate(startsAt, { timeZone: venue.timeZone }).toISOString() };
         })
         .sort((a, b) => a.startsAt.localeCompare(b.startsAt));
       const status = this.records.events.get(event.id)?.status ?? "on_sale";

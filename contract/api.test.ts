@@ -1,0 +1,21 @@
+import { afterAll, beforeAll, beforeEach, describe } from "vitest";
+import { accountsContract } from "./accounts";
+import { listingsContract } from "./listings";
+import { ordersContract } from "./orders";
+import { startInMemory, startOverHttp, type Backend } from "./support/backends";
+import { setScene } from "./support/scene";
+
+// The app's screens are tested on the in-memory Api, so it must answer as the server does.
+describe.each([
+  ["in memory", startInMemory],
+  ["over HTTP", startOverHttp],
+])("the Api %s", (_name, start) => {
+  let backend: Backend;
+  beforeAll(async () => void (backend = await start()));
+  beforeEach(async (context) => void (context.scene = await setScene(backend)));
+  afterAll(() => backend?.stop());
+
+  describe("accounts", accountsContract);
+  describe("shows and listings", listingsContract);
+  describe("orders", ordersContract);
+});
