@@ -37,6 +37,7 @@ CREATE TABLE "flags" (
 CREATE TABLE "installation" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"mode" text NOT NULL,
+	"callback_secret" text NOT NULL,
 	"reconciled_until" timestamp (3) with time zone NOT NULL,
 	"reconcile_at" timestamp (3) with time zone NOT NULL
 );
@@ -170,7 +171,7 @@ CREATE TABLE "transfers" (
 	"due_at" timestamp (3) with time zone,
 	"stalled_since" timestamp (3) with time zone,
 	"taken_at" timestamp (3) with time zone,
-	"released_at" timestamp (3) with time zone,
+	"held_at" timestamp (3) with time zone,
 	"provider_ref" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "transfers_providerRef_unique" UNIQUE("provider_ref")
@@ -201,9 +202,42 @@ CREATE TABLE "venues" (
 	"map_height" double precision NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sandbox"."bank_account" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"faults" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"webhook_url" text,
+	"webhook_set_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sandbox"."bank_charges" (
+	"txid" text PRIMARY KEY NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"description" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_in_seconds" integer NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL,
+	"paid_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sandbox"."bank_movements" (
+	"reference" text PRIMARY KEY NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "sandbox"."bank_movements_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"txid" text,
+	"returned_cents" bigint DEFAULT 0 NOT NULL,
+	"request_id" text,
+	"payment" text,
+	"forced" boolean DEFAULT false NOT NULL,
+	"pix_key" text,
+	CONSTRAINT "bank_movements_within_payment" CHECK (returned_cents <= amount_cents)
+);
+--> statement-breakpoint
 CREATE TABLE "sandbox"."clock_offset" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
-	"milliseconds" bigint NOT NULL
+	"milliseconds" bigint NOT NULL,
+	"advances" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "event_dates" ADD CONSTRAINT "event_dates_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -250,4 +284,8 @@ CREATE UNIQUE INDEX "transfers_one_payout" ON "transfers" USING btree ("order_id
 CREATE UNIQUE INDEX "transfers_one_per_payment" ON "transfers" USING btree ("payment_id") WHERE status <> 'void';--> statement-breakpoint
 CREATE INDEX "transfers_order_id_index" ON "transfers" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "transfers_due" ON "transfers" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
-CREATE INDEX "transfers_unfinished" ON "transfers" USING btree ("recipient_id") WHERE status in ('pending', 'failed');
+CREATE INDEX "transfers_unfinished" ON "transfers" USING btree ("recipient_id") WHERE status in ('pending', 'failed');--> statement-breakpoint
+CREATE INDEX "bank_payments_by_txid" ON "sandbox"."bank_movements" USING btree ("txid") WHERE kind = 'payment';--> statement-breakpoint
+CREATE INDEX "bank_payments_by_time" ON "sandbox"."bank_movements" USING btree ("at") WHERE kind = 'payment';--> statement-breakpoint
+CREATE UNIQUE INDEX "bank_refund_ids" ON "sandbox"."bank_movements" USING btree ("payment","request_id") WHERE kind = 'refund';--> statement-breakpoint
+CREATE UNIQUE INDEX "bank_payout_ids" ON "sandbox"."bank_movements" USING btree ("request_id") WHERE kind = 'payout';

@@ -22,7 +22,10 @@ export interface Charge {
 
 /** What the bank says of a refund or payout that it has on record. */
 export type TransferRecord =
-  { state: "done"; reference: string | null } | { state: "processing" } | { state: "failed" };
+  | { state: "done"; reference: string | null }
+  | { state: "processing" }
+  /** No money moved, and the id is spent. `blockedBy` is set when the cause is the operator's. */
+  | { state: "failed"; blockedBy?: string };
 
 export type SendResult =
   | TransferRecord
