@@ -5,7 +5,7 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import typescript from "typescript-eslint";
 
-const TESTS = ["*/test/**", "e2e/**"];
+const TESTS = ["*/test/**", "e2e/**", "contract/**"];
 
 const BOUNDARIES = [
   { target: "mobile", from: "server", message: "The app and the server share only domain." },

@@ -20,6 +20,7 @@ export default defineConfig({
         ...withDatabase,
         exclude: ["server/test/{postgres,conformance}/**"],
       }),
+      project("contract", "contract"),
       project("postgres", "server/test/postgres"),
       project("conformance", "server/test/conformance", withDatabase),
       project("e2e", "e2e", { expect: { poll: { timeout: 30_000 } } }),

@@ -33,7 +33,7 @@ const TASKS = {
 
   async test(filters) {
     const args = filters.length > 0 ? ["--passWithNoTests", ...filters] : [];
-    await vitest(["domain", "server"], args);
+    await vitest(["domain", "server", "contract"], args);
     await runTool("jest", args, { cwd: MOBILE });
   },
 
