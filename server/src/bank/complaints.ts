@@ -30,7 +30,11 @@ export function readComplaint(body: unknown): Complaint | null {
   const { data } = complaintSchema.safeParse(body);
   if (!data) return null;
   const { violacoes = [], ...texts } = data;
-  const words = [...Object.values(texts), ...violacoes.map(({ razao }) => razao)].join(" ");
+  const words = [...Object.values(texts), ...violacoes.map(({ razao }) => razao)]
+    .flatMap((sentence) => sentence?.split(" ") ?? [])
+    // A quoted e-mail key may spell anything, "saldo" included.
+    .filter((word) => !word.includes("@"))
+    .join(" ");
   if (!words.trim()) return null;
   const name = data.nome ?? data.error ?? data.type?.split("/").at(-1) ?? "";
   return { name: /^[A-Za-z_]{1,60}$/.test(name) ? name : null, words };

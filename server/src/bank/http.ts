@@ -17,6 +17,16 @@ export interface BankRequest {
   body?: object | URLSearchParams;
 }
 
+/** The bank answered with an error, which says nothing sure about what it holds. */
+export class ErrorReply extends BankUnavailable {
+  constructor(
+    summary: string,
+    readonly status: number,
+  ) {
+    super(summary);
+  }
+}
+
 export class BankReply {
   constructor(
     private readonly label: string,
@@ -40,7 +50,7 @@ export class BankReply {
   }
 
   read<Value>(schema: z.ZodType<Value>): Value {
-    if (!this.ok) throw new BankUnavailable(this.summary);
+    if (!this.ok) throw new ErrorReply(this.summary, this.status);
     const parsed = schema.safeParse(this.body);
     if (parsed.success) return parsed.data;
     const field = parsed.error.issues[0]?.path.join(".") || "body";

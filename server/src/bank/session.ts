@@ -1,8 +1,7 @@
 import { SECOND } from "@repasse/domain";
 import { z } from "zod";
 import type { Clock } from "../clock";
-import { BankUnavailable } from "./bank";
-import { openHttp, type BankRequest, type SendToBank } from "./http";
+import { ErrorReply, openHttp, type BankRequest, type SendToBank } from "./http";
 import type { BankSettings } from "./settings";
 
 /** Some banks allow only 5 token calls a minute, so one that did not help is not soon repeated. */
@@ -10,14 +9,7 @@ const TOKEN_PAUSE = 15 * SECOND;
 const RENEWAL_MARGIN = 60 * SECOND;
 
 /** The bank would not issue a token, so the call that needed it was never made. */
-export class TokenRefused extends BankUnavailable {
-  constructor(
-    summary: string,
-    readonly status: number,
-  ) {
-    super(summary);
-  }
-}
+export class TokenRefused extends ErrorReply {}
 
 const grantSchema = z.object({
   access_token: z.string().min(1),

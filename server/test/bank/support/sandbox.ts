@@ -11,16 +11,16 @@ export function stoppedClock() {
 }
 
 /** The sandbox bank on a loopback port, with a webhook route that keeps what it is sent. */
-export async function startSandbox({ database, clock, https, callbackOrigin, prepare }: any) {
+export async function startSandbox({ database, clock, https, callbackOrigin, prepare }) {
   const app = Fastify({ https, forceCloseConnections: true });
   app.setValidatorCompiler(validatorCompiler);
-  app.setErrorHandler((error: any, _request, reply) =>
+  app.setErrorHandler((error, _request, reply) =>
     reply.code(error.validation ? 422 : (error.status ?? error.statusCode ?? 500)).send({
       message: error.message,
     }),
   );
   prepare?.(app);
-  const callbacks: { url: string; body: any }[] = [];
+  const callbacks = [];
   app.post("/hook/*", async ({ url, body }) => void callbacks.push({ url, body }));
   await app.register(sandboxBank, { prefix: "/sandbox/bank", database, clock, callbackOrigin });
   const origin = await app.listen({ host: "127.0.0.1", port: 0 });
@@ -49,7 +49,7 @@ export const chargeFor = (txid, changes = {}) => ({
 });
 
 export async function collect(pages) {
-  const items: any[] = [];
+  const items = [];
   for await (const page of pages) items.push(...page);
   return items;
 }
