@@ -1,0 +1,29 @@
+import { openURL } from "expo-linking";
+import { Button } from "@/components/Button";
+import { accountTexts } from "@/i18n/account";
+import { errorText } from "@/i18n/errors";
+import { queries } from "@/lib/cache/queries";
+import { useRead } from "@/lib/cache/useRead";
+import { showToast } from "@/stores/toast";
+
+export function SupportButton() {
+  const t = accountTexts();
+  const support = useRead(queries.support());
+
+  function open() {
+    const address = support.data?.profileUrl;
+    if (address) return void openURL(address).catch(() => showToast(t.supportDidNotOpen(address)));
+    showToast(errorText(support.error));
+    void support.refresh();
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      icon="message-circle"
+      label={t.contactSupport}
+      busy={support.loading}
+      onPress={open}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { View } from "react-native";
+import { Divider } from "@/components/Divider";
+import { LinkRow } from "@/components/LinkRow";
+import { Loaded } from "@/components/Loaded";
+import { Screen } from "@/components/Screen";
+import { Sheet } from "@/components/Sheet";
+import { accountTexts } from "@/i18n/account";
+import { commonTexts } from "@/i18n/common";
+import { useMe } from "@/lib/cache/useMe";
+import { signOut } from "@/lib/client";
+import { ContactForm } from "./ContactForm";
+import { PasswordDialog } from "./PasswordDialog";
+
+export default function AccountPage() {
+  const t = commonTexts();
+  const navigation = useNavigation();
+  const me = useMe();
+  const [changingPassword, setChangingPassword] = useState(false);
+  return (
+    <Screen dark title={t.screens.Account} subtitle={me.data?.name} read={me}>
+      <Sheet>
+        <Loaded read={me}>{(user) => <ContactForm user={user} />}</Loaded>
+        <View>
+          <LinkRow
+            icon="lock"
+            label={accountTexts().changePassword}
+            onPress={() => setChangingPassword(true)}
+          />
+          <Divider />
+          <LinkRow
+            icon="help-circle"
+            label={t.screens.Help}
+            onPress={() => navigation.navigate("Help")}
+          />
+          <Divider />
+          <LinkRow icon="log-out" label={t.signOut} onPress={signOut} />
+          <Divider />
+          <LinkRow
+            icon="trash-2"
+            color="red"
+            label={t.screens.DeleteAccount}
+            onPress={() => navigation.navigate("DeleteAccount")}
+          />
+        </View>
+      </Sheet>
+      {changingPassword && <PasswordDialog onClose={() => setChangingPassword(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { BLOCKER_CODES, cleanCode, SECOND } from "@repasse/domain";
+import { useState } from "react";
+import { startOver } from "@/app/navigation";
+import { deletionTexts } from "@/i18n/deletion";
+import { queries } from "@/lib/cache/queries";
+import { put } from "@/lib/cache/store";
+import { useRead } from "@/lib/cache/useRead";
+import { api } from "@/lib/client";
+import { isOutcomeUnknown, isRefusal, SessionEnded } from "@/lib/failures";
+import { useWrite } from "@/lib/useWrite";
+import { endSession } from "@/stores/session";
+
+const isSignedOut = (error: unknown) =>
+  error instanceof SessionEnded || isRefusal(error, "unauthorized");
+
+/** Resolves to whether the account is known to be gone, and rejects if it is known to remain. */
+async function requestDeletion(): Promise<boolean> {
+  try {
+    await api.deleteAccount();
+    return true;
+  } catch (error) {
+    // Either the session had ended already, or this very deletion ended it.
+    if (isSignedOut(error)) return false;
+    if (!isOutcomeUnknown(error)) throw error;
+    return api.getMe().then(() => Promise.reject(error), isSignedOut);
+  }
+}
+
+export function useDeletion() {
+  const preview = useRead(queries.deletion(), { pollMs: 15 * SECOND });
+  const [typed, setTyped] = useState("");
+  const isTyped = cleanCode(typed).replaceAll(" ", "").toUpperCase() === deletionTexts().word;
+
+  const write = useWrite(requestDeletion, {
+    onDone(isConfirmed) {
+      const { unpaidCents = 0, claimReference = "" } = preview.data ?? {};
+      endSession("deleted");
+      startOver({ isConfirmed, unpaidCents, claimReference });
+    },
+    onFail(error) {
+      const blockers = isRefusal(error, ...BLOCKER_CODES) ? error.details.blockers : undefined;
+      if (!blockers?.length || !preview.data) return false;
+      put(queries.deletion(), { ...preview.data, blockers });
+      setTyped("");
+      return true;
+    },
+  });
+
+  // What is owed must have been shown as it stands now, not as it was last time.
+  return { preview, typed, setTyped, isTyped, canDelete: isTyped && preview.fresh, write };
+}

@@ -1,0 +1,51 @@
+import { Fragment } from "react";
+import { View } from "react-native";
+import { Accordion } from "@/components/Accordion";
+import { Button } from "@/components/Button";
+import { Divider } from "@/components/Divider";
+import { Loaded } from "@/components/Loaded";
+import { Screen } from "@/components/Screen";
+import { Sheet } from "@/components/Sheet";
+import { Text } from "@/components/Text";
+import { accountTexts } from "@/i18n/account";
+import { commonTexts } from "@/i18n/common";
+import { currentLanguage } from "@/i18n/language";
+import { queries } from "@/lib/cache/queries";
+import { usePagedRead } from "@/lib/cache/usePagedRead";
+import { SupportButton } from "../SupportButton";
+
+export default function HelpPage() {
+  const t = accountTexts();
+  const faq = usePagedRead(queries.faq(currentLanguage()));
+  return (
+    <Screen dark title={commonTexts().screens.Help} subtitle={t.faq} read={faq}>
+      <Sheet>
+        <Loaded read={faq}>
+          {({ items }) => (
+            <View>
+              {items.length === 0 && <Text color="muted">{t.noFaq}</Text>}
+              {items.map(({ id, question, answer }, index) => (
+                <Fragment key={id}>
+                  {index > 0 && <Divider />}
+                  <Accordion title={question}>
+                    <Text selectable>{answer}</Text>
+                  </Accordion>
+                </Fragment>
+              ))}
+            </View>
+          )}
+        </Loaded>
+        {faq.hasMore && (
+          <Button
+            variant="tint"
+            label={t.moreQuestions}
+            busy={faq.loadingMore}
+            onPress={faq.loadMore}
+          />
+        )}
+        <Divider label={t.stillStuck} />
+        <SupportButton />
+      </Sheet>
+    </Screen>
+  );
+}

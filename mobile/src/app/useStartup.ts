@@ -1,0 +1,32 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { Platform } from "react-native";
+import { currentLanguage, followDeviceLanguage } from "@/i18n/language";
+import { restoreCache } from "@/lib/cache/store";
+import { api, connect, type CreateApi } from "@/lib/client";
+import { restoreClock } from "@/stores/clock";
+import { watchConnection } from "@/stores/connection";
+import { useLeaving } from "@/stores/leaving";
+import { restoreSession } from "@/stores/session";
+import { hideToast } from "@/stores/toast";
+
+/** Sets every store from the device. True once the screens can be drawn; no request is awaited. */
+export function useStartup(createApi: CreateApi): boolean {
+  const [isReady, setIsReady] = useState(false);
+
+  const start = useEffectEvent(async () => {
+    followDeviceLanguage();
+    if (Platform.OS === "web") document.documentElement.lang = currentLanguage();
+    connect(createApi);
+    // Android can rebuild the screens and keep the modules, with what they last held.
+    hideToast();
+    useLeaving.setState({ leave: null });
+    await Promise.all([restoreClock(), restoreSession().then(restoreCache)]);
+  });
+
+  useEffect(() => {
+    void start().then(() => setIsReady(true));
+    return watchConnection(api.getSupport);
+  }, []);
+
+  return isReady;
+}

@@ -1,0 +1,123 @@
+import { useIsFocused } from "@react-navigation/native";
+import { LinearGradient } from "expo-linear-gradient";
+import { StatusBar } from "expo-status-bar";
+import { createContext, use, type ReactNode, type Ref } from "react";
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { backdrop, colors, sizes, spacing } from "@/constants/theme";
+import { commonTexts } from "@/i18n/common";
+import type { Read } from "@/lib/cache/useRead";
+import { useIsDemo } from "@/stores/clock";
+import { useOffline } from "@/stores/connection";
+import { ScreenTitle } from "../ScreenTitle";
+import { Steps } from "../Steps";
+import { Text } from "../Text";
+import { TopBar, type TopBarProps } from "../TopBar";
+import { OfflineBanner } from "./OfflineBanner";
+
+interface Props extends TopBarProps {
+  title?: string;
+  subtitle?: string;
+  titleAside?: ReactNode;
+  step?: 1 | 2 | 3;
+  /** What the screen shows: gives the offline banner its age, and pull to refresh. */
+  read?: Pick<Read<unknown>, "savedAt" | "error" | "refreshing" | "refresh">;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** False for a body that scrolls by itself, such as a list. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+const FootInset = createContext(0);
+
+/** The room that a body which scrolls by itself must leave under its last item. */
+export const useFootInset = () => use(FootInset);
+
+export function Screen(props: Props) {
+  const { title, subtitle, titleAside, step, read, footer, scroll = true, dark } = props;
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isDemo = useIsDemo();
+  const offline = useOffline();
+  const isStale = Boolean(read?.error) && read?.savedAt !== undefined;
+  const foot = Math.max(insets.bottom, spacing.lg);
+  const bodyFoot = footer ? spacing.md : foot;
+
+  const body = (
+    <>
+      {title ? <ScreenTitle {...{ title, subtitle, dark }} aside={titleAside} /> : null}
+      {props.children}
+    </>
+  );
+
+  return (
+    <View style={[styles.fill, { backgroundColor: dark ? colors.ink : colors.white }]}>
+      {!dark && <LinearGradient {...backdrop} style={StyleSheet.absoluteFill} />}
+      {isFocused && <StatusBar style={dark ? "light" : "dark"} />}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, { marginLeft: insets.left, marginRight: insets.right }]}
+      >
+        <View
+          style={[styles.column, styles.head, { paddingTop: Math.max(insets.top, spacing.sm) }]}
+        >
+          {isDemo && (
+            <Text role="status" variant="caption" color={dark ? "mutedOnDark" : "muted"} center>
+              {commonTexts().demo}
+            </Text>
+          )}
+          <TopBar {...props} />
+        </View>
+        <View role="main" style={styles.fill}>
+          {(offline || isStale || step) && (
+            <View style={[styles.column, styles.status]}>
+              {(offline || isStale) && <OfflineBanner offline={offline} savedAt={read?.savedAt} />}
+              {step && <Steps current={step} />}
+            </View>
+          )}
+          {scroll ? (
+            <ScrollView
+              ref={props.scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.column, styles.body, { paddingBottom: bodyFoot }]}
+              refreshControl={
+                read && (
+                  <RefreshControl
+                    refreshing={read.refreshing}
+                    onRefresh={read.refresh}
+                    tintColor={dark ? colors.white : colors.purple}
+                  />
+                )
+              }
+            >
+              {body}
+            </ScrollView>
+          ) : (
+            <FootInset value={bodyFoot}>
+              <View style={[styles.fill, styles.column, styles.body]}>{body}</View>
+            </FootInset>
+          )}
+          {footer ? (
+            <View style={[styles.column, styles.footer, { paddingBottom: foot }]}>{footer}</View>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    width: "100%",
+    maxWidth: sizes.column,
+    alignSelf: "center",
+    paddingHorizontal: spacing.lg,
+  },
+  head: { gap: spacing.xs, paddingBottom: spacing.sm },
+  status: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  body: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, paddingTop: spacing.xs },
+});
