@@ -19,6 +19,7 @@ const ERRORS = {
   order_delivered: [409, "A delivered order is waiting to be confirmed."],
   order_disputed: [409, "An order is in dispute."],
   payout_pending: [409, "A payout is still on its way to you."],
+  catalogue_in_use: [409, "The catalogue would drop or move something that is in use."],
   transfer_not_free: [409, "This transfer is finished, held, taken or being sent."],
   transfer_not_taken: [409, "Take this transfer first."],
   body_too_large: [413, "The request is too large."],

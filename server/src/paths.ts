@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 
 // This file and the bundle, server/dist/cli.js, both stand two folders below the package's root.
@@ -6,4 +7,7 @@ const inPackage = (path: string) => fileURLToPath(new URL(`../../${path}`, impor
 export const MIGRATIONS_DIR = inPackage("server/migrations");
 export const SAMPLE_MEDIA_DIR = inPackage("server/sample-media");
 export const WEB_APP_DIR = inPackage("mobile/dist/web");
-export const PACKAGE_FILE = inPackage("package.json");
+
+export const { version: VERSION } = JSON.parse(readFileSync(inPackage("package.json"), "utf8")) as {
+  version: string;
+};

@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import type { Db } from "./database";
 
-export const ADVISORY_LOCKS = { migration: 7301, wideChange: 7302, sandboxSweeps: 7303 } as const;
+export const ADVISORY_LOCKS = { migration: 7301, wideChange: 7302 } as const;
 
 /**
  * Rows are locked in one order: users by id, event, listing, order, transfer. Deleting an account

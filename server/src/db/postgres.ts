@@ -3,6 +3,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { MIGRATIONS_DIR } from "../paths";
 import { DRIZZLE_OPTIONS, type Connection, type Database, type Db } from "./database";
+import { DatabaseUnavailable } from "./errors";
 import { ADVISORY_LOCKS } from "./locks";
 
 const CONNECT_TIMEOUT = 5_000;
@@ -18,6 +19,10 @@ function statementName(text: string): string | undefined {
   if (hasRoom && !statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
   return statementNames.get(text);
 }
+
+// SQLSTATE classes 08, 53 and 57: a lost connection, no resources, and a server going down.
+const isOutage = (error: unknown) =>
+  !(error instanceof pg.DatabaseError) || /^(08|53|57)/.test(error.code ?? "");
 
 function connect(url: string, limits: { max: number; silenceTimeout?: number }) {
   const pool = new pg.Pool({
@@ -38,13 +43,17 @@ function connect(url: string, limits: { max: number; silenceTimeout?: number }) 
     try {
       const name = values?.length ? statementName(statement.text) : undefined;
       return await client.query({ ...statement, name }, values);
+    } catch (error) {
+      throw isOutage(error) ? new DatabaseUnavailable(error) : error;
     } finally {
       clearTimeout(timer);
     }
   }
 
   async function withClient<Result>(work: (client: pg.PoolClient) => Promise<Result>) {
-    const client = await pool.connect();
+    const client = await pool.connect().catch((error: unknown) => {
+      throw new DatabaseUnavailable(error);
+    });
     try {
       return await work(client);
     } finally {
@@ -61,6 +70,7 @@ function connect(url: string, limits: { max: number; silenceTimeout?: number }) 
 
   const connection: Connection = {
     db: drizzleOver((statement, values) => withClient((client) => run(client, statement, values))),
+    // Not drizzle's own, which never releases the client when `begin` fails.
     transaction: (work) =>
       withClient(async (client) => {
         const tx = clientDbs.get(client) ?? drizzleOver((...call) => run(client, ...call));

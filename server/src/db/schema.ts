@@ -35,6 +35,7 @@ const rowNumber = () => bigint({ mode: "number" }).generatedAlwaysAsIdentity();
 export const installation = pgTable("installation", {
   id: boolean().primaryKey().default(true),
   mode: text().$type<Mode>().notNull(),
+  callbackSecret: text().notNull(),
   reconciledUntil: moment().notNull(),
   reconcileAt: moment().notNull(),
 });
@@ -323,8 +324,8 @@ export const transfers = pgTable(
     /** Since when the bank has been out of reach, or slow, for this transfer. */
     stalledSince: moment(),
     takenAt: moment(),
-    /** When the operator let a held payout go. */
-    releasedAt: moment(),
+    /** A payout waits for the operator once its event is cancelled or its Pix is taken back. */
+    heldAt: moment(),
     providerRef: text().unique(),
     createdAt: moment().notNull(),
   },

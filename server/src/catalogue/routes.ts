@@ -1,0 +1,39 @@
+import {
+  eventDetailSchema,
+  eventsQuerySchema,
+  eventSummarySchema,
+  faqItemSchema,
+  faqQuerySchema,
+  pageOf,
+  supportSchema,
+} from "@repasse/domain";
+import { eventParams, found, replies, type Routes } from "../http/routes";
+import { sendShared } from "../http/shared-reads";
+import { findEvent, listEvents, listFaq } from "./browse";
+
+export const catalogueRoutes: Routes = async (app, { context }) => {
+  app.get(
+    "/events",
+    { schema: { querystring: eventsQuerySchema, response: replies(pageOf(eventSummarySchema)) } },
+    ({ query }, reply) => sendShared(reply, () => listEvents(context, query)),
+  );
+
+  app.get(
+    "/events/:id",
+    { schema: { params: eventParams, response: replies(eventDetailSchema) } },
+    ({ params }, reply) =>
+      sendShared(reply, async () =>
+        found(await findEvent(context, context.database.db, params.id)),
+      ),
+  );
+
+  app.get(
+    "/faq",
+    { schema: { querystring: faqQuerySchema, response: replies(pageOf(faqItemSchema)) } },
+    ({ query }) => listFaq(context, query),
+  );
+
+  app.get("/support", { schema: { response: replies(supportSchema) } }, async () => ({
+    profileUrl: context.settings.SUPPORT_URL,
+  }));
+};

@@ -1,0 +1,28 @@
+import type { Show } from "@repasse/domain";
+import { sql } from "drizzle-orm";
+import type { Context } from "../context";
+import { iso } from "../db/fragments";
+
+/** Joins the catalogue to a listing named `l`. */
+export const joinShow = sql`
+  join events e on e.id = l.event_id
+  join event_dates d on d.event_id = l.event_id and d.id = l.date_id
+  join venues v on v.id = e.venue_id
+  join sectors s on s.venue_id = e.venue_id and s.id = l.sector_id`;
+
+export const showColumn = sql`json_build_object(
+  'eventName', e.name, 'eventStatus', e.status, 'imageUrl', e.image_url,
+  'venueName', v.name, 'city', v.city, 'timeZone', v.time_zone,
+  'startsAt', ${iso("d.starts_at")}, 'sectorName', s.name) as show`;
+
+/** An image is stored as an https URL or as a path under /media. */
+export const absoluteUrl = ({ settings }: Context, address: string) =>
+  address.startsWith("/") ? settings.PUBLIC_URL + address : address;
+
+export function withAbsoluteImage<Pictured extends Pick<Show, "imageUrl">>(
+  context: Context,
+  pictured: Pictured,
+): Pictured {
+  const { imageUrl } = pictured;
+  return imageUrl ? { ...pictured, imageUrl: absoluteUrl(context, imageUrl) } : pictured;
+}

@@ -1,0 +1,21 @@
+import type { Database } from "../db/database";
+import { unwrap } from "../db/errors";
+import { openPostgres } from "../db/postgres";
+import { StartupError } from "../startup-error";
+
+export async function connectToPostgres(url: string, poolSize: number): Promise<Database> {
+  try {
+    return await openPostgres(url, poolSize);
+  } catch (thrown) {
+    const { message, code } = unwrap(thrown) as NodeJS.ErrnoException;
+    throw new StartupError(`Can't open the database that DATABASE_URL names: ${message || code}`);
+  }
+}
+
+/** Finishes the work under way, then exits. Under npm one Ctrl+C arrives twice, so repeats wait. */
+export function closeOnSignal(server: { close(): Promise<void> }) {
+  let closing: Promise<void> | undefined;
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
+    process.on(signal, () => (closing ??= server.close().then(() => process.exit(0))));
+  }
+}

@@ -1,0 +1,48 @@
+#!/usr/bin/env node
+import { Command, InvalidArgumentError } from "commander";
+import { VERSION } from "../paths";
+import { portSchema } from "../settings";
+import { StartupError } from "../startup-error";
+import type { DemoOptions } from "./demo";
+import { operatorCommand } from "./operator";
+
+function parsePort(text: string): number {
+  const port = portSchema.safeParse(text);
+  if (!port.success) throw new InvalidArgumentError("A port is a number from 0 to 65535.");
+  return port.data;
+}
+
+// Each command is loaded when it is run, so that `serve` holds nothing of the sandbox.
+const program = new Command("repasse").description("Fan-to-fan ticket resale").version(VERSION);
+
+program
+  .command("demo")
+  .description("run the whole product with a sandbox bank; the money is not real")
+  .option("--empty", "leave out the sample shows and accounts")
+  .option("--host <address>", "the address to listen on", "127.0.0.1")
+  .option("--port <number>", "the port to listen on", parsePort, 4000)
+  .option("--data <folder>", "the embedded database's folder (default: in your data directory)")
+  .action(async (options: DemoOptions) => (await import("./demo")).demo(options, process.env));
+
+program
+  .command("serve")
+  .description("run for real, on PostgreSQL and your own bank; settings come from the environment")
+  .action(async () => (await import("./serve")).serve(process.env));
+
+program
+  .command("check-bank")
+  .description("try the bank settings, moving no money, and say what is wrong")
+  .action(async () => {
+    const { checkBank } = await import("./check-bank");
+    if (!(await checkBank(process.env))) process.exitCode = 1;
+  });
+
+program.addCommand(operatorCommand());
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof StartupError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

@@ -1,0 +1,29 @@
+import { createPixBank } from "../bank/pix-client";
+import { readBankSettings } from "../bank/settings";
+import { systemClock } from "../clock";
+import { listen } from "../http/listener";
+import { createLog } from "../log";
+import { startServer } from "../server";
+import { liveSettingsSchema, readSettings, settingsError } from "../settings";
+import { closeOnSignal, connectToPostgres } from "./lifetime";
+
+export async function serve(env: NodeJS.ProcessEnv) {
+  const own = readSettings(liveSettingsSchema, env);
+  const banks = readBankSettings(env);
+  if ("problems" in own || "problems" in banks) {
+    throw settingsError([own, banks].flatMap((read) => ("problems" in read ? read.problems : [])));
+  }
+  const { settings } = own;
+  const listener = await listen(settings.HOST, settings.PORT);
+  const log = createLog(settings.LOG_LEVEL);
+  const server = await startServer(listener, {
+    mode: "live",
+    settings,
+    log,
+    clock: systemClock,
+    bank: createPixBank(banks.settings, systemClock),
+    database: await connectToPostgres(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
+  });
+  closeOnSignal(server);
+  log.info({ address: listener.origin }, "ready");
+}

@@ -1,0 +1,29 @@
+import { invalid, type Page } from "@repasse/domain";
+import { z } from "zod";
+
+export interface PageRequest {
+  cursor?: string;
+  limit: number;
+}
+
+/** A time in a cursor, within the years that the database accepts. */
+export const cursorTime = z.iso.datetime().regex(/^[12]/);
+
+/** A cursor holds the sort key of the last row sent, so that paging never skips or repeats. */
+export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
+  if (!cursor) return undefined;
+  try {
+    return key.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
+  } catch {
+    throw invalid({ cursor: "invalid" });
+  }
+}
+
+/** `rows` was read with a limit of one more than the page's, to learn whether another follows. */
+export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unknown[]): Page<Row> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString("base64url") : null,
+  };
+}

@@ -1,0 +1,70 @@
+import {
+  listingEditSchema,
+  listingSchema,
+  listingsQuerySchema,
+  newListingSchema,
+  ownListingSchema,
+  pageOf,
+  pageQuerySchema,
+} from "@repasse/domain";
+import { eventParams, noContent, recordParams, replies, type Routes } from "../http/routes";
+import { sendShared } from "../http/shared-reads";
+import { createListing, deleteListing, editListing } from "./manage";
+import { listEventListings, listOwnListings, readListingOnOffer } from "./views";
+
+export const browseListingRoutes: Routes = async (app, { context }) => {
+  app.get(
+    "/events/:id/listings",
+    {
+      schema: {
+        params: eventParams,
+        querystring: listingsQuerySchema,
+        response: replies(pageOf(listingSchema)),
+      },
+    },
+    ({ params, query }, reply) =>
+      sendShared(reply, () => listEventListings(context, params.id, query)),
+  );
+
+  app.get(
+    "/listings/:id",
+    { schema: { params: recordParams, response: replies(listingSchema) } },
+    ({ params }, reply) => sendShared(reply, () => readListingOnOffer(context, params.id)),
+  );
+};
+
+export const sellerRoutes: Routes = async (app, { context }) => {
+  app.get(
+    "/listings",
+    { schema: { querystring: pageQuerySchema, response: replies(pageOf(ownListingSchema)) } },
+    ({ session, query }) => listOwnListings(context, session.userId, query),
+  );
+
+  app.post(
+    "/listings",
+    { schema: { body: newListingSchema, response: replies(ownListingSchema, 201) } },
+    async ({ session, body }, reply) =>
+      reply.code(201).send(await createListing(context, session.userId, body)),
+  );
+
+  app.patch(
+    "/listings/:id",
+    {
+      schema: {
+        params: recordParams,
+        body: listingEditSchema,
+        response: replies(ownListingSchema),
+      },
+    },
+    ({ session, params, body }) => editListing(context, session.userId, params.id, body),
+  );
+
+  app.delete(
+    "/listings/:id",
+    { schema: { params: recordParams, response: noContent } },
+    async ({ session, params }, reply) => {
+      await deleteListing(context, session.userId, params.id);
+      return reply.code(204).send();
+    },
+  );
+};

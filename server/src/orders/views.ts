@@ -1,0 +1,119 @@
+import {
+  recordId,
+  seesDeliveryEmail,
+  shift,
+  UNDONE_STATUSES,
+  UPCOMING_GRACE,
+  type Order,
+  type ordersQuerySchema,
+  type Page,
+  type Role,
+} from "@repasse/domain";
+import { sql, type SQL } from "drizzle-orm";
+import { z } from "zod";
+import { joinShow, showColumn, withAbsoluteImage } from "../catalogue/show";
+import type { Context } from "../context";
+import { query, type Db } from "../db/database";
+import { iso, literals } from "../db/fragments";
+import { cursorTime, readCursor, toPage } from "../http/paging";
+import { found } from "../http/routes";
+import {
+  summariseTransfers,
+  transfersColumn,
+  type TransferSummary,
+  type TransferFacts,
+} from "../transfers/summary";
+
+export type OrderRow = Omit<Order, "paymentUrl" | keyof TransferSummary> & {
+  paymentToken: string;
+  transfers: TransferFacts[] | null;
+};
+
+const ordersWithShow = sql`
+  select o.id, o.buyer_id as "buyerId", o.seller_id as "sellerId", o.listing_id as "listingId",
+    o.event_id as "eventId", o.date_id as "dateId", l.sector_id as "sectorId",
+    l.ticket_type as "ticketType", ${showColumn},
+    o.qty, o.unit_price_cents as "unitPriceCents", o.fee_cents as "feeCents",
+    o.total_cents as "totalCents", o.delivery_email as "deliveryEmail", o.status,
+    (select json_agg(json_build_object('status', status, 'at', ${iso("at")}, 'cause', cause)
+        order by position)
+      from order_history where order_id = o.id) as timeline,
+    o.payment_ref as "paymentRef", o.payment_token as "paymentToken",
+    ${iso("o.reserved_until")} as "reservedUntil", ${iso("o.delivered_at")} as "deliveredAt",
+    o.delivery_note as "deliveryNote", o.report_reason as "reportReason",
+    ${transfersColumn}, ${iso("o.created_at")} as "createdAt"
+  from orders o join listings l on l.id = o.listing_id ${joinShow}`;
+
+export function toOrder(context: Context, { paymentToken, transfers, ...row }: OrderRow): Order {
+  return {
+    ...row,
+    ...summariseTransfers(transfers ?? []),
+    show: withAbsoluteImage(context, row.show),
+    paymentUrl:
+      row.status === "reserved" ? `${context.settings.PUBLIC_URL}/pay/${paymentToken}` : null,
+  };
+}
+
+/** Orders in full. Pass each through `seenBy` before a seller gets it. */
+export async function selectOrders(context: Context, db: Db, rest: SQL): Promise<Order[]> {
+  const rows = await query<OrderRow>(db, sql`${ordersWithShow} ${rest}`);
+  return rows.map((row) => toOrder(context, row));
+}
+
+export function roleIn(
+  order: Pick<Order, "buyerId" | "sellerId">,
+  userId: string,
+): Role | undefined {
+  if (order.buyerId === userId) return "buyer";
+  return order.sellerId === userId ? "seller" : undefined;
+}
+
+const seenBy = (role: Role, order: Order): Order => ({
+  ...order,
+  deliveryEmail: seesDeliveryEmail(role, order.status) ? order.deliveryEmail : null,
+  paymentUrl: role === "buyer" ? order.paymentUrl : null,
+});
+
+export const readWholeOrder = async (context: Context, db: Db, orderId: string) =>
+  found((await selectOrders(context, db, sql`where o.id = ${orderId}`))[0]);
+
+export async function readOrder(
+  context: Context,
+  db: Db,
+  userId: string,
+  orderId: string,
+): Promise<Order> {
+  const order = await readWholeOrder(context, db, orderId);
+  return seenBy(found(roleIn(order, userId)), order);
+}
+
+const orderKey = z.tuple([cursorTime, recordId]);
+
+export async function listOrders(
+  context: Context,
+  userId: string,
+  { role, group, cursor, limit }: z.output<typeof ordersQuerySchema>,
+): Promise<Page<Order>> {
+  const last = readCursor(cursor, orderKey);
+  const key = last && sql`(${last[0]}::timestamptz, ${last[1]}::uuid)`;
+  const isUpcoming = sql`(o.status not in ${literals(UNDONE_STATUSES)}
+    and d.starts_at > ${shift(context.clock.now(), -UPCOMING_GRACE)})`;
+  const narrowed =
+    group === "upcoming"
+      ? sql`and ${isUpcoming} ${key && sql`and (d.starts_at, o.id) > ${key}`}
+          order by d.starts_at, o.id`
+      : sql`${group && sql`and not ${isUpcoming}`} ${key && sql`and (o.created_at, o.id) < ${key}`}
+          order by o.created_at desc, o.id desc`;
+  const party = role === "buyer" ? sql`o.buyer_id` : sql`o.seller_id`;
+
+  const orders = await selectOrders(
+    context,
+    context.database.db,
+    sql`where ${party} = ${userId} ${narrowed} limit ${limit + 1}`,
+  );
+  return toPage(
+    orders.map((order) => seenBy(role, order)),
+    limit,
+    (order) => [group === "upcoming" ? order.show.startsAt : order.createdAt, order.id],
+  );
+}

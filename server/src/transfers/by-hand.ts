@@ -1,0 +1,90 @@
+import { invalid, Refusal } from "@repasse/domain";
+import type { Transfer } from "@repasse/domain/operator";
+import { eq, type SQL } from "drizzle-orm";
+import type { Context } from "../context";
+import { only, type Db } from "../db/database";
+import { violatedUniqueIndex } from "../db/errors";
+import { transferAttempts, transfers, users } from "../db/schema";
+import { found } from "../http/routes";
+import { recordAction } from "../operator/actions";
+import { changeTransfer, isOpenAttemptOf, lockTransfer, type TransferRow } from "./attempts";
+import { trimRefund } from "./ledger";
+
+export async function selectTransfers(db: Db, where: SQL): Promise<Transfer[]> {
+  const rows = await db
+    .select({
+      id: transfers.id,
+      kind: transfers.kind,
+      orderId: transfers.orderId,
+      recipientId: transfers.recipientId,
+      amountCents: transfers.amountCents,
+      status: transfers.status,
+      attempts: transfers.refusals,
+      pixKey: users.pixKey,
+      providerRef: transfers.providerRef,
+      takenAt: transfers.takenAt,
+    })
+    .from(transfers)
+    .innerJoin(users, eq(users.id, transfers.recipientId))
+    .where(where)
+    .orderBy(transfers.createdAt);
+  return rows.map((row) => ({ ...row, takenAt: row.takenAt?.toISOString() ?? null }));
+}
+
+export const isUnfinished = ({ status }: TransferRow) =>
+  status === "pending" || status === "failed";
+
+export const isBeingSent = async (tx: Db, transferId: string) =>
+  (await tx.$count(transferAttempts, isOpenAttemptOf(transferId))) > 0;
+
+function actOnTransfer(
+  { database, clock }: Context,
+  action: string,
+  transferId: string,
+  act: (tx: Db, transfer: TransferRow, now: Date) => Promise<unknown>,
+): Promise<Transfer> {
+  return database.transaction(async (tx) => {
+    const now = clock.now();
+    const transfer = found(await lockTransfer(tx, transferId));
+    await act(tx, transfer, now);
+    await recordAction(tx, { action, subject: transferId, orderId: transfer.orderId, at: now });
+    return only(await selectTransfers(tx, eq(transfers.id, transferId)));
+  });
+}
+
+/** Stops the automatic tries. Only one operator can take it, so that only one pays it. */
+export const takeTransfer = (context: Context, transferId: string) =>
+  actOnTransfer(context, "take_transfer", transferId, async (tx, transfer, now) => {
+    const isFree = isUnfinished(transfer) && !transfer.heldAt && !transfer.takenAt;
+    if (!isFree || (await isBeingSent(tx, transferId))) throw new Refusal("transfer_not_free");
+    await changeTransfer(tx, transferId, { takenAt: now, dueAt: null, stalledSince: null });
+    await trimRefund(tx, transfer.paymentId);
+  });
+
+function checkTaken(transfer: TransferRow) {
+  if (!isUnfinished(transfer)) throw new Refusal("transfer_not_free");
+  if (!transfer.takenAt) throw new Refusal("transfer_not_taken");
+}
+
+/** For a transfer that was taken and then not paid by hand after all. */
+export const handBackTransfer = (context: Context, transferId: string) =>
+  actOnTransfer(context, "hand_back_transfer", transferId, async (tx, transfer, now) => {
+    checkTaken(transfer);
+    await changeTransfer(tx, transferId, {
+      takenAt: null,
+      dueAt: transfer.status === "pending" ? now : null,
+    });
+  });
+
+export const settleTransfer = (context: Context, transferId: string, endToEndId: string) =>
+  actOnTransfer(context, "settle_transfer", transferId, async (tx, transfer) => {
+    if (transfer.providerRef === endToEndId) return;
+    checkTaken(transfer);
+    await changeTransfer(tx, transferId, { status: "paid", providerRef: endToEndId, heldAt: null });
+  }).catch((error: unknown) => {
+    if (!violatedUniqueIndex(error)) throw error;
+    throw invalid(
+      { endToEndId: "invalid" },
+      { endToEndId: "Another transfer was settled with this id." },
+    );
+  });
