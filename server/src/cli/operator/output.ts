@@ -1,0 +1,46 @@
+import { cleanLine, formatMoney } from "@repasse/domain";
+import Table from "cli-table3";
+import { format } from "date-fns/format";
+
+type Cell = string | number | null | undefined | false;
+
+/** Users' text, on one line, with nothing that could steer a terminal or reorder what it shows. */
+export const printable = (text: string) => cleanLine(text).replace(/\p{Bidi_Control}/gu, "");
+
+export const say = (...lines: string[]) => console.log(lines.map(printable).join("\n"));
+
+export const money = (cents: number) => formatMoney(cents, "en");
+
+export const TIME_FORMAT = "yyyy-MM-dd HH:mm xxx";
+
+/** In this machine's time zone. */
+export const time = (instant: string) => format(instant, TIME_FORMAT);
+
+export const counted = (count: number, one: string, many = `${one}s`) =>
+  `${count} ${count === 1 ? one : many}`;
+
+const isGiven = (cell: Cell) => Boolean(cell) || cell === 0;
+
+/** Labelled values, less the empty ones. */
+export function printDetails(details: Record<string, Cell>) {
+  const given = Object.entries(details).filter(([, value]) => isGiven(value));
+  const width = Math.max(...given.map(([label]) => label.length));
+  for (const [label, value] of given) {
+    console.log(`  ${label.padEnd(width)}  ${printable(String(value))}`);
+  }
+}
+
+/** Each row maps headings to cells. A column that is empty in every row is left out. */
+export function printTable(title: string, rows: Record<string, Cell>[]) {
+  if (rows.length === 0) return;
+  const head = Object.keys(rows[0] ?? {}).filter((name) => rows.some((row) => isGiven(row[name])));
+  const table = new Table({
+    head,
+    colAligns: head.map((name) => (name === "Amount" ? "right" : "left")),
+    style: { head: [], border: [], compact: true },
+  });
+  for (const row of rows) {
+    table.push(head.map((name) => (isGiven(row[name]) ? printable(String(row[name])) : "")));
+  }
+  console.log(`\n${title}\n${table.toString()}`);
+}
