@@ -1,0 +1,22 @@
+import { priceOrder } from "@repasse/domain";
+import { Button, type ButtonProps } from "@/components/Button";
+import { TotalBar } from "@/components/TotalBar";
+import { eventTexts } from "@/i18n/browsing";
+import { commonTexts } from "@/i18n/common";
+
+export interface Terms {
+  qty: number;
+  unitPriceCents: number;
+}
+
+/** The floating bar with the final price, and the way on to the next step. */
+export function OrderTotal({ terms, next }: { terms: Terms; next: ButtonProps }) {
+  return (
+    <TotalBar
+      caption={eventTexts().totalFor(commonTexts().tickets(terms.qty))}
+      totalCents={priceOrder(terms.qty, terms.unitPriceCents).totalCents}
+    >
+      <Button {...next} />
+    </TotalBar>
+  );
+}

@@ -1,0 +1,93 @@
+import {
+  hasPassed,
+  reservationSchema,
+  salesAreOpen,
+  type ErrorCode,
+  type Order,
+} from "@repasse/domain";
+import { useState } from "react";
+import type { StackRoutes } from "@/app/navigation";
+import { queries } from "@/lib/cache/queries";
+import { put } from "@/lib/cache/store";
+import { useMe } from "@/lib/cache/useMe";
+import { usePagedRead } from "@/lib/cache/usePagedRead";
+import { useRead } from "@/lib/cache/useRead";
+import { api } from "@/lib/client";
+import { isOutcomeUnknown, isRefusal } from "@/lib/failures";
+import { useForm } from "@/lib/useForm";
+import { now } from "@/stores/clock";
+import { useUserId } from "@/stores/session";
+import type { Terms } from "../OrderTotal";
+
+/** The server keeps each buyer's keys apart, so a key needn't be hard to guess. */
+const newKey = () => `${Date.now()}-${Math.random().toString(36).slice(2)}`;
+
+/** The route holds the terms that the buyer has seen and accepted. No others are ever sent. */
+export function useCheckout(accepted: StackRoutes["Checkout"], onReserved: (order: Order) => void) {
+  const { listingId, qty, unitPriceCents } = accepted;
+  const userId = useUserId();
+  const me = useMe();
+  const listingRead = useRead(queries.listing(listingId));
+  // A listing that is gone leaves the cache, yet it may be this buyer's own order that took it.
+  const [listing, setListing] = useState(listingRead.data);
+  if (listingRead.data && listingRead.data !== listing) setListing(listingRead.data);
+  const eventRead = useRead(listing ? queries.event(listing.eventId) : null);
+  const upcoming = usePagedRead(queries.orders({ role: "buyer", group: "upcoming" }));
+
+  // One key for the whole visit: however often Pay is tapped, it makes one order at most.
+  const [key, setKey] = useState(newKey);
+  const [failure, setFailure] = useState<unknown>();
+  const isUnanswered = isOutcomeUnknown(failure);
+
+  const form = useForm({
+    schema: reservationSchema,
+    initial: { listingId, qty, unitPriceCents, deliveryEmail: me.data?.email ?? "" },
+    send: (reservation) => api.reserve(reservation, key),
+    onDone(order) {
+      put(queries.order(order.id), order);
+      onReserved(order);
+    },
+    onFail(error) {
+      setFailure(error);
+      if (isRefusal(error, "key_reused")) setKey(newKey());
+    },
+  });
+
+  const event = eventRead.data;
+  const date = event?.dates.find(({ id }) => id === listing?.dateId);
+
+  function findObstacle(): ErrorCode | null {
+    // Only the same request again can tell whether the order was made.
+    if (isUnanswered || form.busy) return null;
+    if (listing?.sellerId === userId) return "own_listing";
+    if (event && date && !salesAreOpen({ eventStatus: event.status, ...date }, now())) {
+      return "sales_closed";
+    }
+    return !listingRead.data && isRefusal(listingRead.error, "not_found") ? "quantity_gone" : null;
+  }
+
+  const offered: Terms =
+    listing && !isUnanswered && !form.busy
+      ? { qty: Math.min(qty, listing.quantityAvailable), unitPriceCents: listing.unitPriceCents }
+      : { qty, unitPriceCents };
+
+  return {
+    read: listing ? eventRead : listingRead,
+    tickets: event && date && listing && { event, date, listing },
+    obstacle: findObstacle(),
+    offered,
+    hasChanged: offered.qty !== qty || offered.unitPriceCents !== unitPriceCents,
+    /** An unpaid order for this listing, perhaps from a try whose reply never came. */
+    hold: upcoming.items.find(
+      (order) =>
+        order.listingId === listingId &&
+        order.status === "reserved" &&
+        !hasPassed(order.reservedUntil, now()),
+    ),
+    isUnanswered,
+    hasTooManyHolds: isRefusal(failure, "too_many_holds"),
+    form,
+  };
+}
+
+export type Checkout = ReturnType<typeof useCheckout>;

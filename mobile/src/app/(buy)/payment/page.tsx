@@ -1,0 +1,42 @@
+import { useIsFocused } from "@react-navigation/native";
+import { SECOND } from "@repasse/domain";
+import { useEffect, useState } from "react";
+import type { ScreenProps } from "@/app/navigation";
+import { Loaded } from "@/components/Loaded";
+import { OrderNotFound } from "@/components/OrderNotFound";
+import { Screen } from "@/components/Screen";
+import { commonTexts } from "@/i18n/common";
+import { queries } from "@/lib/cache/queries";
+import { useRead } from "@/lib/cache/useRead";
+import { PaymentCard } from "./PaymentCard";
+
+const POLL_INTERVAL = 3 * SECOND;
+
+/** Only the order, as the server tells it, says whether the payment was made. */
+export default function PaymentPage({ route, navigation }: ScreenProps<"Payment">) {
+  const { orderId } = route.params;
+  const read = useRead(queries.order(orderId), { pollMs: POLL_INTERVAL });
+  const paymentUrl = read.data?.paymentUrl;
+
+  // Closing, returning and a poll can all come at once, and the screen must be left only once.
+  const [isClosed, setClosed] = useState(false);
+  const close = () => setClosed(true);
+  const mustLeave = useIsFocused() && (isClosed || paymentUrl === null);
+  useEffect(() => {
+    if (mustLeave) navigation.popTo("Order", { orderId });
+  }, [mustLeave, navigation, orderId]);
+
+  return (
+    <Screen
+      step={3}
+      scroll={false}
+      title={read.data ? undefined : commonTexts().screens.Payment}
+      leading="close"
+      onLeading={read.data && close}
+    >
+      <Loaded read={read} notFound={<OrderNotFound list="Wallet" />}>
+        {() => paymentUrl && <PaymentCard paymentUrl={paymentUrl} onReturn={close} />}
+      </Loaded>
+    </Screen>
+  );
+}

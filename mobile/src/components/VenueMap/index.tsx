@@ -1,0 +1,142 @@
+import type { Offer, Sector, Venue } from "@repasse/domain";
+import { Image } from "expo-image";
+import { useState } from "react";
+import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+import Svg, { Polygon } from "react-native-svg";
+import { colors, pressedLook } from "@/constants/theme";
+import { money } from "@/i18n/format";
+import { venueMapTexts } from "@/i18n/venue-map";
+import { sectorAt } from "./geometry";
+import { SectorLabel, SectorTick } from "./SectorLabel";
+
+interface Props {
+  venue: Venue;
+  /** Those of one date. */
+  offers?: Offer[];
+  selectedSectorId?: string;
+  ownSectorId?: string;
+  onSectorPress?: (sectorId: string) => void;
+  /** No labels, and a tick on the selected sector. */
+  bare?: boolean;
+}
+
+const MAX_HEIGHT = 320;
+/** How far beside a sector a tap still counts, in points. */
+const TAP_SLACK = 12;
+
+const pointsOf = ({ polygon }: Sector) => polygon.map(({ x, y }) => `${x},${y}`).join(" ");
+
+/** The operator's image, with the sectors drawn over it in the map's own units. */
+export function VenueMap(props: Props) {
+  const { venue, offers = [], selectedSectorId, ownSectorId, onSectorPress, bare } = props;
+  const [width, setWidth] = useState(0);
+  const [pressedId, setPressedId] = useState<string>();
+  const { mapWidth, mapHeight, sectors } = venue;
+  const aspectRatio = mapWidth / mapHeight;
+  const scale = width / mapWidth;
+  const lineWidth = (points: number) => (scale ? points / scale : 0);
+  const prices = new Map(offers.map((offer) => [offer.sectorId, money(offer.lowestPriceCents)]));
+  const own = sectors.find(({ id }) => id === ownSectorId);
+
+  const fillOf = (id: string) => {
+    if (id === selectedSectorId) return colors.blue;
+    return prices.has(id) ? colors.sectorOnOffer : colors.inactive;
+  };
+
+  const sectorUnder = ({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) =>
+    sectorAt(sectors, { x: locationX / scale, y: locationY / scale }, TAP_SLACK / scale)?.id;
+
+  // Not Pressable, whose press has no location in a browser. A scroll takes the touch away.
+  const touches = onSectorPress && {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant: (event: GestureResponderEvent) => setPressedId(sectorUnder(event)),
+    onResponderTerminate: () => setPressedId(undefined),
+    onResponderRelease(event: GestureResponderEvent) {
+      if (pressedId && pressedId === sectorUnder(event)) onSectorPress(pressedId);
+      setPressedId(undefined);
+    },
+  };
+
+  return (
+    <View style={[styles.place, { maxWidth: MAX_HEIGHT * aspectRatio }]}>
+      <View
+        accessible
+        role="img"
+        aria-label={describe(props, prices)}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={{ aspectRatio }}
+        {...touches}
+      >
+        <View style={[StyleSheet.absoluteFill, styles.drawing]}>
+          <Image
+            source={{ uri: venue.mapImageUrl }}
+            accessibilityLabel=""
+            contentFit="fill"
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={StyleSheet.absoluteFill}>
+            <Svg width="100%" height="100%" viewBox={`0 0 ${mapWidth} ${mapHeight}`}>
+              {sectors.map((sector) => (
+                <Polygon
+                  key={sector.id}
+                  testID={`sector-${sector.id}`}
+                  points={pointsOf(sector)}
+                  fill={fillOf(sector.id)}
+                  fillOpacity={sector.id === pressedId ? pressedLook.opacity : 1}
+                  stroke={colors.white}
+                  strokeWidth={lineWidth(1)}
+                  strokeLinejoin="round"
+                />
+              ))}
+              {own && (
+                <Polygon
+                  points={pointsOf(own)}
+                  fill="none"
+                  stroke={colors.purple}
+                  strokeWidth={lineWidth(3)}
+                  strokeLinejoin="round"
+                />
+              )}
+            </Svg>
+          </View>
+          {scale > 0 &&
+            sectors.map((sector) => {
+              const isSelected = sector.id === selectedSectorId;
+              return bare ? (
+                isSelected && <SectorTick key={sector.id} sector={sector} scale={scale} />
+              ) : (
+                <SectorLabel
+                  key={sector.id}
+                  {...{ sector, scale, isSelected }}
+                  price={prices.get(sector.id)}
+                  isOwn={sector === own}
+                />
+              );
+            })}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** All that the colours say, for a screen reader. */
+function describe({ venue, selectedSectorId, ownSectorId }: Props, prices: Map<string, string>) {
+  const t = venueMapTexts();
+  const nameOf = (sectorId?: string) => venue.sectors.find(({ id }) => id === sectorId)?.name;
+  const onOffer = venue.sectors.flatMap(({ id, name }) => {
+    const price = prices.get(id);
+    return price ? t.sectorFrom(name, price) : [];
+  });
+  const facts = [
+    [t.chosen, nameOf(selectedSectorId)],
+    [t.yourSector, nameOf(ownSectorId)],
+    [t.onOffer, onOffer.join(", ")],
+  ].flatMap(([label, value]) => (value ? `${label}: ${value}.` : []));
+  return [t.mapOf(venue.name), ...facts].join(" ");
+}
+
+const styles = StyleSheet.create({
+  place: { width: "100%", alignSelf: "center" },
+  // A touch's location is counted from the view that it lands on, so that must be the map itself.
+  drawing: { pointerEvents: "none" },
+});
