@@ -2,6 +2,8 @@
 export interface PixReturn {
   /** Ours if we asked for the return; the bank's own if it was forced or made by hand. */
   id: string;
+  /** Its own end-to-end id, as the bank's receipt shows it. */
+  reference: string | null;
   amountCents: number;
   state: "processing" | "done" | "failed";
 }
@@ -54,8 +56,8 @@ export interface Bank {
   removeCharge(txid: string): Promise<void>;
 
   readPix(endToEndId: string): Promise<ReceivedPix | null>;
-  /** Every Pix that the account received in the window, a page at a time. */
-  listPix(from: Date, to: Date): AsyncIterable<ReceivedPix[]>;
+  /** Every Pix that the account received in the window, a page at a time. One may repeat. */
+  listPix(from: Date, to: Date, filter?: { withReturns?: boolean }): AsyncIterable<ReceivedPix[]>;
   registerWebhook(url: string): Promise<void>;
 
   /** A reused id resolves to that refund's record, never to "refused". */

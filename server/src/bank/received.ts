@@ -21,13 +21,14 @@ export function receivedPixCalls(
   call: SendToBank,
   settings: BankSettings,
 ): Pick<Bank, "readPix" | "listPix" | "registerWebhook"> {
-  async function* pagesBetween(from: Date, to: Date) {
+  async function* pagesBetween(from: Date, to: Date, withReturns: boolean) {
     const label = "Listing received Pix";
     let previousPage = "";
     for (let page = 0; ; page++) {
       const query = {
         inicio: from.toISOString(),
         fim: to.toISOString(),
+        ...(withReturns && { devolucaoPresente: "true" }),
         "paginacao.paginaAtual": page,
         "paginacao.itensPorPagina": PAGE_SIZE,
       };
@@ -58,12 +59,12 @@ export function receivedPixCalls(
       return readIfFound(await call({ label: "Reading a Pix", method: "GET", url }), pixSchema);
     },
 
-    async *listPix(from, to) {
+    async *listPix(from, to, { withReturns = false } = {}) {
       let start = from;
       do {
         const limit = shift(start, settings.listDays * DAY);
         const end = limit < to ? limit : to;
-        yield* pagesBetween(start, end);
+        yield* pagesBetween(start, end, withReturns);
         start = end;
       } while (start < to);
     },

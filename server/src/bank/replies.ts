@@ -30,8 +30,18 @@ function stateOf(status: string): PixReturn["state"] {
 }
 
 const returnSchema = z
-  .object({ id: identifier, valor: amountInCents, status: z.string() })
-  .transform(({ id, valor, status }) => ({ id, amountCents: valor, state: stateOf(status) }));
+  .object({
+    id: identifier,
+    rtrId: ifReadable(identifier),
+    valor: amountInCents,
+    status: z.string(),
+  })
+  .transform(({ id, rtrId, valor, status }) => ({
+    id,
+    reference: rtrId ?? null,
+    amountCents: valor,
+    state: stateOf(status),
+  }));
 
 export const pixSchema = z
   .object({

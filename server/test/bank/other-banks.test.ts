@@ -156,7 +156,7 @@ describe("charges", () => {
     const devolucoes = { id: "MED1", valor: 10.1, status: "EM_ANALISE", natureza: "MED_NOVO" };
     const pix = { ...PIX, txid: null, valor: "329.9", horario: "2027-03-01T09:00:00", devolucoes };
     const bank = await always([200, { status: "NOVO", calendario: null, extra: 1, pix }]);
-    const returns = [{ id: "MED1", amountCents: 10_10, state: "processing" }];
+    const returns = [{ id: "MED1", reference: null, amountCents: 10_10, state: "processing" }];
     expect(await bank.readCharge(txid)).toEqual({
       pixCode: null,
       pix: [{ endToEndId, txid, amountCents: 329_90, settledAt: NOON, returns }],

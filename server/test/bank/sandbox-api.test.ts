@@ -95,6 +95,13 @@ describe("listing", () => {
     expect(await collect(bank.listPix(new Date(inicio), new Date(fim)))).toEqual([]);
   });
 
+  test("a listing can be narrowed to the Pix that have returns", async () => {
+    const [{ endToEndId }] = [await newPayment(), await newPayment()];
+    await sandbox.control("POST", "force-return", { endToEndId, amountCents: 1 });
+    const pages = bank.listPix(clock.now(), clock.now(), { withReturns: true });
+    expect(await collect(pages)).toMatchObject([{ endToEndId }]);
+  });
+
   test("2,100 Pix come in three pages, out of order, each once", async () => {
     await newPayment();
     clock.advance(1);
@@ -160,7 +167,7 @@ describe("refunds", () => {
     const reference = expect.stringMatching(/^D\w{31}$/);
     expect(await bank.readRefund(refund)).toEqual({ state: "done", reference });
     expect((await bank.readPix(refund.endToEndId)).returns).toEqual([
-      { id: refund.id, amountCents: 330_00, state: "done" },
+      { id: refund.id, reference, amountCents: 330_00, state: "done" },
     ]);
     expect(await sandbox.statement()).toMatchObject([
       { kind: "payment", amountCents: 330_00, txid: refund.txid, pixKey: null },

@@ -36,7 +36,8 @@ beforeAll(async () => {
   const settings = sandboxBankSettings(sandbox.origin);
   const bank = createPixBank(settings, clock);
   const session = openSession(settings, clock);
-  const listToday = () => collect(bank.listPix(shift(clock.now(), -DAY), clock.now()));
+  const listToday = (filter?) =>
+    collect(bank.listPix(shift(clock.now(), -DAY), clock.now(), filter));
 
   await readWebhook(session.call, settings);
   await bank.registerWebhook(`${sandbox.origin}/hook/secret`);
@@ -57,7 +58,7 @@ beforeAll(async () => {
   await sandbox.control("POST", "force-return", { endToEndId });
   clock.advance(DAY);
   await Promise.all([bank.readCharge(paid), bank.readPix(endToEndId), bank.readPix(newId())]);
-  await listToday();
+  await listToday({ withReturns: true });
 
   await sandbox.setFaults({ down: true });
   await bank.readCharge(paid).catch(() => {});
