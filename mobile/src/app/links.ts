@@ -1,18 +1,34 @@
 import { getPathFromState, getStateFromPath, type LinkingOptions } from "@react-navigation/native";
-import { PAYMENT_RETURN_PATH } from "@repasse/domain";
+import { catalogueId, PAYMENT_RETURN_PATH, reservationSchema } from "@repasse/domain";
+import { z } from "zod";
 import { serverUrl } from "@/lib/server-url";
 import type { StackRoutes } from "./navigation";
 
 const resuming = { parse: { resume: (text: string) => text === "true" } };
 
+const checkoutParams = reservationSchema
+  .pick({ qty: true, unitPriceCents: true })
+  .extend({ eventId: catalogueId, listingId: z.string() });
+
 /** Rewrites the two addresses that the outside world knows into their screens' own. */
-function screenPath(path: string): string {
-  const { pathname, searchParams } = new URL(path.replace(/^\/*/, "/"), serverUrl);
-  const orderId = searchParams.get("order");
-  return pathname === PAYMENT_RETURN_PATH && orderId
-    ? `/orders/${encodeURIComponent(orderId)}`
-    : path.replace(/#.*/, "").replace(/([?&])listing=/, "$1listingId=");
-}
+const screenPath = (path: string) =>
+  path
+    .replace(/#.*/, "")
+    .replace(/^\/*/, "/")
+    .replace(new RegExp(`^${PAYMENT_RETURN_PATH}\\?(?:.*&)?order=([\\w-]+).*`), "/orders/$1")
+    .replace(/([?&])listing=/, "$1listingId=");
+
+/** An address that is cut short or garbled opens no screen, which leaves the user at Home. */
+const stateFor: typeof getStateFromPath = (path, config) => {
+  try {
+    const state = getStateFromPath(screenPath(path), config);
+    const top = state?.routes.at(-1);
+    if (top?.name === "Checkout") checkoutParams.parse(top.params);
+    return state;
+  } catch {
+    return undefined;
+  }
+};
 
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: ["repasse://", serverUrl],
@@ -43,7 +59,9 @@ export const linking: LinkingOptions<StackRoutes> = {
       Help: "help",
     },
   },
-  getStateFromPath: (path, config) => getStateFromPath(screenPath(path), config),
+  getStateFromPath: stateFor,
+  // With no action, a link replaces the whole stack, so that Back leads Home from a warm start too.
+  getActionFromState: () => undefined,
   // The farewell is shown once, and its claim reference stays out of the browser's history.
   getPathFromState: (state, config) =>
     state.routes.at(-1)?.name === "AccountDeleted" ? "/" : getPathFromState(state, config),

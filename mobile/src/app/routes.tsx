@@ -1,10 +1,12 @@
 import { createDrawerNavigator } from "@react-navigation/drawer";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { BehindMenu, Menu } from "@/components/Menu";
 import { colors, radii, sizes } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
+import { useUserId } from "@/stores/session";
 import AccountDeletedPage from "./(account)/account-deleted/page";
 import AccountPage from "./(account)/account/page";
 import DeleteAccountPage from "./(account)/delete-account/page";
@@ -17,6 +19,7 @@ import EventPage from "./(buy)/event/page";
 import HomePage from "./(buy)/home/page";
 import OrderPage from "./(buy)/order/page";
 import PaymentPage from "./(buy)/payment/page";
+import { storeWallet } from "./(buy)/wallet/offline";
 import WalletPage from "./(buy)/wallet/page";
 import ListingEditorPage from "./(sell)/listing-editor/page";
 import MyListingsPage from "./(sell)/my-listings/page";
@@ -75,6 +78,12 @@ function pageTitle(_options: unknown, route?: { name: string }) {
 
 export function Routes({ onReady }: { onReady: () => void }) {
   useSessionEnding();
+  // The tickets must be there at a venue with no signal, even if the Wallet was never opened.
+  const userId = useUserId();
+  useEffect(() => {
+    if (userId) void storeWallet();
+  }, [userId]);
+
   return (
     <NavigationContainer
       ref={rootNavigation}

@@ -89,11 +89,11 @@ export function Menu({ state, navigation }: DrawerContentComponentProps) {
   );
 }
 
-/** Keeps a browser's keyboard focus out of the screen that the open menu covers. */
+/** Keeps screen readers and the keyboard's focus out of the screen that the open menu covers. */
 export function BehindMenu({ children }: { children: ReactNode }) {
-  const covered = { inert: useDrawerStatus() === "open" };
+  const inert = useDrawerStatus() === "open";
   return (
-    <View {...(Platform.OS === "web" && covered)} style={styles.fill}>
+    <View aria-hidden={inert} {...(Platform.OS === "web" && { inert })} style={styles.fill}>
       {children}
     </View>
   );

@@ -35,7 +35,7 @@ const FootInset = createContext(0);
 /** The room that a body which scrolls by itself must leave under its last item. */
 export const useFootInset = () => use(FootInset);
 
-export function Screen(props: Props) {
+export function Screen({ scrollRef, children, ...props }: Props) {
   const { title, subtitle, titleAside, step, read, footer, scroll = true, dark } = props;
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -48,7 +48,7 @@ export function Screen(props: Props) {
   const body = (
     <>
       {title ? <ScreenTitle {...{ title, subtitle, dark }} aside={titleAside} /> : null}
-      {props.children}
+      {children}
     </>
   );
 
@@ -79,7 +79,7 @@ export function Screen(props: Props) {
           )}
           {scroll ? (
             <ScrollView
-              ref={props.scrollRef}
+              ref={scrollRef}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.column, styles.body, { paddingBottom: bodyFoot }]}
               refreshControl={
