@@ -122,3 +122,8 @@ jest.mock("react-native-webview", () => ({
   default: "WebView",
   WebView: "WebView",
 }));
+
+// Jest's React Native reports version 1000, so the drawer takes its path for old versions.
+jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({
+  default: (key, message) => key === "interaction-manager-deprecated" || console.warn(message),
+}));

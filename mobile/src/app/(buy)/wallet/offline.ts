@@ -1,0 +1,36 @@
+import { queries } from "@/lib/cache/queries";
+import { entryFor, peek, prefetch } from "@/lib/cache/store";
+import { isOffline } from "@/stores/connection";
+import { ORDER_GROUPS, type Order } from "@repasse/domain";
+import { Image } from "expo-image";
+
+/** The event behind a ticket's back, which the cache drops last. */
+export const ticketEvent = (eventId: string) => ({ ...queries.event(eventId), keep: true });
+
+const lists = () => ORDER_GROUPS.map((group) => queries.orders({ group }));
+const storedOrders = () => lists().flatMap((list) => peek(list)?.items ?? []);
+
+/** Stores the back of each ticket in the Wallet, one at a time so that screens aren't kept waiting. */
+export async function storeTicketBacks() {
+  const tried = new Set<string>();
+  const isMissing = ({ eventId }: Order) =>
+    !tried.has(eventId) && !entryFor(ticketEvent(eventId))?.keep;
+
+  // The orders are read afresh each time, so that a sign-out ends this.
+  for (let order; !isOffline() && (order = storedOrders().find(isMissing));) {
+    tried.add(order.eventId);
+    const event = ticketEvent(order.eventId);
+    await prefetch(event);
+    const map = peek(event)?.venue.mapImageUrl;
+    if (map) void Image.prefetch(map);
+  }
+}
+
+/** Brings the stored Wallet up to date, for whoever next opens it with no signal. */
+export async function storeWallet() {
+  await Promise.all(lists().map(prefetch));
+  await storeTicketBacks();
+}
+
+export const isStoredAs = ({ id, status }: Order) =>
+  storedOrders().some((stored) => stored.id === id && stored.status === status);

@@ -1,0 +1,74 @@
+import { FieldError } from "@/components/FieldError";
+import { Stepper } from "@/components/Stepper";
+import { Text } from "@/components/Text";
+import { TextField, type TextFieldProps } from "@/components/TextField";
+import { colors, radii, spacing } from "@/constants/theme";
+import { money } from "@/i18n/format";
+import { sellTexts } from "@/i18n/sell";
+import { MAX_QUANTITY, priceOrder, typedPriceField } from "@repasse/domain";
+import { StyleSheet, View } from "react-native";
+
+interface Props {
+  quantity: { value: number; error?: string; onChange: (value: number) => void };
+  /** How many of that quantity are sold or reserved already. */
+  committed?: number;
+  price: Omit<TextFieldProps, "label">;
+}
+
+/** Quantity and price, with the price read back and what it would bring in. */
+export function PriceFields({ quantity, committed = 0, price }: Props) {
+  const t = sellTexts();
+  const cents = typedPriceField.safeParse(price.value).data;
+  const toSell = quantity.value - committed;
+
+  return (
+    <>
+      <View>
+        <View style={styles.row}>
+          <View style={styles.words}>
+            <Text variant="label">{t.quantity}</Text>
+            {committed > 0 && (
+              <Text variant="caption" color="muted">
+                {t.committed(committed)}
+              </Text>
+            )}
+          </View>
+          <Stepper label={t.quantity} min={1} max={MAX_QUANTITY} {...quantity} />
+        </View>
+        <FieldError error={quantity.error} />
+      </View>
+      <TextField
+        label={t.price}
+        inputMode="decimal"
+        placeholder={t.priceExample}
+        hint={cents ? t.priceHint(money(cents), money(priceOrder(1, cents).totalCents)) : t.inReais}
+        {...price}
+      />
+      {cents !== undefined && toSell > 0 && (
+        <View accessible style={[styles.row, styles.proceeds]}>
+          <View style={styles.words}>
+            <Text variant="label">{t.youReceive}</Text>
+            <Text variant="caption" color="muted">
+              {t.ifAllSell(toSell)}
+            </Text>
+          </View>
+          <Text variant="heading" color="purple">
+            {money(priceOrder(toSell, cents).subtotalCents)}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
+  words: { maxWidth: "100%" },
+  proceeds: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.strip },
+});

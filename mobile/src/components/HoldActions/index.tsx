@@ -1,0 +1,59 @@
+import { Button } from "@/components/Button";
+import { Countdown } from "@/components/Countdown";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { colors, spacing } from "@/constants/theme";
+import { walletTexts } from "@/i18n/wallet";
+import { useHasPassed } from "@/stores/clock";
+import { useOffline } from "@/stores/connection";
+import { useNavigation } from "@react-navigation/native";
+import type { Order } from "@repasse/domain";
+import { StyleSheet, View } from "react-native";
+
+/** The time left to pay for a reserved order, and the way back to its payment page. */
+export function HoldActions({ order }: { order: Order }) {
+  const t = walletTexts();
+  const navigation = useNavigation();
+  const offline = useOffline();
+  const hasLapsed = useHasPassed(order.reservedUntil);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.clock}>
+        <Icon name="clock" color={colors.amber} />
+        <Text color="amber" style={styles.words}>
+          {hasLapsed ? (
+            t.timeIsUp
+          ) : (
+            <>
+              <Countdown until={order.reservedUntil} variant="heading" color="amber" />{" "}
+              {t.leftToPay}
+            </>
+          )}
+        </Text>
+      </View>
+      {!hasLapsed && (
+        <Button
+          small
+          label={t.resume}
+          disabled={offline}
+          onPress={() => navigation.navigate("Payment", { orderId: order.id })}
+          style={styles.resume}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
+  clock: {
+    flexGrow: 1000,
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+  words: { flexShrink: 1, lineHeight: 24 },
+  resume: { flexGrow: 1 },
+});

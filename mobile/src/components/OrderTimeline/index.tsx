@@ -1,0 +1,102 @@
+import { Icon } from "@/components/Icon";
+import { STATUS_LOOKS } from "@/components/StatusChip";
+import { Text } from "@/components/Text";
+import { colors, spacing, tones } from "@/constants/theme";
+import { commonTexts } from "@/i18n/common";
+import { formatDayTime, formatTime } from "@/i18n/format";
+import { ticketTexts } from "@/i18n/ticket";
+import type { Order, OrderStatus, Role } from "@repasse/domain";
+import { StyleSheet, View } from "react-native";
+
+interface Step {
+  label: string;
+  when: string;
+  /** Absent from a step that is still to come. */
+  status?: OrderStatus;
+}
+
+function stepsToCome({ status, reservedUntil, show }: Order, role: Role): Step[] {
+  const t = ticketTexts();
+  const names = commonTexts().status;
+  const paid = { label: names.paid, when: t.by(formatTime(reservedUntil, show.timeZone)) };
+  const delivered = { label: names.delivered, when: t.awaited[role].delivered };
+  const completed = { label: names.completed, when: t.awaited[role].completed };
+  const after: Partial<Record<OrderStatus, Step[]>> = {
+    reserved: [paid, delivered, completed],
+    paid: [delivered, completed],
+    delivered: [completed],
+    disputed: [{ label: t.decision, when: t.byOurTeam }],
+  };
+  return after[status] ?? [];
+}
+
+/** What has happened to an order, and what is still to come for this party. */
+export function OrderTimeline({ order, party }: { order: Order; party: Role }) {
+  const taken = order.timeline.map(({ status, at }): Step => {
+    const when = formatDayTime(at, order.show.timeZone);
+    return { label: commonTexts().status[status], when, status };
+  });
+  const steps = [...taken, ...stepsToCome(order, party)];
+  const current = taken.length - 1;
+
+  return (
+    <View role="list" testID="timeline">
+      {steps.map(({ label, when, status }, index) => {
+        const isLast = index === steps.length - 1;
+        const look = status && index === current ? STATUS_LOOKS[status] : null;
+        const accent = look && { color: tones[look.tone].text };
+        const variant = look ? "label" : "body";
+        return (
+          <View key={label} role="listitem" accessible style={styles.step}>
+            <View style={styles.rail}>
+              {!status ? (
+                <View style={[styles.dot, styles.toCome]} />
+              ) : accent && !isLast ? (
+                <View style={[styles.dot, styles.current, { borderColor: accent.color }]} />
+              ) : (
+                <View style={[styles.dot, { backgroundColor: accent?.color ?? colors.green }]}>
+                  <Icon name={look?.icon ?? "check"} size={12} color={colors.white} />
+                </View>
+              )}
+              {!isLast && <View style={[styles.line, index < current && styles.lineTaken]} />}
+            </View>
+            <View style={[styles.words, !isLast && styles.spaced]}>
+              <Text variant={variant} color={status ? "ink" : "muted"} style={accent}>
+                {label}
+              </Text>
+              <Text variant={variant} color="muted" style={accent}>
+                {when}
+              </Text>
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const DOT = 20;
+
+const styles = StyleSheet.create({
+  step: { flexDirection: "row", gap: spacing.md },
+  rail: { alignItems: "center" },
+  dot: {
+    width: DOT,
+    height: DOT,
+    borderRadius: DOT / 2,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  current: { borderWidth: 6 },
+  toCome: { borderWidth: 2, borderColor: colors.inputBorder },
+  line: { flex: 1, width: 2, backgroundColor: colors.outline },
+  lineTaken: { backgroundColor: colors.green },
+  words: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+  spaced: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,56 @@
+import { CoverArt } from "@/components/CoverArt";
+import { Text } from "@/components/Text";
+import { radii, spacing } from "@/constants/theme";
+import { formatDayTime } from "@/i18n/format";
+import type { Show } from "@repasse/domain";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+interface Props {
+  /** An order or a listing. */
+  of: { eventId: string; show: Show };
+  detail: string;
+  /** Its status chip. */
+  tag: ReactNode;
+  /** False under a larger picture. */
+  thumbnail?: boolean;
+}
+
+/** A show's picture, name and time, with one line about the tickets and a status. */
+export function ShowRow({ of: { eventId, show }, detail, tag, thumbnail = true }: Props) {
+  return (
+    <View style={styles.row}>
+      {thumbnail && <CoverArt eventId={eventId} imageUrl={show.imageUrl} style={styles.picture} />}
+      <View style={styles.words}>
+        <Text variant="subheading" numberOfLines={3}>
+          {show.eventName}
+        </Text>
+        <View style={styles.foot}>
+          <View style={styles.lines}>
+            <Text variant="caption" color="muted">
+              {formatDayTime(show.startsAt, show.timeZone)}
+            </Text>
+            <Text variant="caption" color="muted">
+              {detail}
+            </Text>
+          </View>
+          {tag}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.md },
+  picture: { width: 56, height: 56, borderRadius: radii.control },
+  words: { flex: 1, gap: spacing.xs },
+  foot: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.xs,
+  },
+  lines: { maxWidth: "100%" },
+});
