@@ -79,7 +79,7 @@ export function buildWebApp() {
   const target = { title: "the web app", output: "mobile/dist/web", sources: ["mobile"] };
   return buildIfStale(target, async (folder) => {
     // The web app calls the origin that served it, so the phones' address is kept out.
-    const env = { ...process.env, ...SMALL_BUNDLE_FLAGS, EXPO_NO_DOTENV: "1" };
+    const env = { ...process.env, ...SMALL_BUNDLE_FLAGS, EXPO_NO_DOTENV: "1", WEB_ONLY: "1" };
     await runExpo(["export", "--platform", "web", "--output-dir", folder], {
       env: { ...env, EXPO_PUBLIC_API_URL: undefined },
     });

@@ -3,11 +3,20 @@ import { pathToFileURL } from "node:url";
 import { buildServer, buildWebApp, SERVER_BUNDLE } from "./build.js";
 import { MOBILE, run, runTool, Stop } from "./commands.js";
 import { installWhatIsMissing } from "./install.js";
+import { servePhone } from "./phone.js";
 import { withPostgres } from "./postgres.js";
 
 async function build() {
   await buildServer();
   await buildWebApp();
+}
+
+/** @param {string[]} args */
+async function start(args) {
+  await build();
+  // In this very process, so that no signal or exit code has to be passed on.
+  process.argv = [process.execPath, SERVER_BUNDLE, "demo", ...args];
+  await import(pathToFileURL(SERVER_BUNDLE).href);
 }
 
 /** @param {string[]} projects @param {string[]} args */
@@ -23,13 +32,8 @@ async function testOnPostgres(args) {
 /** @type {Record<string, (args: string[]) => Promise<unknown>>} */
 const TASKS = {
   build,
-
-  async start(args) {
-    await build();
-    // In this very process, so that no signal or exit code has to be passed on.
-    process.argv = [process.execPath, SERVER_BUNDLE, "demo", ...args];
-    await import(pathToFileURL(SERVER_BUNDLE).href);
-  },
+  start,
+  phone: (args) => servePhone(args, start),
 
   async test(filters) {
     const args = filters.length > 0 ? ["--passWithNoTests", ...filters] : [];
@@ -49,6 +53,11 @@ const TASKS = {
   async "test:e2e"(args) {
     await build();
     await vitest(["e2e"], args);
+  },
+
+  async "test:release"(args) {
+    await build();
+    await vitest(["release"], args);
   },
 
   async bench(args) {

@@ -1,22 +1,5 @@
-import { existsSync } from "node:fs";
-import { delimiter, join } from "node:path";
 import axe from "axe-core";
-import { chromium } from "playwright-core";
 import { expect, onTestFinished } from "vitest";
-
-const BROWSER_NAMES = ["chromium", "chromium-browser", "google-chrome"];
-
-function findChromium() {
-  const onPath = (process.env.PATH ?? "")
-    .split(delimiter)
-    .flatMap((folder) => BROWSER_NAMES.map((name) => join(folder, name)));
-  const found = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
-  if (!found) throw new Error("Put Chromium on the PATH, or set CHROMIUM_PATH.");
-  return found;
-}
-
-export const launchChromium = () =>
-  chromium.launch({ executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic"] });
 
 // Chromium logs the API's refusals and a lost connection, both of which the app handles.
 const isExpected = (message) =>

@@ -1,5 +1,6 @@
 import { afterAll } from "vitest";
-import { launchChromium, openPhone } from "./browser";
+import { launchChromium } from "../../scripts/chromium.js";
+import { openPhone } from "./browser";
 import { startDemo } from "./demo";
 
 export * from "./browser";
