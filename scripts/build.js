@@ -83,6 +83,14 @@ export function buildWebApp() {
     await runExpo(["export", "--platform", "web", "--output-dir", folder], {
       env: { ...env, EXPO_PUBLIC_API_URL: undefined },
     });
+    // The payment page is the server's own, and can't know the bundle's hashed names.
+    for (const weight of [400, 600, 700]) {
+      const font = `inter-latin-${weight}-normal.woff2`;
+      fs.cpSync(
+        join(ROOT, "node_modules/@fontsource/inter/files", font),
+        join(folder, "fonts", font),
+      );
+    }
     for (const file of filesUnder(folder).filter((name) => /\.(js|css|html|ttf|ico)$/.test(name))) {
       const content = fs.readFileSync(file);
       fs.writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));

@@ -20,5 +20,6 @@ export async function installWhatIsMissing() {
   if (isInstalled()) return;
   console.log("Installing dependencies. This takes a minute or two.");
   // No dependency needs its install script, and ours would build what tests don't need.
-  await runNpm(["install", "--no-save", "--include=dev", "--ignore-scripts", "--no-audit"]);
+  const quietly = ["--no-audit", "--no-fund", "--loglevel=error"];
+  await runNpm(["install", "--no-save", "--include=dev", "--ignore-scripts", ...quietly]);
 }
