@@ -37,9 +37,7 @@ CREATE TABLE "flags" (
 CREATE TABLE "installation" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"mode" text NOT NULL,
-	"callback_secret" text NOT NULL,
-	"reconciled_until" timestamp (3) with time zone NOT NULL,
-	"reconcile_at" timestamp (3) with time zone NOT NULL
+	"callback_secret" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "listings" (
@@ -117,6 +115,12 @@ CREATE TABLE "payments" (
 	"settled_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reconciliations" (
+	"pass" text PRIMARY KEY NOT NULL,
+	"read_until" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reset_codes" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
@@ -155,6 +159,7 @@ CREATE TABLE "transfer_attempts" (
 	"amount_cents" bigint NOT NULL,
 	"state" text DEFAULT 'open' NOT NULL,
 	"turns" integer DEFAULT 1 NOT NULL,
+	"unanswered_at" timestamp (3) with time zone NOT NULL,
 	"started_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

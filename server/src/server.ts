@@ -3,6 +3,7 @@ import type { Context } from "./context";
 import { claimInstallation } from "./db/installation";
 import { buildApp } from "./http/app";
 import type { Listener } from "./http/listener";
+import { beginReconciling } from "./payments/reconcile";
 import { createWorker, type Worker } from "./sweeps/worker";
 
 interface Extras {
@@ -18,7 +19,8 @@ export async function startServer(
   extras: Extras = {},
 ) {
   const { database, bank, clock, mode, settings } = parts;
-  const { callbackSecret } = await claimInstallation(database.db, mode, clock.now());
+  const { callbackSecret } = await claimInstallation(database.db, mode);
+  await beginReconciling(database.db, clock.now());
   const context: Context = { ...parts, callbackSecret };
   const worker = createWorker(context);
 

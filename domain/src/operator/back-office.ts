@@ -140,6 +140,8 @@ export type ResetCode = z.infer<typeof resetCodeSchema>;
 
 export const auditSchema = z.object({
   problems: z.array(z.object({ check: z.string(), subject: z.string(), message: z.string() })),
+  /** The bank's list has been read up to here. It should be a few minutes ago at most. */
+  reconciledUntil: timestamp,
   /** received = refunded + paid out + fees + held. */
   totals: z.object({
     receivedCents: cents,

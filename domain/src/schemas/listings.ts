@@ -32,6 +32,7 @@ export const ownListingSchema = listingSchema.extend({
   quantitySold: z.int(),
   quantityReserved: z.int(),
   show: showSchema,
+  createdAt: timestamp,
 });
 export type OwnListing = z.infer<typeof ownListingSchema>;
 

@@ -5,11 +5,8 @@ import { only, type Db } from "./database";
 import { installation } from "./schema";
 
 /** Marks a new database as demo or live, and refuses one that is marked as the other. */
-export async function claimInstallation(db: Db, mode: Mode, now: Date) {
-  await db
-    .insert(installation)
-    .values({ mode, callbackSecret: newSecret(), reconciledUntil: now, reconcileAt: now })
-    .onConflictDoNothing();
+export async function claimInstallation(db: Db, mode: Mode) {
+  await db.insert(installation).values({ mode, callbackSecret: newSecret() }).onConflictDoNothing();
   const found = only(await db.select().from(installation));
   if (found.mode !== mode) {
     const command = found.mode === "demo" ? "repasse demo" : "repasse serve";

@@ -31,13 +31,18 @@ import {
 export const moment = () => timestamp({ withTimezone: true, precision: 3 });
 const rowNumber = () => bigint({ mode: "number" }).generatedAlwaysAsIdentity();
 
-/** One row: what this database is for, and how far the bank's statement has been read. */
+/** One row: what this database is for. */
 export const installation = pgTable("installation", {
   id: boolean().primaryKey().default(true),
   mode: text().$type<Mode>().notNull(),
   callbackSecret: text().notNull(),
-  reconciledUntil: moment().notNull(),
-  reconcileAt: moment().notNull(),
+});
+
+/** How far each pass over the bank's list has read, and when it reads again. */
+export const reconciliations = pgTable("reconciliations", {
+  pass: text().$type<"recent" | "late" | "returns">().primaryKey(),
+  readUntil: moment().notNull(),
+  dueAt: moment().notNull(),
 });
 
 export const users = pgTable(
@@ -359,8 +364,10 @@ export const transferAttempts = pgTable(
     pixKey: text(),
     amountCents: bigint({ mode: "number" }).notNull(),
     state: text().$type<"open" | "done" | "failed">().notNull().default("open"),
-    /** How many workers have held it. Only the first knows that no other request is in flight. */
+    /** Counts the workers that have held it. Only the latest may close it as failed. */
     turns: integer().notNull().default(1),
+    /** When the last request went out that got no answer, and so may still reach the bank. */
+    unansweredAt: moment().notNull(),
     startedAt: moment().notNull(),
   },
   (table) => [

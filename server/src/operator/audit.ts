@@ -4,6 +4,7 @@ import { sql, type SQL } from "drizzle-orm";
 import type { Context } from "../context";
 import { only, query } from "../db/database";
 import { literals } from "../db/fragments";
+import { readReconciledUntil } from "../payments/reconcile";
 
 const MAX_PROBLEMS_PER_CHECK = 100;
 
@@ -36,10 +37,19 @@ const CHECKS: Record<string, { message: string; offenders: SQL }> = {
         when not p.accepted or o.status = 'refunded' then t.kind = 'refund'
           and t.recipient_id = o.buyer_id and t.amount_cents + p.returned_cents >= p.amount_cents
           and t.amount_cents <= p.amount_cents
-          and (t.status <> 'paid' or t.amount_cents + p.returned_cents = p.amount_cents)
         when o.status = 'completed' then t.kind = 'payout'
           and t.recipient_id = o.seller_id and t.amount_cents = o.total_cents - o.fee_cents
         else t.id is null end, false)`,
+  },
+  refunded_twice: {
+    message: "More of this Pix went back than came in, and the operator has not closed the case.",
+    offenders: sql`
+      select p.end_to_end_id as id
+      from payments p join transfers t on t.payment_id = p.end_to_end_id
+      where p.returned_cents > 0 and t.kind = 'refund' and t.status = 'paid'
+        and t.amount_cents + p.returned_cents > p.amount_cents
+        and not exists (select from flags
+          where order_id = p.order_id and kind = 'forced_return' and closed_at is not null)`,
   },
   settlement: {
     message:
@@ -91,6 +101,7 @@ export function audit({ database }: Context): Promise<Audit> {
     }
     const sums = only(await query<Omit<Audit["totals"], "heldCents">>(tx, totals));
     const heldCents = sums.receivedCents - sums.refundedCents - sums.paidOutCents - sums.feeCents;
-    return { problems, totals: { ...sums, heldCents } };
+    const reconciledUntil = (await readReconciledUntil(tx)).toISOString();
+    return { problems, reconciledUntil, totals: { ...sums, heldCents } };
   });
 }

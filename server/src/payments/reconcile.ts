@@ -1,16 +1,33 @@
-import { DAY, MINUTE, SECOND, shift } from "@repasse/domain";
-import { lte, sql } from "drizzle-orm";
+import { DAY, HOUR, MINUTE, SECOND, shift } from "@repasse/domain";
+import { and, eq, lte, sql } from "drizzle-orm";
 import type { ReceivedPix } from "../bank/bank";
 import type { Context } from "../context";
-import { installation } from "../db/schema";
+import { only, type Db } from "../db/database";
+import { reconciliations } from "../db/schema";
 import type { Sweep } from "../sweeps/sweep";
 import { findCharges, recordCharge } from "./record";
 
-const INTERVAL = 2 * MINUTE;
-/** A Pix can enter the bank's list late, and the bank's clock is not ours. */
-const OVERLAP = 10 * MINUTE;
-/** Some banks refuse a window of five days or more. */
-const MAX_WINDOW = 4 * DAY;
+type Progress = typeof reconciliations.$inferSelect;
+
+/** Each pass reads on from where it last ended, less its overlap. */
+const PASSES: Record<Progress["pass"], { every: number; overlap: number; withReturns: boolean }> = {
+  recent: { every: 2 * MINUTE, overlap: 10 * MINUTE, withReturns: false },
+  // A bank can list a Pix long after it settled.
+  late: { every: HOUR, overlap: 6 * HOUR, withReturns: false },
+  // The list goes by the time of the Pix, which can be taken back for 90 days.
+  returns: { every: DAY, overlap: 90 * DAY, withReturns: true },
+};
+
+export async function beginReconciling(db: Db, now: Date) {
+  const passes = Object.keys(PASSES) as Progress["pass"][];
+  await db
+    .insert(reconciliations)
+    .values(passes.map((pass) => ({ pass, readUntil: now, dueAt: shift(now, PASSES[pass].every) })))
+    .onConflictDoNothing();
+}
+
+export const readReconciledUntil = async (db: Db) =>
+  only(await db.select().from(reconciliations).where(eq(reconciliations.pass, "recent"))).readUntil;
 
 /** Returns whether every Pix was recorded. One that fails doesn't hold up the others. */
 async function recordPage(context: Context, page: ReceivedPix[]): Promise<boolean> {
@@ -33,34 +50,38 @@ async function recordPage(context: Context, page: ReceivedPix[]): Promise<boolea
   return isWhole;
 }
 
-/** Reads the bank's list on from where it last ended, to find each Pix whose callback never came. */
-export const reconcile: Sweep = {
+/** Finds each payment or return whose callback never came, however long anything was down. */
+export const reconcile: Sweep<Progress> = {
   name: "reconciliation",
   pause: 10 * SECOND,
-  concurrency: 1,
+  concurrency: Object.keys(PASSES).length,
 
-  async claim({ database, clock }) {
+  async claim({ database: { db }, clock }) {
     const now = clock.now();
-    const due = await database.db
-      .update(installation)
-      .set({ reconcileAt: shift(now, INTERVAL) })
-      .where(lte(installation.reconcileAt, now))
-      .returning();
-    return due.map(({ reconciledUntil }) => reconciledUntil.toISOString());
+    const isDue = lte(reconciliations.dueAt, now);
+    const claims = (await db.select().from(reconciliations).where(isDue)).map(({ pass }) =>
+      db
+        .update(reconciliations)
+        .set({ dueAt: shift(now, PASSES[pass].every) })
+        .where(and(eq(reconciliations.pass, pass), isDue))
+        .returning(),
+    );
+    return (await Promise.all(claims)).flat();
   },
 
-  async handle(context, reconciledUntil) {
+  async handle(context, { pass, readUntil }) {
+    const { overlap, withReturns } = PASSES[pass];
     const end = context.clock.now();
     let isWhole = true;
-    for (let from = new Date(reconciledUntil); from < end; from = shift(from, MAX_WINDOW)) {
-      const to = new Date(Math.min(from.getTime() + MAX_WINDOW, end.getTime()));
-      for await (const page of context.bank.listPix(shift(from, -OVERLAP), to)) {
-        isWhole = (await recordPage(context, page)) && isWhole;
-      }
-      if (!isWhole) continue;
-      await context.database.db
-        .update(installation)
-        .set({ reconciledUntil: sql`greatest(${installation.reconciledUntil}, ${to})` });
+    for await (const page of context.bank.listPix(shift(readUntil, -overlap), end, {
+      withReturns,
+    })) {
+      isWhole = (await recordPage(context, page)) && isWhole;
     }
+    if (!isWhole) return;
+    await context.database.db
+      .update(reconciliations)
+      .set({ readUntil: sql`greatest(${reconciliations.readUntil}, ${end})` })
+      .where(eq(reconciliations.pass, pass));
   },
 };

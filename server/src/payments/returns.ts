@@ -51,5 +51,14 @@ export async function recordReturns(context: Context, orderId: string, pix: Rece
       await trimRefund(tx, pix.endToEndId);
     });
   }
-  return { isReturnUnderWay: returns.length > done.length };
+  return { isUnderWay: returns.length > done.length, done };
+}
+
+/** Reads a Pix afresh before its money is passed on, in case the bank has taken it back. */
+export async function checkReturns(
+  context: Context,
+  { orderId, paymentId }: { orderId: string; paymentId: string },
+) {
+  const pix = await context.bank.readPix(paymentId);
+  return pix ? recordReturns(context, orderId, pix) : { isUnderWay: false, done: [] };
 }

@@ -3,15 +3,15 @@ import type { Context } from "../context";
 import type { Sweep } from "./sweep";
 
 /** Runs one sweep in this process. A slow item keeps one slot, and the others go on. */
-export function createRunner(context: Context, sweep: Sweep, stopped: AbortSignal) {
+export function createRunner(context: Context, sweep: Sweep<unknown>, stopped: AbortSignal) {
   const passes = new Set<Promise<void>>();
   const items = new Set<Promise<void>>();
   let handled = 0;
 
-  function track(running: Set<Promise<void>>, work: Promise<void>, id?: string) {
+  function track(running: Set<Promise<void>>, work: Promise<void>, item?: unknown) {
     const tracked = work
       .catch((error: unknown) =>
-        context.log.error({ err: error, sweep: sweep.name, id }, "sweep failed"),
+        context.log.error({ err: error, sweep: sweep.name, item }, "sweep failed"),
       )
       .finally(() => running.delete(tracked));
     running.add(tracked);
@@ -20,15 +20,15 @@ export function createRunner(context: Context, sweep: Sweep, stopped: AbortSigna
 
   async function startAllDue() {
     while (!stopped.aborted) {
-      const ids = await sweep.claim(context);
-      if (ids.length === 0) return;
-      for (const id of ids) {
+      const due = await sweep.claim(context);
+      if (due.length === 0) return;
+      for (const item of due) {
         while (items.size >= sweep.concurrency) await Promise.race(items);
         if (stopped.aborted) return;
         void track(
           items,
-          sweep.handle(context, id).finally(() => handled++),
-          id,
+          sweep.handle(context, item).finally(() => handled++),
+          item,
         );
         // The embedded database never waits for I/O, and would starve requests and timers.
         await setImmediate();

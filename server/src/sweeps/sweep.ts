@@ -4,14 +4,14 @@ import type { Context } from "../context";
 import { query } from "../db/database";
 
 /** Work that falls due by the clock. Its deadlines are in the database, so any process can do it. */
-export interface Sweep {
+export interface Sweep<Item = string> {
   name: string;
   /** How long to rest once nothing is due. */
   pause: number;
   concurrency: number;
-  /** Takes the ids of some due work, for this process alone. */
-  claim(context: Context): Promise<string[]>;
-  handle(context: Context, id: string): Promise<void>;
+  /** Takes some due work, for this process alone. */
+  claim(context: Context): Promise<Item[]>;
+  handle(context: Context, item: Item): Promise<void>;
 }
 
 /** Work that was claimed but not finished, by a crash or a fault, is due again after this. */

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { MINUTE, nextTryAt, SECOND, shift } from "@repasse/domain";
+import { hasPassed, HOUR, MINUTE, nextTryAt, SECOND, shift } from "@repasse/domain";
 import { and, eq, sql } from "drizzle-orm";
 import type { SendResult } from "../bank/bank";
 import type { Context } from "../context";
@@ -12,6 +12,8 @@ export type Attempt = typeof transferAttempts.$inferSelect;
 
 const OUTAGE_PAUSE = 5 * MINUTE;
 const PROCESSING_PAUSE = 30 * SECOND;
+/** How long a request that got no answer is assumed to be able to reach the bank still. */
+const IN_FLIGHT_LIMIT = HOUR;
 
 export const lockTransfer = async (tx: Db, id: string): Promise<TransferRow | undefined> =>
   (await tx.select().from(transfers).where(eq(transfers.id, id)).for("no key update"))[0];
@@ -30,6 +32,7 @@ export const canBeSent = ({ bank }: Context, transfer: TransferRow, pixKey: stri
 
 /** Commits the intent to send. Null if the transfer must wait, or is no longer this worker's. */
 export function openAttempt(context: Context, claimed: TransferRow): Promise<Attempt | null> {
+  const now = context.clock.now();
   return context.database.transaction(async (tx) => {
     // The lock keeps the key from being copied out of an account that is being deleted.
     const { pixKey } = only(
@@ -40,7 +43,7 @@ export function openAttempt(context: Context, claimed: TransferRow): Promise<Att
         .for("share"),
     );
     let transfer = await lockTransfer(tx, claimed.id);
-    if (transfer?.kind === "refund" && (await wasPartlyReturned(tx, transfer))) {
+    if (transfer && (await isOvertaken(tx, transfer))) {
       await trimRefund(tx, transfer.paymentId);
       transfer = await lockTransfer(tx, claimed.id);
     }
@@ -58,7 +61,8 @@ export function openAttempt(context: Context, claimed: TransferRow): Promise<Att
         route: transfer.route,
         pixKey: transfer.route === "key" ? pixKey : null,
         amountCents: transfer.amountCents,
-        startedAt: context.clock.now(),
+        unansweredAt: now,
+        startedAt: now,
       })
       .onConflictDoNothing()
       .returning();
@@ -66,8 +70,12 @@ export function openAttempt(context: Context, claimed: TransferRow): Promise<Att
   });
 }
 
-const wasPartlyReturned = async (tx: Db, { paymentId }: TransferRow) =>
-  (await tx.$count(payments, and(eq(payments.endToEndId, paymentId), sql`returned_cents > 0`))) > 0;
+/** A refund of which some, or all, has already gone back by other means. */
+async function isOvertaken(db: Db, { kind, paymentId, amountCents }: TransferRow) {
+  if (kind !== "refund") return false;
+  const pix = only(await db.select().from(payments).where(eq(payments.endToEndId, paymentId)));
+  return amountCents === 0 || amountCents > pix.amountCents - pix.returnedCents;
+}
 
 /** Takes over an attempt whose outcome nobody has yet learnt. */
 export async function resumeAttempt(db: Db, transferId: string): Promise<Attempt | undefined> {
@@ -75,6 +83,22 @@ export async function resumeAttempt(db: Db, transferId: string): Promise<Attempt
   return (
     await db.update(transferAttempts).set({ turns }).where(isOpenAttemptOf(transferId)).returning()
   )[0];
+}
+
+const markUnanswered = (db: Db, attempt: Attempt, unansweredAt: Date) =>
+  db
+    .update(transferAttempts)
+    .set({ unansweredAt })
+    .where(and(eq(transferAttempts.id, attempt.id), eq(transferAttempts.turns, attempt.turns)))
+    .returning();
+
+/** Commits the intent to send an attempt again. False if it should no longer go out. */
+export function renewAttempt({ database, clock }: Context, attempt: Attempt): Promise<boolean> {
+  return database.transaction(async (tx) => {
+    const transfer = await lockTransfer(tx, attempt.transferId);
+    if (!transfer || transfer.heldAt || (await isOvertaken(tx, transfer))) return false;
+    return (await markUnanswered(tx, attempt, clock.now())).length > 0;
+  });
 }
 
 /** No try is used: the trouble is the bank's or the operator's, not the recipient's. */
@@ -109,8 +133,15 @@ export function blockedReason(result: SendResult): string | undefined {
 
 export async function recordResult(context: Context, attempt: Attempt, result: SendResult) {
   if (result.state === "processing") return postpone(context, attempt.transferId, PROCESSING_PAUSE);
-  // Being turned away says nothing of an earlier request with this id, so a resumed attempt stays.
-  if (result.state === "blocked" && attempt.turns > 1) return postpone(context, attempt.transferId);
+  // Being turned down speaks for that request alone. An earlier one with this id may yet land.
+  const isTurnedDown = result.state === "refused" || result.state === "blocked";
+  const mayYetLand =
+    attempt.turns > 1 &&
+    !hasPassed(shift(attempt.unansweredAt, IN_FLIGHT_LIMIT), context.clock.now());
+  if (isTurnedDown && mayYetLand) {
+    await markUnanswered(context.database.db, attempt, attempt.unansweredAt);
+    return postpone(context, attempt.transferId);
+  }
 
   const isOperatorsFault = blockedReason(result) !== undefined;
   await context.database.transaction(async (tx) => {

@@ -1,12 +1,15 @@
 import { invalid, Refusal } from "@repasse/domain";
 import type { Transfer } from "@repasse/domain/operator";
 import { eq, type SQL } from "drizzle-orm";
+import { BankUnavailable } from "../bank/bank";
 import type { Context } from "../context";
 import { only, type Db } from "../db/database";
 import { violatedUniqueIndex } from "../db/errors";
 import { transferAttempts, transfers, users } from "../db/schema";
 import { found } from "../http/routes";
 import { recordAction } from "../operator/actions";
+import { lowerFlag } from "../operator/flags";
+import { checkReturns } from "../payments/returns";
 import { changeTransfer, isOpenAttemptOf, lockTransfer, type TransferRow } from "./attempts";
 import { trimRefund } from "./ledger";
 
@@ -52,14 +55,29 @@ function actOnTransfer(
   });
 }
 
-/** Stops the automatic tries. Only one operator can take it, so that only one pays it. */
-export const takeTransfer = (context: Context, transferId: string) =>
-  actOnTransfer(context, "take_transfer", transferId, async (tx, transfer, now) => {
-    const isFree = isUnfinished(transfer) && !transfer.heldAt && !transfer.takenAt;
-    if (!isFree || (await isBeingSent(tx, transferId))) throw new Refusal("transfer_not_free");
-    await changeTransfer(tx, transferId, { takenAt: now, dueAt: null, stalledSince: null });
-    await trimRefund(tx, transfer.paymentId);
+/** Null if the bank is out of reach, which is one reason to work by hand. */
+async function lookForReturns(context: Context, transferId: string) {
+  const [transfer] = await context.database.db
+    .select()
+    .from(transfers)
+    .where(eq(transfers.id, transferId));
+  return checkReturns(context, found(transfer)).catch((error: unknown) => {
+    if (error instanceof BankUnavailable) return null;
+    throw error;
   });
+}
+
+/** Stops the automatic tries. Only one operator can take it, so that only one pays it. */
+export async function takeTransfer(context: Context, transferId: string) {
+  const returns = await lookForReturns(context, transferId);
+  return actOnTransfer(context, "take_transfer", transferId, async (tx, transfer, now) => {
+    const isFree =
+      isUnfinished(transfer) && !transfer.heldAt && !transfer.takenAt && !returns?.isUnderWay;
+    if (!isFree || (await isBeingSent(tx, transferId))) throw new Refusal("transfer_not_free");
+    await trimRefund(tx, transfer.paymentId);
+    await changeTransfer(tx, transferId, { takenAt: now, dueAt: null, stalledSince: null });
+  });
+}
 
 function checkTaken(transfer: TransferRow) {
   if (!isUnfinished(transfer)) throw new Refusal("transfer_not_free");
@@ -74,17 +92,43 @@ export const handBackTransfer = (context: Context, transferId: string) =>
       takenAt: null,
       dueAt: transfer.status === "pending" ? now : null,
     });
+    await trimRefund(tx, transfer.paymentId);
   });
 
-export const settleTransfer = (context: Context, transferId: string, endToEndId: string) =>
-  actOnTransfer(context, "settle_transfer", transferId, async (tx, transfer) => {
+const badReference = (message: string) =>
+  invalid({ endToEndId: "invalid" }, { endToEndId: message });
+
+/**
+ * Records a payment made in the bank's own app. An id that starts with D is a return of the Pix
+ * itself, which is on the books as such, so the refund shrinks by it in place of being paid.
+ */
+export async function settleTransfer(context: Context, transferId: string, endToEndId: string) {
+  const isReturn = endToEndId.startsWith("D");
+  const returns = isReturn ? await lookForReturns(context, transferId) : null;
+
+  return actOnTransfer(context, "settle_transfer", transferId, async (tx, transfer, now) => {
     if (transfer.providerRef === endToEndId) return;
     checkTaken(transfer);
-    await changeTransfer(tx, transferId, { status: "paid", providerRef: endToEndId, heldAt: null });
+    if (!isReturn) {
+      return changeTransfer(tx, transferId, {
+        status: "paid",
+        providerRef: endToEndId,
+        heldAt: null,
+      });
+    }
+    const returned = returns?.done.find(({ reference }) => reference === endToEndId);
+    if (transfer.kind !== "refund" || returned?.amountCents !== transfer.amountCents) {
+      throw badReference("The bank shows no finished return with this id and this amount.");
+    }
+    await changeTransfer(tx, transferId, {
+      status: "paid",
+      providerRef: endToEndId,
+      amountCents: 0,
+    });
+    await lowerFlag(tx, "forced_return", transfer.orderId, now);
   }).catch((error: unknown) => {
-    if (!violatedUniqueIndex(error)) throw error;
-    throw invalid(
-      { endToEndId: "invalid" },
-      { endToEndId: "Another transfer was settled with this id." },
-    );
+    throw violatedUniqueIndex(error)
+      ? badReference("Another transfer was settled with this id.")
+      : error;
   });
+}

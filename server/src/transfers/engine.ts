@@ -2,9 +2,9 @@ import { SECOND, shift } from "@repasse/domain";
 import { eq, sql } from "drizzle-orm";
 import { BankUnavailable, type Bank, type SendResult } from "../bank/bank";
 import type { Context } from "../context";
-import { only, query } from "../db/database";
+import { only } from "../db/database";
 import { transfers, users } from "../db/schema";
-import { recordReturns } from "../payments/returns";
+import { checkReturns } from "../payments/returns";
 import { CLAIM_DURATION, type Sweep } from "../sweeps/sweep";
 import {
   blockedReason,
@@ -12,12 +12,17 @@ import {
   openAttempt,
   postpone,
   recordResult,
+  renewAttempt,
   resumeAttempt,
   type Attempt,
   type TransferRow,
 } from "./attempts";
 
 const TRANSFERS_AT_ONCE = 4;
+const WITHHELD: SendResult = {
+  state: "blocked",
+  reason: "not sent again: held, returned or unkeyed",
+};
 
 /** Refunds and payouts differ only in these two calls. */
 function callsFor(
@@ -30,73 +35,81 @@ function callsFor(
     return { send: () => bank.sendRefund(refund), read: () => bank.readRefund(refund) };
   }
   return {
-    // The key is erased with its account. The bank has no such attempt, so it ends unsent.
-    send: async (): Promise<SendResult> =>
-      pixKey ? bank.sendPayout({ id, pixKey, amountCents }) : { state: "failed" },
+    // The key is erased with its account.
+    send: async () => (pixKey ? bank.sendPayout({ id, pixKey, amountCents }) : WITHHELD),
     read: () => bank.readPayout(id),
   };
 }
 
-/** Reads the Pix afresh before passing its money on, in case the bank has taken it back. */
-async function beginAttempt(context: Context, transfer: TransferRow, pixKey: string | null) {
-  const pix =
-    canBeSent(context, transfer, pixKey) && (await context.bank.readPix(transfer.paymentId));
-  if (pix && (await recordReturns(context, transfer.orderId, pix)).isReturnUnderWay) {
+async function sendAndAsk({ send, read }: ReturnType<typeof callsFor>): Promise<SendResult> {
+  const answer = await send();
+  return answer.state === "processing" ? ((await read()) ?? answer) : answer;
+}
+
+async function beginAttempt(context: Context, transfer: TransferRow) {
+  const { pixKey } = only(
+    await context.database.db
+      .select({ pixKey: users.pixKey })
+      .from(users)
+      .where(eq(users.id, transfer.recipientId)),
+  );
+  if (canBeSent(context, transfer, pixKey) && (await checkReturns(context, transfer)).isUnderWay) {
     await postpone(context, transfer.id);
     return null;
   }
   return openAttempt(context, transfer);
 }
 
-async function advance(context: Context, transferId: string) {
-  const { db } = context.database;
-  const { transfer, pixKey } = only(
-    await db
-      .select({ transfer: transfers, pixKey: users.pixKey })
-      .from(transfers)
-      .innerJoin(users, eq(users.id, transfers.recipientId))
-      .where(eq(transfers.id, transferId)),
-  );
-  const resumed = await resumeAttempt(db, transferId);
-  const attempt = resumed ?? (await beginAttempt(context, transfer, pixKey));
-  if (!attempt) return;
+/** An attempt of unknown outcome is looked up, and sent again, with the same id, only if absent. */
+async function settleUnknown(
+  context: Context,
+  transfer: TransferRow,
+  attempt: Attempt,
+): Promise<SendResult> {
+  const calls = callsFor(context.bank, transfer, attempt);
+  const known = await calls.read();
+  if (known) return known;
+  const { isUnderWay } = await checkReturns(context, transfer);
+  return !isUnderWay && (await renewAttempt(context, attempt)) ? sendAndAsk(calls) : WITHHELD;
+}
 
-  // An attempt of unknown outcome is looked up, and sent again, with the same id, only if absent.
-  const { send, read } = callsFor(context.bank, transfer, attempt);
-  const known = resumed && (await read());
-  const answer = known ?? (await send());
-  const result = (!known && answer.state === "processing" && (await read())) || answer;
+async function advance(context: Context, transfer: TransferRow) {
+  const resumed = await resumeAttempt(context.database.db, transfer.id);
+  const attempt = resumed ?? (await beginAttempt(context, transfer));
+  if (!attempt) return;
+  const result = resumed
+    ? await settleUnknown(context, transfer, attempt)
+    : await sendAndAsk(callsFor(context.bank, transfer, attempt));
   const reason = blockedReason(result);
-  if (reason) context.log.warn({ transferId, reason }, "transfer blocked");
+  if (reason) context.log.warn({ transferId: transfer.id, reason }, "transfer blocked");
   await recordResult(context, attempt, result);
 }
 
-export const sendTransfers: Sweep = {
+export const sendTransfers: Sweep<TransferRow> = {
   name: "transfers",
   pause: SECOND,
   concurrency: TRANSFERS_AT_ONCE,
 
-  async claim({ database, clock }) {
+  claim({ database, clock }) {
     const now = clock.now();
-    const claimed = await query<{ id: string }>(
-      database.db,
-      sql`
-        update transfers set due_at = ${shift(now, CLAIM_DURATION)}
-        where id = any (array(
-          select id from transfers where due_at <= ${now} and status = 'pending'
-          order by due_at limit ${sql.raw(String(2 * TRANSFERS_AT_ONCE))} for no key update skip locked))
-        returning id`,
-    );
-    return claimed.map(({ id }) => id);
+    return database.db
+      .update(transfers)
+      .set({ dueAt: shift(now, CLAIM_DURATION) })
+      .where(
+        sql`id = any (array(
+          select id from transfers where due_at <= ${now} and status = 'pending' order by due_at
+          limit ${sql.raw(String(2 * TRANSFERS_AT_ONCE))} for no key update skip locked))`,
+      )
+      .returning();
   },
 
-  async handle(context, transferId) {
+  async handle(context, transfer) {
     try {
-      await advance(context, transferId);
+      await advance(context, transfer);
     } catch (error) {
       if (!(error instanceof BankUnavailable)) throw error;
-      context.log.warn({ err: error, transferId }, "transfer postponed");
-      await postpone(context, transferId);
+      context.log.warn({ err: error, transferId: transfer.id }, "transfer postponed");
+      await postpone(context, transfer.id);
     }
   },
 };

@@ -48,10 +48,13 @@ export async function restartTransfers(tx: Db, userId: string, now: Date) {
     where ${unfinished(sql`recipient_id = ${userId} and route = 'key' and taken_at is null`)}`);
 }
 
-export const hasOpenAttempt = sql`exists (
+const hasOpenAttempt = sql`exists (
   select from transfer_attempts a where a.transfer_id = t.id and a.state = 'open')`;
 
-/** Takes off a refund what has gone back by other means. With nothing left, it is paid. */
+/**
+ * Takes off a refund what has gone back by other means. With nothing left, it is paid. One that the
+ * bank or the operator may be paying at this moment is left as it is.
+ */
 export async function trimRefund(tx: Db, paymentId: string) {
   // Locked first, so that the next statement sees any attempt that was being opened.
   await tx.execute(
@@ -63,5 +66,5 @@ export async function trimRefund(tx: Db, paymentId: string) {
       due_at = case when p.returned_cents < p.amount_cents then t.due_at end
     from payments p
     where t.payment_id = ${paymentId} and p.end_to_end_id = t.payment_id and t.kind = 'refund'
-      and t.status in ('pending', 'failed') and not ${hasOpenAttempt}`);
+      and t.status in ('pending', 'failed') and t.taken_at is null and not ${hasOpenAttempt}`);
 }

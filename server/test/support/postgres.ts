@@ -11,6 +11,22 @@ export async function runSql(url, text, values?) {
   }
 }
 
+export const countLockWaits = async (url) =>
+  (
+    await runSql(
+      url,
+      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+    )
+  ).length;
+
+/** Locks every listing until the returned function is called. */
+export async function lockListings(url) {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query("begin; select from listings for update");
+  return () => client.end();
+}
+
 /** A new, empty database on the server that TEST_DATABASE_URL names. */
 export async function createPostgresDatabase() {
   const serverUrl = process.env.TEST_DATABASE_URL;

@@ -1,0 +1,124 @@
+import { afterEach, expect, test } from "vitest";
+import { HOUR, MINUTE, ok, outcome, PASSWORD } from "../support/client";
+import { useTwoServers } from "../support/process";
+import { race } from "../support/race";
+import { rounds } from "../support/rounds";
+
+const api = useTwoServers();
+
+// The audit finds a deleted account's open orders, listings, pending payouts and sessions.
+afterEach(async () => {
+  await api.expectBooksToBalance();
+  await api.advance(15 * MINUTE);
+  await api.expectBooksToBalance();
+  const leftovers = await api.sql(`
+    select id from users u where deleted_at is not null and (
+      num_nonnulls(name, email, phone, instagram, pix_key, password_hash) > 0
+      or exists (select from transfers t join transfer_attempts a on a.transfer_id = t.id
+        where t.recipient_id = u.id and a.pix_key is not null))`);
+  expect(leftovers).toEqual([]);
+  expect(api.loggedErrors()).toEqual([]);
+});
+
+async function eachRound(play) {
+  for (let round = 0; round < rounds(26, 260); round++) await play(round, await api.market());
+}
+
+const deleting = (user) => () => user.delete("/me");
+
+test.each(["buyer", "seller"])("the %s's deletion against a payment", (role) =>
+  eachRound(async (round, market) => {
+    const order = await api.orderIn("reserved", market);
+    const [deleted] = await race(round, deleting(market[role]), () =>
+      ok(api.pay(order, { force: true })),
+    );
+    await api.advance(0);
+    expect([
+      [204, "cancelled", "payment 33000", "refund 33000"],
+      ["order_paid", "paid", "payment 33000"],
+    ]).toContainEqual([
+      outcome(deleted),
+      (await api.order(order)).status,
+      ...(await api.movements(order)),
+    ]);
+  }),
+);
+
+test.each([
+  ["buyer", "unauthorized"],
+  ["seller", "quantity_gone"],
+])("the %s's deletion against a reservation", (role, refusal) =>
+  eachRound(async (round, market) => {
+    const reserve = () => api.tryReserving(market.buyer, market.listing);
+    const [deleted, reserved] = await race(round, deleting(market[role]), reserve);
+    expect(outcome(deleted)).toBe(204);
+    expect([201, refusal]).toContain(outcome(reserved));
+    if (reserved.status === 201) expect((await api.order(reserved.body)).status).toBe("cancelled");
+  }),
+);
+
+test("deletion against a new listing", () =>
+  eachRound(async (round, { seller, event }) => {
+    const [deleted, listed] = await race(round, deleting(seller), () =>
+      api.tryListing(seller, event),
+    );
+    expect([
+      [204, 201],
+      [204, "unauthorized"],
+    ]).toContainEqual([outcome(deleted), outcome(listed)]);
+    expect(await api.all(api.anyone, `/events/${event.id}/listings`)).toEqual([]);
+  }));
+
+test("deletion against a profile edit", () =>
+  eachRound(async (round, { buyer }) => {
+    const edit =
+      round % 2
+        ? { instagram: "back.again" }
+        : { email: `new-${buyer.email}`, currentPassword: PASSWORD };
+    const [deleted, edited] = await race(round, deleting(buyer), () => buyer.patch("/me", edit));
+    expect([
+      [204, 200],
+      [204, "unauthorized"],
+    ]).toContainEqual([outcome(deleted), outcome(edited)]);
+  }));
+
+test("deletion against a lapsing hold, which revives nothing", () =>
+  eachRound(async (round, market) => {
+    await api.orderIn("reserved", market, { qty: 3 });
+    const [deleted] = await race(round, deleting(market.seller), () => api.advance(15 * MINUTE));
+    expect([
+      outcome(deleted),
+      outcome(await api.anyone.get(`/listings/${market.listing.id}`)),
+    ]).toEqual([204, "not_found"]);
+  }));
+
+test("two users who hold each other's tickets, deleting at once", () =>
+  eachRound(async (round, { buyer, seller, listing, event }) => {
+    await ok(api.tryReserving(buyer, listing));
+    await ok(api.tryReserving(seller, await api.list(buyer, event)));
+    expect((await race(round, deleting(buyer), deleting(seller))).map(outcome)).toEqual([204, 204]);
+  }));
+
+test("deletion against a failed payout's restart", async () => {
+  const sales = [];
+  await eachRound(async (_, market) =>
+    sales.push({ ...market, order: await api.orderIn("delivered", market) }),
+  );
+  await api.faults({ refuseKeys: sales.map(({ seller }) => seller.pixKey) });
+  for (const { buyer, order } of sales) await ok(buyer.post(`/orders/${order.id}/confirm`));
+  for (const wait of [0, 10 * MINUTE, HOUR, 6 * HOUR]) await api.advance(wait);
+
+  for (const [round, { seller, order }] of sales.entries()) {
+    const key = { pixKeyType: "email", pixKey: seller.pixKey, currentPassword: PASSWORD };
+    // Saving a key first checks a password, so the deletion checks one too, to arrive with it.
+    const deleteSlowly = () =>
+      api.anyone.post("/auth/login", { email: seller.email, password: "x" }).then(deleting(seller));
+    const [deleted, saved] = await race(round, deleteSlowly, () =>
+      seller.put("/payout-settings", key),
+    );
+    expect([
+      [204, "unauthorized", "failed"],
+      ["payout_pending", 200, "pending"],
+    ]).toContainEqual([outcome(deleted), outcome(saved), (await api.order(order)).payoutStatus]);
+  }
+});

@@ -1,0 +1,62 @@
+import { cp, mkdtemp, readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { afterAll, describe, expect, test } from "vitest";
+import { outcome, times } from "../support/client";
+import { countLockWaits, lockListings } from "../support/postgres";
+import { useTwoServers } from "../support/process";
+
+const ROOT = join(import.meta.dirname, "../../..");
+const GUARD = "and quantity_reserved + quantity_sold + ${order.qty} <= quantity_total";
+
+/** The listing stays locked until more buyers than there are tickets have seen them on offer. */
+async function raceForTenTickets(api) {
+  const { listing, seller } = await api.market({ quantityTotal: 10 });
+  const buyers = await times(200, () => api.signUp());
+  const unlock = await lockListings(api.cluster.database.url);
+  const replies = Promise.all(buyers.map((buyer) => api.tryReserving(buyer, listing, { qty: 1 })));
+  await expect
+    .poll(() => countLockWaits(api.cluster.database.url), { timeout: 30_000 })
+    .toBeGreaterThan(10);
+  await unlock();
+  const outcomes = (await replies).map(outcome);
+  return {
+    outcomes,
+    held: outcomes.filter((result) => result === 201).length,
+    stock: await api.stock(seller, listing),
+  };
+}
+
+describe("200 buyers race for 10 tickets", () => {
+  const api = useTwoServers();
+
+  test("exactly 10 are held", async () => {
+    const { outcomes, held, stock } = await raceForTenTickets(api);
+    expect(held).toBe(10);
+    expect(new Set(outcomes)).toEqual(new Set([201, "quantity_gone"]));
+    expect(stock).toMatchObject({ status: "sold_out", quantityReserved: 10 });
+    expect(api.loggedErrors()).toEqual([]);
+    await api.expectBooksToBalance();
+  });
+});
+
+describe("control: the same race, on a build without the guard", () => {
+  let folder;
+  afterAll(() => rm(folder, { recursive: true }));
+
+  const api = useTwoServers(async () => {
+    // Two folders below the root, like the real build, so that it finds the migrations.
+    folder = await mkdtemp(join(ROOT, "node_modules/.unguarded-"));
+    await cp(join(ROOT, "server/dist"), folder, { recursive: true });
+    for (const file of await readdir(folder)) {
+      const path = join(folder, file);
+      await writeFile(path, (await readFile(path, "utf8")).replace(GUARD, ""));
+    }
+    await writeFile(join(folder, "package.json"), '{ "type": "module" }');
+    return join(folder, "cli.js");
+  });
+
+  test("sells more than 10, once the database's constraint is dropped too", async () => {
+    await api.sql("alter table listings drop constraint listings_never_oversold");
+    expect((await raceForTenTickets(api)).held).toBeGreaterThan(10);
+  });
+});
