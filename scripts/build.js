@@ -2,17 +2,18 @@ import { createHash } from "node:crypto";
 import * as fs from "node:fs";
 import { dirname, join, relative } from "node:path";
 import { brotliCompressSync, gzipSync } from "node:zlib";
-import { readJson, ROOT, runExpo } from "./commands.js";
+import { MOBILE, readJson, ROOT, runExpo } from "./commands.js";
 
 const STAMP = ".sources";
-const NOT_SOURCE = /^(node_modules|dist|test|ios|android|\..*)$/;
-const SHARED_SOURCES = ["domain", "package-lock.json", "scripts/build.js"];
+const SHARED_SOURCES = ["domain/src", "package-lock.json", "scripts/build.js"];
 
-/** @param {string} path @returns {string[]} */
+/** @param {string} path */
 export function filesUnder(path) {
-  if (!fs.statSync(path).isDirectory()) return [path];
-  const names = fs.readdirSync(path).filter((name) => !NOT_SOURCE.test(name));
-  return names.sort().flatMap((name) => filesUnder(join(path, name)));
+  if (fs.statSync(path).isFile()) return [path];
+  return fs
+    .readdirSync(path, { recursive: true, withFileTypes: true })
+    .flatMap((entry) => (entry.isFile() ? [join(entry.parentPath, entry.name)] : []))
+    .sort();
 }
 
 /** By content, since a checkout or a copy changes files' times. @param {string[]} sources */
@@ -70,13 +71,17 @@ export function buildServer() {
   });
 }
 
-export const SMALL_BUNDLE_FLAGS = {
+const SMALL_BUNDLE_FLAGS = {
   EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1",
   EXPO_UNSTABLE_TREE_SHAKING: "1",
 };
 
 export function buildWebApp() {
-  const target = { title: "the web app", output: "mobile/dist/web", sources: ["mobile"] };
+  const sources = fs
+    .readdirSync(MOBILE)
+    .filter((name) => !/^(node_modules|dist|test|ios|android|jest\..*|\..*)$/.test(name))
+    .map((name) => `mobile/${name}`);
+  const target = { title: "the web app (a minute or two)", output: "mobile/dist/web", sources };
   return buildIfStale(target, async (folder) => {
     // The web app calls the origin that served it, so the phones' address is kept out.
     const env = { ...process.env, ...SMALL_BUNDLE_FLAGS, EXPO_NO_DOTENV: "1", WEB_ONLY: "1" };

@@ -158,8 +158,12 @@ test("a reset code opens the account", async () => {
   expect((await ok(reset)).user.email).toBe(email);
 });
 
-test("the audit fails when the stock does not add up", async () => {
+test("the audit fails when the bank is not being read, or the stock does not add up", async () => {
   expect(await operator(["audit"])).toEqual(success("The stock and the money add up."));
+  await server.faults({ down: true });
+  await server.advance(DAY);
+  expect(await operator(["audit"])).toMatchObject(failure("the bank has not been read lately"));
+
   const { listing } = await server.market();
   await server.sql(`update listings set quantity_sold = 1 where id = '${listing.id}'`);
   const audit = await operator(["audit"]);

@@ -1,4 +1,10 @@
-import { errorSchema, MAX_PAGE_SIZE, pageOf, type ErrorBody } from "@repasse/domain";
+import {
+  errorSchema,
+  MAX_PAGE_SIZE,
+  pageOf,
+  SERVER_TIME_HEADER,
+  type ErrorBody,
+} from "@repasse/domain";
 import type { z } from "zod";
 import { liveSettingsSchema } from "../../settings";
 import { StartupError } from "../../startup-error";
@@ -44,6 +50,7 @@ export const route = (parts: TemplateStringsArray, ...ids: string[]) =>
 
 export function connect(address: string, env: NodeJS.ProcessEnv) {
   const { origin, token } = readAccess(address, env.OPERATOR_TOKEN);
+  let serverTime = new Date();
 
   async function call<Reply>(
     method: "GET" | "POST" | "PUT",
@@ -62,6 +69,7 @@ export function connect(address: string, env: NodeJS.ProcessEnv) {
         "Check that the server is running, or name it with --url.",
       );
     });
+    serverTime = new Date(reply.headers.get(SERVER_TIME_HEADER) ?? serverTime);
     const content: unknown = await reply.json().catch(() => undefined);
     const success = schema.safeParse(content);
     if (reply.ok && success.success) return success.data;
@@ -89,7 +97,7 @@ export function connect(address: string, env: NodeJS.ProcessEnv) {
     return items.slice(0, most);
   }
 
-  return { origin, call, list };
+  return { call, list, now: () => serverTime };
 }
 
 export type Client = ReturnType<typeof connect>;

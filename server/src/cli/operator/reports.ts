@@ -1,3 +1,4 @@
+import { hasPassed, MINUTE, shift } from "@repasse/domain";
 import {
   ATTENTION_KINDS,
   attentionItemSchema,
@@ -8,6 +9,8 @@ import {
 } from "@repasse/domain/operator";
 import { CommandError, type Client } from "./client";
 import { counted, money, printDetails, printTable, say, time } from "./output";
+
+const LONGEST_NORMAL_LAG = 10 * MINUTE;
 
 const BY_HAND = "`take` it, pay it, and `settle` it";
 
@@ -65,13 +68,14 @@ export async function showActions(client: Client, most: number) {
 }
 
 export async function showAudit(client: Client) {
-  const { problems, totals } = await client.call("GET", "/audit", auditSchema);
+  const { problems, totals, reconciledUntil } = await client.call("GET", "/audit", auditSchema);
   printDetails({
     Received: money(totals.receivedCents),
     Refunded: money(totals.refundedCents),
     "Paid out": money(totals.paidOutCents),
     "Fees earned": money(totals.feeCents),
     "Still held": money(totals.heldCents),
+    "Bank read up to": time(reconciledUntil),
   });
   printTable(
     "Problems",
@@ -83,6 +87,12 @@ export async function showAudit(client: Client) {
   );
   if (problems.length > 0) {
     throw new CommandError(`The audit found ${counted(problems.length, "problem")}.`);
+  }
+  if (hasPassed(shift(reconciledUntil, LONGEST_NORMAL_LAG), client.now())) {
+    throw new CommandError(
+      "The books add up, but the bank has not been read lately, so payments may be missing.",
+      "Run `repasse check-bank`, and see the server's log.",
+    );
   }
   say("The stock and the money add up.");
 }
