@@ -53,8 +53,8 @@ export const deletionTexts = defineTexts({
     erased: [
       "Your name, e-mail and mobile number",
       "Your Instagram handle and Pix key",
-      "Your password, and sign-in on every device",
-      "Your orders' delivery e-mails, notes and reports",
+      "Your password and every sign-in",
+      "Delivery e-mails, notes and reports",
     ],
     keptTitle: "What is kept",
     kept: "Amounts, dates and bank references of past orders, without your personal details, so that the other fan's records and our books still add up",
@@ -131,8 +131,8 @@ export const deletionTexts = defineTexts({
     erased: [
       "Seu nome, e-mail e celular",
       "Seu Instagram e sua chave Pix",
-      "Sua senha e o acesso em todos os aparelhos",
-      "E-mails de entrega, observações e relatos dos seus pedidos",
+      "Sua senha e todos os acessos",
+      "E-mails de entrega, notas e relatos",
     ],
     keptTitle: "O que fica guardado",
     kept: "Valores, datas e referências bancárias de pedidos antigos, sem seus dados pessoais, para que o histórico do outro fã e a nossa contabilidade continuem certos",

@@ -7,14 +7,14 @@ import { parseStored, withoutStorage } from "@/lib/stored";
 
 const STORAGE_KEY = "repasse.server";
 const serverSchema = z.object({ offset: z.number(), isDemo: z.boolean() });
-const UNHEARD = { offset: 0, isDemo: false };
+const UNHEARD: { offset: number; isDemo?: boolean } = { offset: 0 };
 
 /** What every reply says of the server: how far ahead its clock is, and if its money is real. */
 const useServer = create(() => UNHEARD);
 
 export async function restoreClock() {
   const stored = await AsyncStorage.getItem(STORAGE_KEY).catch(withoutStorage);
-  useServer.setState(parseStored(serverSchema, stored) ?? UNHEARD);
+  useServer.setState(parseStored(serverSchema, stored) ?? UNHEARD, true);
 }
 
 export function noteReply({ serverTime, mode }: { serverTime: Date; mode: Mode }) {
@@ -26,6 +26,7 @@ export function noteReply({ serverTime, mode }: { serverTime: Date; mode: Mode }
   AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(heard)).catch(withoutStorage);
 }
 
+/** Undefined until the server has first answered. */
 export const useIsDemo = () => useServer((server) => server.isDemo);
 
 /** The server's time, whatever the phone's clock says. */

@@ -1,5 +1,20 @@
-import type { ReactNode } from "react";
-import { Platform, ScrollView, StyleSheet, View } from "react-native";
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from "react";
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from "react-native";
 import { colors, radii, sizes, spacing } from "@/constants/theme";
 import { Icon, type IconName } from "../Icon";
 import { Text } from "../Text";
@@ -19,10 +34,24 @@ interface Props {
 export const chosenState = (selected: boolean | undefined) =>
   Platform.OS === "web" ? { "aria-pressed": selected } : { "aria-selected": selected };
 
+/** Scrolls a chip's row to it. */
+const Reveal = createContext<((chip: LayoutRectangle) => void) | null>(null);
+
 export function Chip({ label, selected, icon, ...props }: Props) {
   const color = selected ? "white" : props.disabled ? "muted" : "purple";
+  const reveal = use(Reveal);
+  const [place, setPlace] = useState<LayoutRectangle>();
+  useEffect(() => {
+    if (selected && place) reveal?.(place);
+  }, [selected, place, reveal]);
+
   return (
-    <Touchable {...props} {...chosenState(selected)} style={styles.target}>
+    <Touchable
+      {...props}
+      {...chosenState(selected)}
+      onLayout={({ nativeEvent }) => setPlace(nativeEvent.layout)}
+      style={styles.target}
+    >
       <View style={[styles.chip, props.disabled && styles.disabled, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={colors[color]} />}
         <Text variant="label" color={color} style={styles.label}>
@@ -35,6 +64,14 @@ export function Chip({ label, selected, icon, ...props }: Props) {
 
 /** Wraps onto more lines, or scrolls sideways from one edge of the screen to the other. */
 export function ChipRow(props: { label: string; wrap?: boolean; children: ReactNode }) {
+  const scroller = useRef<ScrollView>(null);
+  const visibleWidth = Math.min(useWindowDimensions().width, sizes.column) - 2 * spacing.lg;
+  const centre = useCallback(
+    ({ x, width }: LayoutRectangle) =>
+      scroller.current?.scrollTo({ x: Math.max(0, x - Math.max(0, visibleWidth - width) / 2) }),
+    [visibleWidth],
+  );
+
   const chips = (
     <View role="group" aria-label={props.label} style={[styles.row, props.wrap && styles.wrap]}>
       {props.children}
@@ -43,13 +80,14 @@ export function ChipRow(props: { label: string; wrap?: boolean; children: ReactN
   if (props.wrap) return chips;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.gutters}
     >
-      {chips}
+      <Reveal value={centre}>{chips}</Reveal>
     </ScrollView>
   );
 }

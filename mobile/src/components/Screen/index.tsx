@@ -6,7 +6,8 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { backdrop, colors, sizes, spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
-import type { Read } from "@/lib/cache/useRead";
+import { queries } from "@/lib/cache/queries";
+import { useRead, type Read } from "@/lib/cache/useRead";
 import { useIsDemo } from "@/stores/clock";
 import { useOffline } from "@/stores/connection";
 import { ScreenTitle } from "../ScreenTitle";
@@ -40,6 +41,8 @@ export function Screen({ scrollRef, children, ...props }: Props) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isDemo = useIsDemo();
+  // A first visit to a screen that reads nothing must still learn whether the money is real.
+  useRead(isDemo === undefined && !read ? queries.support() : null);
   const offline = useOffline();
   const isStale = Boolean(read?.error) && read?.savedAt !== undefined;
   const foot = Math.max(insets.bottom, spacing.lg);

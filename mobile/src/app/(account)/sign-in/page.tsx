@@ -40,8 +40,8 @@ export function SignInForm({ resume }: { resume?: true }) {
 
   return (
     <Screen dark leading="back" shortcuts="help">
-      <TicketFan />
       <View style={styles.welcome}>
+        <TicketFan />
         <Text variant="title" color="white" center>
           {t.headline}
         </Text>
@@ -49,7 +49,7 @@ export function SignInForm({ resume }: { resume?: true }) {
           {resume ? t.resumeInvitation : t.invitation}
         </Text>
       </View>
-      <Sheet>
+      <Sheet style={styles.sheet}>
         <Text variant="heading" heading={1}>
           {screens.SignIn}
         </Text>
@@ -88,6 +88,7 @@ export function SignInForm({ resume }: { resume?: true }) {
 }
 
 const styles = StyleSheet.create({
-  welcome: { gap: spacing.xs, marginBottom: spacing.sm },
+  welcome: { flexGrow: 1, justifyContent: "center", gap: spacing.xs, marginBottom: spacing.md },
+  sheet: { flexGrow: 0, paddingVertical: spacing.xl },
   newcomers: { gap: spacing.md, marginTop: -spacing.sm },
 });
