@@ -99,7 +99,7 @@ describe("Wallet", () => {
     expect(screen.getByLabelText("Step 3 of 3: Payment")).toBeOnTheScreen();
   });
 
-  it("says that it didn't load, and tries again", async () => {
+  it("keeps its stored orders when the server fails", async () => {
     const { ana, listing } = await market();
     await buy(ana, listing);
     await launch({ as: ana });
@@ -180,6 +180,16 @@ describe("Order Detail", () => {
     await see(explanation);
     const offered = screen.getAllByRole("button", { name: /^(?!Back|Wallet|Account|Flip)\w/ });
     expect(offered.map((one) => within(one).getByText(/\w/).props.children)).toEqual(actions);
+  });
+
+  it("tells of a ticket still undelivered at the show, then of its refund", async () => {
+    await openOrder("paid");
+    await see(/check back here/);
+    await pass(11 * DAY);
+    await see(/The show has started with no delivery/);
+    await pass(3 * DAY);
+    await see("The seller never delivered the ticket.");
+    expect(button("See other tickets")).toBeNull();
   });
 
   it("speaks Portuguese", async () => {

@@ -6,7 +6,7 @@ export const purchaseTexts = defineTexts({
   en: {
     causes: {
       reservation: "These tickets are held for you. If time runs out, they go back on sale.",
-      payment: "Payment confirmed. The seller will send the ticket by e-mail, to",
+      payment: "Payment confirmed. The seller is to e-mail the ticket before the show, to",
       delivery: "The ticket itself comes by e-mail, to",
       confirmation: "You confirmed that the ticket arrived at",
       no_report: "No problem was reported within 72 h. The ticket was sent to",
@@ -26,6 +26,7 @@ export const purchaseTexts = defineTexts({
     notCharged: "You weren't charged.",
     checkBack:
       "We send no notices, so check back here: once it's delivered, you have 72 h to report a problem.",
+    overdue: "The show has started with no delivery, so our team is reviewing this order.",
     refundIfUndelivered: ["Not delivered by", "? You get a full refund."],
     reportBy: ["Report a problem by", ". After that, the order completes by itself."],
     reportClosed: "The 72 h to report a problem are over, so the order is being completed.",
@@ -48,7 +49,7 @@ export const purchaseTexts = defineTexts({
   "pt-BR": {
     causes: {
       reservation: "Os ingressos estão reservados para você. Se o prazo acabar, voltam à venda.",
-      payment: "Pagamento confirmado. O vendedor vai enviar o ingresso por e-mail, para",
+      payment: "Pagamento confirmado. O vendedor deve enviar o ingresso antes do show, para",
       delivery: "O ingresso em si chega por e-mail, em",
       confirmation: "Você confirmou que o ingresso chegou em",
       no_report: "Nenhum problema foi relatado em 72 h. O ingresso foi enviado para",
@@ -68,6 +69,7 @@ export const purchaseTexts = defineTexts({
     notCharged: "Nada foi cobrado.",
     checkBack:
       "Não enviamos avisos, então volte aqui: após a entrega, você tem 72 h para relatar um problema.",
+    overdue: "O show começou sem a entrega, e nossa equipe está analisando este pedido.",
     refundIfUndelivered: ["Sem entrega até", "? Você recebe tudo de volta."],
     reportBy: ["Relate um problema até", ". Depois disso, o pedido é concluído sozinho."],
     reportClosed: "As 72 h para relatar um problema acabaram, e o pedido está sendo concluído.",

@@ -21,7 +21,6 @@ export const sellTexts = defineTexts({
     each: "each",
 
     whichShow: "Which show are your tickets for?",
-    search: "Search by show or city",
     noShows: "No show found",
     noShowsMessage: "Only shows on sale at Repasse can be listed. Try another name or city.",
     changeShow: "Change show",
@@ -40,6 +39,7 @@ export const sellTexts = defineTexts({
     ifAllSell: (count: number) => (count === 1 ? "for 1 ticket" : `if all ${count} sell`),
     paidWhen: "You're paid by Pix when the buyer confirms, or 72 h after you deliver.",
     ordersKeepPrice: "A new price doesn't change orders already made.",
+    choicesMissing: "Choose the date, sector and type above.",
     publish: "Publish listing",
     published: "Your listing is on sale.",
     saved: "Listing saved.",
@@ -86,7 +86,6 @@ export const sellTexts = defineTexts({
     each: "cada",
 
     whichShow: "Para qual show são seus ingressos?",
-    search: "Buscar por show ou cidade",
     noShows: "Nenhum show encontrado",
     noShowsMessage: "Só é possível anunciar shows à venda no Repasse. Tente outro nome ou cidade.",
     changeShow: "Trocar de show",
@@ -105,6 +104,7 @@ export const sellTexts = defineTexts({
     ifAllSell: (count) => (count === 1 ? "por 1 ingresso" : `se vender os ${count}`),
     paidWhen: "Você recebe por Pix quando o comprador confirmar, ou 72 h após a entrega.",
     ordersKeepPrice: "Um novo preço não muda os pedidos já feitos.",
+    choicesMissing: "Escolha acima a data, o setor e o tipo.",
     publish: "Publicar anúncio",
     published: "Seu anúncio está à venda.",
     saved: "Anúncio salvo.",

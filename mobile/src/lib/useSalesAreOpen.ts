@@ -1,4 +1,6 @@
-import { useNow } from "@/stores/clock";
-import { MINUTE, salesAreOpen, type SalesWindow } from "@repasse/domain";
+import { now, useHasPassed } from "@/stores/clock";
+import { salesAreOpen, type SalesWindow } from "@repasse/domain";
 
-export const useSalesAreOpen = (show: SalesWindow) => salesAreOpen(show, useNow(MINUTE));
+/** Redraws when the show starts. */
+export const useSalesAreOpen = (show: SalesWindow) =>
+  !useHasPassed(show.startsAt) && salesAreOpen(show, now());

@@ -108,8 +108,6 @@ jest.mock("expo-localization", () => {
   return { getLocales, useLocales: getLocales, getCalendars: () => [{ timeZone: "Asia/Tokyo" }] };
 });
 
-jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
-
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   useFonts: () => [true, null],

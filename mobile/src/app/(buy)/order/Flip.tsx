@@ -1,13 +1,5 @@
-import { useEffect, useState, type ReactNode } from "react";
-import { View } from "react-native";
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { AccessibilityInfo, Animated, Easing, Platform, View } from "react-native";
 
 const HALF_TURN_MS = 200;
 
@@ -23,32 +15,42 @@ interface FlipProps {
  */
 export function Flip({ flipped, front, back }: FlipProps) {
   const [showsBack, setShowsBack] = useState(flipped);
-  const degrees = useSharedValue(0);
+  /** 0 faces the user; 1 and -1 are edge on. */
+  const [turn] = useState(() => new Animated.Value(0));
+  const duration = useRef(HALF_TURN_MS);
 
   useEffect(() => {
-    if (flipped !== showsBack) {
-      const turnAway = { duration: HALF_TURN_MS, easing: Easing.in(Easing.quad) };
-      degrees.set(
-        withTiming(90, turnAway, (finished) => {
-          if (finished) scheduleOnRN(setShowsBack, flipped);
-        }),
-      );
-    } else if (degrees.get() !== 0) {
-      // From the edge, the new face comes round; from less, an interrupted turn goes back.
-      const from = degrees.get() === 90 ? -90 : degrees.get();
-      const turnToUser = { duration: HALF_TURN_MS, easing: Easing.out(Easing.quad) };
-      degrees.set(withSequence(withTiming(from, { duration: 0 }), withTiming(0, turnToUser)));
-    }
-  }, [flipped, showsBack, degrees]);
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
+      if (isReduced) duration.current = 0;
+    });
+  }, []);
 
-  const turn = useAnimatedStyle(() => ({
-    transform: [{ perspective: 1600 }, { rotateY: `${degrees.get()}deg` }],
-  }));
+  useEffect(() => {
+    const isLeaving = flipped !== showsBack;
+    const animation = Animated.timing(turn, {
+      toValue: isLeaving ? 1 : 0,
+      duration: duration.current,
+      easing: isLeaving ? Easing.in(Easing.quad) : Easing.out(Easing.quad),
+      useNativeDriver: Platform.OS !== "web",
+    });
+    animation.start(({ finished }) => {
+      if (!finished || !isLeaving) return;
+      turn.setValue(-1);
+      setShowsBack(flipped);
+    });
+    return () => animation.stop();
+  }, [flipped, showsBack, turn]);
+
+  const [rotateY] = useState(() =>
+    turn.interpolate({ inputRange: [-1, 1], outputRange: ["-90deg", "90deg"] }),
+  );
 
   return (
     // With no parent of its own, iOS would sink half of the turning card behind its neighbours.
     <View collapsable={false}>
-      <Animated.View style={turn}>{showsBack ? back : front}</Animated.View>
+      <Animated.View style={{ transform: [{ perspective: 1600 }, { rotateY }] }}>
+        {showsBack ? back : front}
+      </Animated.View>
     </View>
   );
 }

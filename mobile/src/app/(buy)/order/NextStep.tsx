@@ -10,6 +10,7 @@ import { money } from "@/i18n/format";
 import { purchaseTexts } from "@/i18n/purchase";
 import { transferStage } from "@/lib/transfer-stage";
 import { useSalesAreOpen } from "@/lib/useSalesAreOpen";
+import { useHasPassed } from "@/stores/clock";
 import { useNavigation } from "@react-navigation/native";
 import { isOneOf, undeliveredDeadline, UNDONE_STATUSES, type Order } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
@@ -23,7 +24,7 @@ function Reason({ order: { status, timeline, deliveryEmail, refundStatus } }: { 
   return (
     <Notice icon={isEmailed ? "mail" : STATUS_LOOKS[status].icon}>
       {t.causes[timeline.at(-1)?.cause ?? "reservation"]}
-      {isEmailed && <Strong> {deliveryEmail}</Strong>}
+      {isEmailed && <Strong>{`\n${deliveryEmail}`}</Strong>}
       {status === "cancelled" && refundStatus === "none" && ` ${t.notCharged}`}
     </Notice>
   );
@@ -36,6 +37,8 @@ export function NextStep({ order }: { order: Order }) {
   const { status, show, eventId, dateId } = order;
   const refund = transferStage(order.refundStatus, order.refundWaitsFor);
   const isOnSale = useSalesAreOpen(show);
+  const hasStarted = useHasPassed(show.startsAt);
+  const support = { label: t.getHelp, onPress: () => navigation.navigate("Help") };
 
   return (
     <View style={styles.stack}>
@@ -65,9 +68,15 @@ export function NextStep({ order }: { order: Order }) {
       )}
       {status === "paid" && (
         <>
-          <Notice tone="info" icon="bell-off">
-            {t.checkBack}
-          </Notice>
+          {hasStarted ? (
+            <Notice tone="warning" icon="clock" action={support}>
+              {t.overdue}
+            </Notice>
+          ) : (
+            <Notice tone="info" icon="bell-off">
+              {t.checkBack}
+            </Notice>
+          )}
           <Deadline
             words={t.refundIfUndelivered}
             at={undeliveredDeadline(show.startsAt)}
@@ -81,9 +90,7 @@ export function NextStep({ order }: { order: Order }) {
           {t.showCancelled}
         </Notice>
       )}
-      {status === "disputed" && (
-        <Button variant="secondary" label={t.getHelp} onPress={() => navigation.navigate("Help")} />
-      )}
+      {status === "disputed" && <Button variant="secondary" {...support} />}
       {isOneOf(UNDONE_STATUSES, status) && isOnSale && (
         <Button
           variant="secondary"

@@ -27,6 +27,7 @@ function IconLine({ icon, children }: { icon: IconName; children: string }) {
 export function TicketFront({ order }: { order: Order }) {
   const t = ticketTexts();
   const { show } = order;
+  const isHold = order.status === "reserved";
   const head = (
     <>
       <CoverArt eventId={order.eventId} imageUrl={show.imageUrl} style={styles.cover}>
@@ -51,8 +52,10 @@ export function TicketFront({ order }: { order: Order }) {
 
   return (
     <TicketShape head={head}>
+      {/* With the time to pay running, the way to pay comes first. */}
+      {isHold && <NextStep order={order} />}
       <OrderTimeline order={order} party="buyer" />
-      <NextStep order={order} />
+      {!isHold && <NextStep order={order} />}
       <View style={styles.smallPrint}>
         <Text variant="caption" color="muted" center>
           {t.total(money(order.totalCents), money(order.feeCents))}

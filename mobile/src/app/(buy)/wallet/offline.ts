@@ -4,8 +4,16 @@ import { isOffline } from "@/stores/connection";
 import { ORDER_GROUPS, type Order } from "@repasse/domain";
 import { Image } from "expo-image";
 
-/** The event behind a ticket's back, which the cache drops last. */
-export const ticketEvent = (eventId: string) => ({ ...queries.event(eventId), keep: true });
+/** The event on a ticket's back. The cache drops it last, and its map is downloaded with it. */
+export function ticketEvent(eventId: string) {
+  const query = queries.event(eventId);
+  async function load() {
+    const event = await query.load();
+    void Image.prefetch(event.venue.mapImageUrl);
+    return event;
+  }
+  return { ...query, load, keep: true };
+}
 
 const lists = () => ORDER_GROUPS.map((group) => queries.orders({ group }));
 const storedOrders = () => lists().flatMap((list) => peek(list)?.items ?? []);
@@ -19,10 +27,7 @@ export async function storeTicketBacks() {
   // The orders are read afresh each time, so that a sign-out ends this.
   for (let order; !isOffline() && (order = storedOrders().find(isMissing));) {
     tried.add(order.eventId);
-    const event = ticketEvent(order.eventId);
-    await prefetch(event);
-    const map = peek(event)?.venue.mapImageUrl;
-    if (map) void Image.prefetch(map);
+    await prefetch(ticketEvent(order.eventId));
   }
 }
 

@@ -1,4 +1,5 @@
 import { Card } from "@/components/Card";
+import { FieldError } from "@/components/FieldError";
 import { LinkRow } from "@/components/LinkRow";
 import { Loaded } from "@/components/Loaded";
 import { Notice } from "@/components/Notice";
@@ -29,6 +30,7 @@ function NewListingForm({ event, onChangeShow }: { event: EventDetail; onChangeS
     ticketType: event.ticketTypes.map((type) => ({ id: type, name: type })),
   };
   const form = useNewListing(event.id, options);
+  const lacksChoice = Object.keys(options).some((name) => name in form.errors);
   const choice = (name: keyof typeof options) => ({
     options: options[name],
     value: form.values[name],
@@ -63,6 +65,8 @@ function NewListingForm({ event, onChangeShow }: { event: EventDetail; onChangeS
           <Text variant="caption" color="muted">
             {t.paidWhen}
           </Text>
+          {/* The choices may have scrolled out of sight. */}
+          <FieldError error={lacksChoice ? t.choicesMissing : null} />
           <WriteButton write={form} label={t.publish} />
         </>
       )}

@@ -1,3 +1,4 @@
+import { useEventSearch } from "@/app/(buy)/home/useEventSearch";
 import { Card } from "@/components/Card";
 import { CoverArt } from "@/components/CoverArt";
 import { OfflineNotice } from "@/components/OfflineNotice";
@@ -7,27 +8,28 @@ import { EmptyState } from "@/components/States";
 import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { radii, spacing } from "@/constants/theme";
+import { homeTexts } from "@/i18n/browsing";
 import { formatDay } from "@/i18n/format";
 import { sellTexts } from "@/i18n/sell";
-import { queries } from "@/lib/cache/queries";
-import { usePagedRead } from "@/lib/cache/usePagedRead";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 export function ShowPicker({ onPick }: { onPick: (eventId: string) => void }) {
   const t = sellTexts();
   const [search, setSearch] = useState("");
-  const read = usePagedRead(queries.events(search));
+  const { read } = useEventSearch(search);
   return (
     <Screen scroll={false} title={t.newListing} subtitle={t.whichShow} read={read}>
       <OfflineNotice />
       <TextField
         hideLabel
         icon="search"
-        label={t.search}
-        placeholder={t.search}
+        label={homeTexts().search}
+        placeholder={homeTexts().search}
         value={search}
         onChangeText={setSearch}
+        autoCorrect={false}
+        maxLength={100}
       />
       <PagedList
         read={read}

@@ -1,5 +1,6 @@
 import { sellTexts } from "@/i18n/sell";
 import { api } from "@/lib/client";
+import { isOutcomeUnknown } from "@/lib/failures";
 import { useForm } from "@/lib/useForm";
 import { newListingSchema, typedPriceField, type NewListingInput } from "@repasse/domain";
 import { useRef } from "react";
@@ -11,21 +12,25 @@ type Options = Record<"dateId" | "sectorId" | "ticketType", { id: string }[]>;
 
 const onlyOne = ([first, second]: { id: string }[]) => (first && !second ? first.id : "");
 
-export function useNewListing(eventId: string, options: Options) {
-  /** The seller's listings from before the first try. */
-  const earlier = useRef<Set<string>>(undefined);
+const isSamePlace = (a: NewListingInput, b: NewListingInput) =>
+  (["eventId", "dateId", "sectorId", "ticketType"] as const).every((key) => a[key] === b[key]);
 
-  // A try whose reply was lost may have worked, and the same tickets must not be listed twice.
-  async function publish({ quantityTotal, unitPriceCents, ...place }: NewListingInput) {
+export function useNewListing(eventId: string, options: Options) {
+  /** The listings that the seller had before a try whose reply was lost. */
+  const beforeLostTry = useRef<string[]>(undefined);
+
+  // That try may have worked, and the same tickets must not be listed twice.
+  async function publish(input: NewListingInput) {
     const { items } = await api.listOwnListings();
-    const known = (earlier.current ??= new Set(items.map(({ id }) => id)));
-    const made = items.find(
-      (listing) =>
-        !known.has(listing.id) &&
-        (Object.keys(place) as (keyof typeof place)[]).every((key) => listing[key] === place[key]),
-    );
-    const terms = { quantityTotal, unitPriceCents };
-    return made ? api.editListing(made.id, terms) : api.createListing({ ...place, ...terms });
+    const before = beforeLostTry.current;
+    const made = before && items.find((own) => !before.includes(own.id) && isSamePlace(own, input));
+    const { quantityTotal, unitPriceCents } = input;
+    if (made) return api.editListing(made.id, { quantityTotal, unitPriceCents });
+
+    return api.createListing(input).catch((error: unknown) => {
+      if (isOutcomeUnknown(error)) beforeLostTry.current ??= items.map(({ id }) => id);
+      throw error;
+    });
   }
 
   return useForm({

@@ -37,6 +37,7 @@ export function listingCalls(records: Records, caller: Caller) {
         state: "active",
         quantityReserved: 0,
         quantitySold: 0,
+        createdAt: records.now().toISOString(),
         updatedAt: records.now().toISOString(),
       };
       records.listings.push(listing);

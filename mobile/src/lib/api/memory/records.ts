@@ -24,7 +24,8 @@ export type UserRecord = Omit<
 export type EventRecord = Omit<EventDetail, "offers">;
 
 export type ListingRecord = NewListingInput &
-  Stock & { id: string; sellerId: string; state: ListingState; updatedAt: string };
+  Stock &
+  Pick<OwnListing, "id" | "sellerId" | "createdAt" | "updatedAt"> & { state: ListingState };
 
 export type OrderRecord = Omit<Order, "show" | "paymentUrl"> & { idempotencyKey: string };
 
