@@ -55,7 +55,7 @@ export const SERVER_BUNDLE = join(ROOT, "server/dist/cli.js");
 export function buildServer() {
   const target = { title: "the server", output: "server/dist", sources: ["server/src"] };
   return buildIfStale(target, async (outdir) => {
-    const { build } = await import("esbuild");
+    const { build, stop } = await import("esbuild");
     await build({
       absWorkingDir: ROOT,
       entryPoints: { cli: "server/src/cli/main.ts" },
@@ -67,7 +67,7 @@ export function buildServer() {
       platform: "node",
       target: "node20",
       external: Object.keys(readJson("package.json").dependencies),
-    });
+    }).finally(stop);
   });
 }
 

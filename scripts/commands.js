@@ -23,6 +23,16 @@ export const readJson = (path) => JSON.parse(readFileSync(join(ROOT, path), "utf
 /** @type {NodeJS.Signals[]} */
 const SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
 
+/** npm passes a signal only to its shell, and Debian's then dies without passing it to us. */
+export function stopWithParent() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, "SIGTERM");
+  }, 200).unref();
+}
+
 /**
  * Runs a command to its end, passing our signals to it and its failure to us.
  * @param {string} command

@@ -1,7 +1,7 @@
 // The way in for package.json's scripts. It runs on a fresh clone, so it imports only Node itself.
 import { pathToFileURL } from "node:url";
 import { buildServer, buildWebApp, SERVER_BUNDLE } from "./build.js";
-import { MOBILE, run, runTool, Stop } from "./commands.js";
+import { MOBILE, run, runTool, Stop, stopWithParent } from "./commands.js";
 import { installWhatIsMissing } from "./install.js";
 import { servePhone } from "./phone.js";
 import { withPostgres } from "./postgres.js";
@@ -77,6 +77,7 @@ try {
   if (!task) throw new Stop(`The tasks are: ${Object.keys(TASKS).join(", ")}.`);
   // A database named in the shell may hold real data, and only the demo is meant to use it.
   if (name.startsWith("test") || name === "bench") delete process.env.DATABASE_URL;
+  if (process.env.npm_lifecycle_event) stopWithParent();
   await installWhatIsMissing();
   await task(args);
 } catch (error) {
