@@ -160,6 +160,7 @@ CREATE TABLE "transfer_attempts" (
 	"state" text DEFAULT 'open' NOT NULL,
 	"turns" integer DEFAULT 1 NOT NULL,
 	"unanswered_at" timestamp (3) with time zone NOT NULL,
+	"acknowledged" boolean DEFAULT false NOT NULL,
 	"started_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, test } from "vitest";
+import { afterEach, describe, expect, test, vi } from "vitest";
 import { DAY, HOUR, MINUTE, ok, outcome } from "./support/client";
 import { useServer } from "./support/server";
 
@@ -81,6 +81,19 @@ describe("a payout that got no answer, and that the bank doesn't know", () => {
     await api.advance(15 * MINUTE);
     expect(await ok(onTransfer(order, "take"))).toMatchObject({ status: "pending", attempts: 0 });
   });
+});
+
+test("a payout that the bank acknowledged is never sent again, though lookups can't find it", async () => {
+  const lookup = vi.spyOn(api.context().bank, "readPayout").mockResolvedValue(null);
+  const send = vi.spyOn(api.context().bank, "sendPayout");
+  const market = await api.market();
+  const order = await api.orderIn("completed", market);
+  for (const wait of [0, 2 * HOUR, 2 * HOUR]) await api.advance(wait);
+  expect(send.mock.calls.filter(([{ pixKey }]) => pixKey === market.seller.pixKey)).toHaveLength(1);
+  expect(await api.attentionKinds(order)).toEqual(["transfer_stalled"]);
+  lookup.mockRestore();
+  await api.advance(HOUR);
+  expect((await api.order(order)).payoutStatus).toBe("paid");
 });
 
 describe("a refund by hand", () => {

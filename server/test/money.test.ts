@@ -97,6 +97,10 @@ describe("the buyer has the order or the money back, exactly once", () => {
     expect((await callBack({ pix: [{ txid: "someoneElsesChargeAtTheSameBank" }] })).status).toBe(
       200,
     );
+    const ping = await api.call("POST", `/bank/callback/${api.context().callbackSecret}`, {
+      raw: "{ping",
+    });
+    expect(ping.status).toBe(200);
     await api.call("GET", `/pay/return?order=${order.id}`);
     expect((await api.order(order)).status).toBe("reserved");
   });

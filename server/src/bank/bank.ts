@@ -39,6 +39,12 @@ export type SendResult =
 /** No usable answer came. If the call was a write, the bank may or may not have acted. */
 export class BankUnavailable extends Error {}
 
+/** For `catch`, where the caller can go on without the bank's answer. */
+export function nullIfUnavailable(error: unknown): null {
+  if (error instanceof BankUnavailable) return null;
+  throw error;
+}
+
 /** Every method throws `BankUnavailable` when the outcome is unknown. Null means "not found". */
 export interface Bank {
   /** False when the operator makes payouts by hand. */

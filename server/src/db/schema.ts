@@ -368,6 +368,8 @@ export const transferAttempts = pgTable(
     turns: integer().notNull().default(1),
     /** When the last request went out that got no answer, and so may still reach the bank. */
     unansweredAt: moment().notNull(),
+    /** The bank has said that it has this attempt, so only its own verdict can close it. */
+    acknowledged: boolean().notNull().default(false),
     startedAt: moment().notNull(),
   },
   (table) => [

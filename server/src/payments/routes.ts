@@ -70,7 +70,11 @@ const MAX_CALLBACK_BYTES = 1024 * 1024;
 /** No rate limit: the bank calls once for each payment, and only it knows the path. */
 export const callbackRoutes: Routes = async (app, { context }) => {
   // A bank's test ping may have any type and any body.
-  app.addContentTypeParser("*", { parseAs: "string" }, (_, __, done) => done(null));
+  const parseJson = app.getDefaultJsonParser("remove", "remove");
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>("*", { parseAs: "string" }, (request, text, done) =>
+    parseJson(request, text, (_, body: unknown) => done(null, body)),
+  );
 
   for (const suffix of ["", "/pix"]) {
     app.post(

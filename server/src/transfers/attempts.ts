@@ -132,7 +132,13 @@ export function blockedReason(result: SendResult): string | undefined {
 }
 
 export async function recordResult(context: Context, attempt: Attempt, result: SendResult) {
-  if (result.state === "processing") return postpone(context, attempt.transferId, PROCESSING_PAUSE);
+  if (result.state === "processing") {
+    await context.database.db
+      .update(transferAttempts)
+      .set({ acknowledged: true })
+      .where(eq(transferAttempts.id, attempt.id));
+    return postpone(context, attempt.transferId, PROCESSING_PAUSE);
+  }
   // Being turned down speaks for that request alone. An earlier one with this id may yet land.
   const isTurnedDown = result.state === "refused" || result.state === "blocked";
   const mayYetLand =

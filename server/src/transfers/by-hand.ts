@@ -1,7 +1,7 @@
 import { invalid, Refusal } from "@repasse/domain";
 import type { Transfer } from "@repasse/domain/operator";
 import { eq, type SQL } from "drizzle-orm";
-import { BankUnavailable } from "../bank/bank";
+import { nullIfUnavailable } from "../bank/bank";
 import type { Context } from "../context";
 import { only, type Db } from "../db/database";
 import { violatedUniqueIndex } from "../db/errors";
@@ -61,10 +61,7 @@ async function lookForReturns(context: Context, transferId: string) {
     .select()
     .from(transfers)
     .where(eq(transfers.id, transferId));
-  return checkReturns(context, found(transfer)).catch((error: unknown) => {
-    if (error instanceof BankUnavailable) return null;
-    throw error;
-  });
+  return checkReturns(context, found(transfer)).catch(nullIfUnavailable);
 }
 
 /** Stops the automatic tries. Only one operator can take it, so that only one pays it. */

@@ -1,6 +1,6 @@
 import { SECOND, shift } from "@repasse/domain";
 import { eq, sql } from "drizzle-orm";
-import { BankUnavailable, type Bank, type SendResult } from "../bank/bank";
+import { BankUnavailable, nullIfUnavailable, type Bank, type SendResult } from "../bank/bank";
 import type { Context } from "../context";
 import { only } from "../db/database";
 import { transfers, users } from "../db/schema";
@@ -43,7 +43,8 @@ function callsFor(
 
 async function sendAndAsk({ send, read }: ReturnType<typeof callsFor>): Promise<SendResult> {
   const answer = await send();
-  return answer.state === "processing" ? ((await read()) ?? answer) : answer;
+  if (answer.state !== "processing") return answer;
+  return (await read().catch(nullIfUnavailable)) ?? answer;
 }
 
 async function beginAttempt(context: Context, transfer: TransferRow) {
@@ -69,6 +70,7 @@ async function settleUnknown(
   const calls = callsFor(context.bank, transfer, attempt);
   const known = await calls.read();
   if (known) return known;
+  if (attempt.acknowledged) return { state: "processing" };
   const { isUnderWay } = await checkReturns(context, transfer);
   return !isUnderWay && (await renewAttempt(context, attempt)) ? sendAndAsk(calls) : WITHHELD;
 }

@@ -29,6 +29,7 @@ async function runServe(DATABASE_URL) {
     PIX_CLIENT_SECRET: "sandbox",
     PIX_KEY: "repasse@sandbox.invalid",
     PIX_PAYOUTS: "manual",
+    PIX_TOKEN_FORMAT: "json",
   });
   onTestFinished(() => server.stop());
   return server;

@@ -39,7 +39,7 @@ export const outcome = ({ status, body }) => (status < 400 ? status : body.code)
 export function createClient(origins: () => string[]) {
   let turn = 0;
 
-  async function call(method, path, { token, body, headers, raw }: any = {}) {
+  async function call(method, path, { token, body, headers, raw } = {}) {
     const all = origins();
     const response = await fetch(all[turn++ % all.length] + path, {
       method,
@@ -104,7 +104,7 @@ export function createClient(origins: () => string[]) {
     signUpSeller: async () => client.saveKey(await client.signUp()),
 
     /** An event with one date, `main`, this many days ahead. */
-    async addEvent({ days = 30, ...changes }: any = {}) {
+    async addEvent({ days = 30, ...changes } = {}) {
       const startsAt = new Date((await client.now()).getTime() + days * DAY * 1000).toISOString();
       const event = {
         id: randomUUID(),
@@ -169,7 +169,7 @@ export function createClient(origins: () => string[]) {
     },
 
     /** A new event, a seller with a Pix key and a listing of 3 at R$150, and a buyer. */
-    async market({ days, hasKey = true, ...listed }: any = {}) {
+    async market({ days, hasKey = true, ...listed } = {}) {
       const [event, seller, buyer] = await Promise.all([
         client.addEvent({ days }),
         hasKey ? client.signUpSeller() : client.signUp(),
@@ -202,7 +202,7 @@ export function createClient(origins: () => string[]) {
     attentionKinds: async (order) => (await client.attention(order)).map(({ kind }) => kind).sort(),
 
     /** The bank's movements for one charge or one key, such as "refund 33000". */
-    async movements({ paymentRef, pixKey }: any) {
+    async movements({ paymentRef, pixKey }) {
       const own = (await client.statement()).filter((item) =>
         paymentRef ? item.txid === paymentRef : item.pixKey === pixKey,
       );
