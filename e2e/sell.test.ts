@@ -72,6 +72,7 @@ it("lets a seller list, edit, deliver and be paid", async () => {
 
   await demo.api("POST", `/orders/${order.id}/confirm`, {}, buyer);
   await advanceClock(demo, MINUTE);
+  await page.reload();
   await see(page, "Payout sent");
   expect(await payoutsTo("12345678909")).toEqual([241_00]);
 });

@@ -40,12 +40,13 @@ it("follows an order from its hold to its confirmation", async () => {
   await see(page, /Payment confirmed/);
   const note = "<b>Sent</b> as a PDF & a link";
   await demo.api("POST", `/orders/${order.id}/deliver`, { note }, seller);
+  await page.reload();
   await see(page, note);
   await press(page, "Confirm received");
   await expectAccessible(page);
   await press(page, "Yes, release the money");
   await see(page, /You confirmed that the ticket arrived/);
-  await press(page, "Back");
+  await press(page, "Wallet");
   await control(page, /^Maré Alta.*Completed/).waitFor();
 });
 
@@ -57,6 +58,7 @@ it("reports a problem, and shows the refund that the operator grants", async () 
   await see(page, /Your money stays held/);
   await demo.operator("POST", `/orders/${order.id}/resolve`, { outcome: "refunded" });
   await advanceClock(demo, MINUTE);
+  await page.reload();
   await see(page, "Refund of R$330.00");
   await see(page, "It was sent back to you by Pix.");
 });

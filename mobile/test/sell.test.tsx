@@ -191,7 +191,7 @@ describe("sales", () => {
     expect(button("Add Pix key")).toBeEnabled();
 
     await savePixKey(bia);
-    backend.setTransfers(order.id, { payoutStatus: "failed" });
+    backend.setTransfers(order.id, { payoutStatus: "failed", payoutWaitsFor: "key" });
     await restart({ url: "repasse://sales" });
     await see("Payout failed");
     await press("Check Pix key");

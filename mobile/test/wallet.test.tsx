@@ -1,5 +1,7 @@
+import { PagedList } from "@/components/PagedList";
 import { shareImageFile } from "@/lib/share-image";
 import { DAY, HOUR, MINUTE, Refusal, SECOND, type OrderStatus } from "@repasse/domain";
+import { fireEvent } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { PixelRatio, Platform } from "react-native";
 import { captureRef } from "react-native-view-shot";
@@ -107,6 +109,34 @@ describe("Wallet", () => {
     await press("Wallet");
     await see(/Couldn't update/);
     await see("Paid");
+  });
+
+  it("says that it can't load when nothing is stored, and recovers by itself", async () => {
+    const { ana, listing } = await market();
+    await buy(ana, listing);
+    line.offline = true;
+    await launch({ as: ana, url: WALLET });
+    await see("This didn't load");
+    expect(screen.queryByText("No tickets yet")).toBeNull();
+    line.offline = false;
+    await see("Paid");
+  });
+
+  it("reaches the past orders after the last page of upcoming ones", async () => {
+    const { ana, bia, listing } = await market();
+    await buy(ana, listing, "cancelled");
+    for (let count = 0; count < 60; count++) await buy(ana, await list(bia));
+    await launch({ as: ana, url: WALLET });
+    const rows = () =>
+      screen
+        .UNSAFE_getAllByType(PagedList)
+        .find(({ props }) => props.data)!
+        .props.data.map(({ id }) => id);
+    expect(rows()).toHaveLength(1 + 50);
+    expect(screen.getAllByText("Maré Alta").length).toBeLessThan(30);
+    fireEvent(screen.getByText("Upcoming"), "endReached");
+    await settle();
+    expect(rows().indexOf("past")).toBe(1 + 60);
   });
 
   it("has every ticket offline after a restart, even the back of one never opened", async () => {
@@ -273,6 +303,7 @@ describe("Order Detail", () => {
     await pass(15 * MINUTE);
     await see(/didn't arrive in time.*You weren't charged/);
     backend.setTransfers(order.id, { refundStatus: "failed", refundCents: 330_00 });
+    await see("Refund of R$330.00");
     await restart({ url: WALLET });
     await press(/Your refund needs your Pix key/);
     await see(/A Pix arrived that this order couldn't take/);

@@ -23,7 +23,7 @@ export const purchaseTexts = defineTexts({
       held_payout_refunded: "The show was cancelled, and our team refunded this order.",
       event_cancelled: "The show was cancelled.",
     } satisfies Record<HistoryCause, string>,
-    notCharged: "You weren't charged.",
+    notCharged: "You weren't charged, and a Pix that arrives late is sent back.",
     checkBack:
       "We send no notices, so check back here: once it's delivered, you have 72 h to report a problem.",
     overdue: "The show has started with no delivery, so our team is reviewing this order.",
@@ -66,7 +66,7 @@ export const purchaseTexts = defineTexts({
       held_payout_refunded: "O show foi cancelado, e nossa equipe reembolsou este pedido.",
       event_cancelled: "O show foi cancelado.",
     },
-    notCharged: "Nada foi cobrado.",
+    notCharged: "Nada foi cobrado, e um Pix que chegar atrasado é devolvido.",
     checkBack:
       "Não enviamos avisos, então volte aqui: após a entrega, você tem 72 h para relatar um problema.",
     overdue: "O show começou sem a entrega, e nossa equipe está analisando este pedido.",

@@ -7,7 +7,9 @@ export type TransferStage = Exclude<TransferStatus, "none"> | TransferWait;
 /** Where a payout or a refund stands for the person who is owed it, or null if there is none. */
 export function transferStage(status: TransferStatus, waitsFor: TransferWait | null) {
   if (status === "none") return null;
-  return status === "paid" ? status : (waitsFor ?? status);
+  // A failed transfer also waits for a key, but for a better one, not a first one.
+  if (status === "paid" || (status === "failed" && waitsFor === "key")) return status;
+  return waitsFor ?? status;
 }
 
 export const needsPixKey = (stage: TransferStage | null) => stage === "key" || stage === "failed";

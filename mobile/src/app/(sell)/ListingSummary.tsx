@@ -1,4 +1,5 @@
 import type { IconName } from "@/components/Icon";
+import { Spread } from "@/components/Spread";
 import { ShowRow } from "@/components/ShowRow";
 import { Tag } from "@/components/StatusChip";
 import { Strong, Text } from "@/components/Text";
@@ -36,22 +37,16 @@ export function ListingSummary({ listing }: { listing: OwnListing }) {
           )
         }
       />
-      <View style={styles.figures}>
+      <Spread>
         <Text>{counts.join(" · ")}</Text>
         <Text color="muted">
           <Strong color="purple">{money(listing.unitPriceCents)}</Strong> {t.each}
         </Text>
-      </View>
+      </Spread>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
-  figures: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: spacing.sm,
-  },
 });

@@ -1,3 +1,4 @@
+import { Spread } from "@/components/Spread";
 import { Icon } from "@/components/Icon";
 import { STATUS_LOOKS } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
@@ -60,14 +61,14 @@ export function OrderTimeline({ order, party }: { order: Order; party: Role }) {
               )}
               {!isLast && <View style={[styles.line, index < current && styles.lineTaken]} />}
             </View>
-            <View style={[styles.words, !isLast && styles.spaced]}>
+            <Spread style={[styles.words, !isLast && styles.spaced]}>
               <Text variant={variant} color={status ? "ink" : "muted"} style={accent}>
                 {label}
               </Text>
               <Text variant={variant} color="muted" style={accent}>
                 {when}
               </Text>
-            </View>
+            </Spread>
           </View>
         );
       })}
@@ -91,12 +92,6 @@ const styles = StyleSheet.create({
   toCome: { borderWidth: 2, borderColor: colors.inputBorder },
   line: { flex: 1, width: 2, backgroundColor: colors.outline },
   lineTaken: { backgroundColor: colors.green },
-  words: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: spacing.sm,
-  },
+  words: { flex: 1 },
   spaced: { paddingBottom: spacing.md },
 });

@@ -1,3 +1,4 @@
+import { Spread } from "@/components/Spread";
 import { CoverArt } from "@/components/CoverArt";
 import { Text } from "@/components/Text";
 import { radii, spacing } from "@/constants/theme";
@@ -25,7 +26,7 @@ export function ShowRow({ of: { eventId, show }, detail, tag, thumbnail = true }
         <Text variant="subheading" numberOfLines={3}>
           {show.eventName}
         </Text>
-        <View style={styles.foot}>
+        <Spread style={styles.foot}>
           <View style={styles.lines}>
             <Text variant="caption" color="muted">
               {formatDayTime(show.startsAt, show.timeZone)}
@@ -35,7 +36,7 @@ export function ShowRow({ of: { eventId, show }, detail, tag, thumbnail = true }
             </Text>
           </View>
           {tag}
-        </View>
+        </Spread>
       </View>
     </View>
   );
@@ -45,12 +46,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md },
   picture: { width: 56, height: 56, borderRadius: radii.control },
   words: { flex: 1, gap: spacing.xs },
-  foot: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: spacing.xs,
-  },
+  foot: { columnGap: spacing.xs, rowGap: spacing.xs },
   lines: { maxWidth: "100%" },
 });

@@ -11,8 +11,11 @@ import { useCached, useRead, type Read } from "./useRead";
 /** How often to ask again about these orders, while any of them can still change. */
 export function pollingFor(orders: Order[]): number | undefined {
   if (orders.some(({ status }) => status === "reserved")) return 3 * SECOND;
-  const isUnderWay = ({ status, payoutStatus, refundStatus }: Order) =>
-    isOneOf(OPEN_STATUSES, status) || payoutStatus === "pending" || refundStatus === "pending";
+  const isUnderWay = (order: Order) =>
+    isOneOf(OPEN_STATUSES, order.status) ||
+    [order.payoutStatus, order.refundStatus].includes("pending") ||
+    // A Pix sent at the last moment may yet arrive, and be refunded.
+    (order.status === "cancelled" && order.refundStatus === "none");
   return orders.some(isUnderWay) ? 10 * SECOND : undefined;
 }
 

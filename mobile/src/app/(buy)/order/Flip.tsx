@@ -18,6 +18,7 @@ export function Flip({ flipped, front, back }: FlipProps) {
   /** 0 faces the user; 1 and -1 are edge on. */
   const [turn] = useState(() => new Animated.Value(0));
   const duration = useRef(HALF_TURN_MS);
+  const hasSwapped = useRef(false);
 
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
@@ -26,6 +27,10 @@ export function Flip({ flipped, front, back }: FlipProps) {
   }, []);
 
   useEffect(() => {
+    // Not in the callback below: after it, the native driver writes its last value back.
+    if (hasSwapped.current) turn.setValue(-1);
+    hasSwapped.current = false;
+
     const isLeaving = flipped !== showsBack;
     const animation = Animated.timing(turn, {
       toValue: isLeaving ? 1 : 0,
@@ -35,7 +40,7 @@ export function Flip({ flipped, front, back }: FlipProps) {
     });
     animation.start(({ finished }) => {
       if (!finished || !isLeaving) return;
-      turn.setValue(-1);
+      hasSwapped.current = true;
       setShowsBack(flipped);
     });
     return () => animation.stop();

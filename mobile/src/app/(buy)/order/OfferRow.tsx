@@ -1,3 +1,4 @@
+import { Spread } from "@/components/Spread";
 import { Icon } from "@/components/Icon";
 import { Strong, Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -6,7 +7,7 @@ import { commonTexts } from "@/i18n/common";
 import { money } from "@/i18n/format";
 import { ticketTexts } from "@/i18n/ticket";
 import type { Offer } from "@repasse/domain";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 interface Props {
   offer: Offer;
@@ -18,7 +19,7 @@ interface Props {
 export function OfferRow({ offer, name, divided, onPress }: Props) {
   return (
     <Touchable onPress={onPress} style={[styles.row, divided && styles.divided]}>
-      <View style={styles.words}>
+      <Spread style={styles.words}>
         <Text color="muted" style={styles.text}>
           <Strong color="ink">{name}</Strong>
           {"\u2002"}
@@ -27,7 +28,7 @@ export function OfferRow({ offer, name, divided, onPress }: Props) {
         <Text color="muted" style={styles.text}>
           {ticketTexts().from} <Strong color="purple">{money(offer.lowestPriceCents)}</Strong>
         </Text>
-      </View>
+      </Spread>
       <Icon name="chevron-right" size={16} color={colors.purple} />
     </Touchable>
   );
@@ -42,12 +43,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   divided: { borderTopWidth: 1, borderColor: colors.divider },
-  words: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: spacing.sm,
-  },
+  words: { flex: 1 },
   text: { maxWidth: "100%" },
 });

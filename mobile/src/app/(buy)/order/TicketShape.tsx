@@ -9,9 +9,9 @@ const OVERLAP = 1;
 const STRIP = 2 * (NOTCH + OVERLAP);
 const BITE = `M0 ${OVERLAP} a${NOTCH} ${NOTCH} 0 0 1 0 ${2 * NOTCH}`;
 
-function Notch({ mirrored }: { mirrored?: boolean }) {
+function Notch() {
   return (
-    <Svg width={STRIP} height={STRIP} style={mirrored && styles.mirrored}>
+    <Svg width={STRIP} height={STRIP}>
       <Path d={`${BITE} V${STRIP} H${STRIP} V0 H0 Z`} fill={colors.white} />
       <Path d={BITE} fill="none" stroke={colors.purple} strokeOpacity={0.12} />
     </Svg>
@@ -37,7 +37,10 @@ export function TicketShape({ head, children }: { head: ReactNode; children: Rea
             />
           </Svg>
         </View>
-        <Notch mirrored />
+        {/* On a phone, an Svg applies its own transform twice. */}
+        <View style={styles.mirrored}>
+          <Notch />
+        </View>
       </View>
       <View style={styles.stub}>{children}</View>
     </View>

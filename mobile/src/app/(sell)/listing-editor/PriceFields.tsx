@@ -1,3 +1,4 @@
+import { Spread } from "@/components/Spread";
 import { FieldError } from "@/components/FieldError";
 import { Stepper } from "@/components/Stepper";
 import { Text } from "@/components/Text";
@@ -24,7 +25,7 @@ export function PriceFields({ quantity, committed = 0, price }: Props) {
   return (
     <>
       <View>
-        <View style={styles.row}>
+        <Spread>
           <View style={styles.words}>
             <Text variant="label">{t.quantity}</Text>
             {committed > 0 && (
@@ -34,7 +35,7 @@ export function PriceFields({ quantity, committed = 0, price }: Props) {
             )}
           </View>
           <Stepper label={t.quantity} min={1} max={MAX_QUANTITY} {...quantity} />
-        </View>
+        </Spread>
         <FieldError error={quantity.error} />
       </View>
       <TextField
@@ -45,7 +46,7 @@ export function PriceFields({ quantity, committed = 0, price }: Props) {
         {...price}
       />
       {cents !== undefined && toSell > 0 && (
-        <View accessible style={[styles.row, styles.proceeds]}>
+        <Spread accessible style={styles.proceeds}>
           <View style={styles.words}>
             <Text variant="label">{t.youReceive}</Text>
             <Text variant="caption" color="muted">
@@ -55,20 +56,13 @@ export function PriceFields({ quantity, committed = 0, price }: Props) {
           <Text variant="heading" color="purple">
             {money(priceOrder(toSell, cents).subtotalCents)}
           </Text>
-        </View>
+        </Spread>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: spacing.sm,
-  },
   words: { maxWidth: "100%" },
   proceeds: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.strip },
 });

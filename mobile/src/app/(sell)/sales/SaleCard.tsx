@@ -1,3 +1,4 @@
+import { Spread } from "@/components/Spread";
 import { Card } from "@/components/Card";
 import { Tag } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
@@ -6,7 +7,7 @@ import { salesTexts } from "@/i18n/sales";
 import { TRANSFER_LOOKS, transferStage } from "@/lib/transfer-stage";
 import { useNavigation } from "@react-navigation/native";
 import type { Order } from "@repasse/domain";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SaleAmount, SaleHeading } from "../SaleSummary";
 
 export function SaleCard({ sale }: { sale: Order }) {
@@ -21,22 +22,16 @@ export function SaleCard({ sale }: { sale: Order }) {
     >
       <SaleHeading sale={sale} />
       {sale.deliveryEmail && <Text>{sale.deliveryEmail}</Text>}
-      <View style={styles.foot}>
+      <Spread style={styles.foot}>
         <SaleAmount sale={sale} />
         {payout && <Tag label={t.payout[payout]} {...TRANSFER_LOOKS[payout]} />}
         {sale.status === "paid" && <Tag label={t.toSend} tone="warning" icon="send" />}
-      </View>
+      </Spread>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  foot: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: spacing.sm,
-  },
+  foot: { rowGap: spacing.sm },
 });
