@@ -5,6 +5,7 @@ import { act } from "@testing-library/react-native";
 import { z } from "zod";
 import { rootNavigation } from "@/app/navigation";
 import { formatDayTime, formatFullDay } from "@/i18n/format";
+import { Unreachable } from "@/lib/api/api";
 import { queries } from "@/lib/cache/queries";
 import { MAX_CACHE_CHARACTERS, peek, put } from "@/lib/cache/store";
 import { now } from "@/stores/clock";
@@ -136,6 +137,18 @@ describe("the cache", () => {
     line.offline = false;
     await pass(10 * SECOND);
     expect(screen.queryByText(/offline/)).toBeNull();
+  });
+
+  test("one call that keeps failing among others that work is not repeated in a rush", async () => {
+    const ana = await person("Ana Prado");
+    const previewDeletion = jest
+      .spyOn(line.api, "previewDeletion")
+      .mockRejectedValue(new Unreachable());
+    await launch({ as: ana, url: "repasse://delete-account" });
+    for (let second = 0; second < 30; second++) await settle(SECOND);
+    expect(previewDeletion.mock.calls.length).toBeLessThan(15);
+    previewDeletion.mockRestore();
+    await see("This can't be undone");
   });
 
   test("it ignores what it can't read, and what is another user's", async () => {

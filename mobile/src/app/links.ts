@@ -1,5 +1,6 @@
 import { getPathFromState, getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { catalogueId, PAYMENT_RETURN_PATH, reservationSchema } from "@repasse/domain";
+import { getInitialURL } from "expo-linking";
 import { z } from "zod";
 import { serverUrl } from "@/lib/server-url";
 import type { StackRoutes } from "./navigation";
@@ -32,6 +33,8 @@ const stateFor: typeof getStateFromPath = (path, config) => {
 
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: ["repasse://", serverUrl],
+  // The default gives up after 150 ms, which loses the link on a slow phone.
+  getInitialURL,
   config: {
     // Puts Home under whichever screen a link opens.
     initialRouteName: "Main",

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { Platform } from "react-native";
 import { currentLanguage, followDeviceLanguage } from "@/i18n/language";
-import { restoreCache } from "@/lib/cache/store";
+import { invalidate, restoreCache } from "@/lib/cache/store";
 import { api, connect, type CreateApi } from "@/lib/client";
 import { restoreClock } from "@/stores/clock";
 import { watchConnection } from "@/stores/connection";
@@ -25,7 +25,7 @@ export function useStartup(createApi: CreateApi): boolean {
 
   useEffect(() => {
     void start().then(() => setIsReady(true));
-    return watchConnection(api.getSupport);
+    return watchConnection(api.getSupport, invalidate);
   }, []);
 
   return isReady;

@@ -1,6 +1,6 @@
-import { formatMoney, type Instant } from "@repasse/domain";
+import { formatMoney, shift, type Instant } from "@repasse/domain";
+import { getTimezoneOffset } from "date-fns-tz/getTimezoneOffset";
 import { toZonedTime } from "date-fns-tz/toZonedTime";
-import { lightFormat } from "date-fns/lightFormat";
 import { currentLanguage, defineTexts } from "./language";
 
 export const money = (cents: number) => formatMoney(cents, currentLanguage());
@@ -17,24 +17,28 @@ const names = defineTexts({
   },
 });
 
-const inZone = (pattern: string) => (moment: Instant, timeZone: string) => {
+function partsOf(moment: Instant, timeZone: string) {
   const { weekdays, months } = names();
-  const local = toZonedTime(new Date(moment), timeZone);
-  return lightFormat(
-    local,
-    pattern
-      .replace("EEE", `'${weekdays[local.getDay()]}'`)
-      .replace("MMM", `'${months[local.getMonth()]}'`),
-  );
-};
+  // Read in UTC, since the phone's own zone may skip this hour for daylight saving.
+  const local = shift(moment, getTimezoneOffset(timeZone, toZonedTime(new Date(moment), timeZone)));
+  return {
+    day: `${weekdays[local.getUTCDay()]} ${local.getUTCDate()} ${months[local.getUTCMonth()]}`,
+    year: local.getUTCFullYear(),
+    time: local.toISOString().slice(11, 16),
+  };
+}
+
+const inZone =
+  (write: (parts: ReturnType<typeof partsOf>) => string) => (moment: Instant, timeZone: string) =>
+    write(partsOf(moment, timeZone));
 
 /** Fri 12 Mar */
-export const formatDay = inZone("EEE d MMM");
+export const formatDay = inZone(({ day }) => day);
 /** Fri 12 Mar 2027 */
-export const formatFullDay = inZone("EEE d MMM yyyy");
+export const formatFullDay = inZone(({ day, year }) => `${day} ${year}`);
 /** 21:00 */
-export const formatTime = inZone("HH:mm");
+export const formatTime = inZone(({ time }) => time);
 /** Fri 12 Mar, 21:00 */
-export const formatDayTime = inZone("EEE d MMM, HH:mm");
+export const formatDayTime = inZone(({ day, time }) => `${day}, ${time}`);
 /** Fri 12 Mar 2027, 21:00 */
-export const formatFullDayTime = inZone("EEE d MMM yyyy, HH:mm");
+export const formatFullDayTime = inZone(({ day, year, time }) => `${day} ${year}, ${time}`);

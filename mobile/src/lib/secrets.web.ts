@@ -1,8 +1,4 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 // A browser has no keychain; this is its local storage.
-export const {
-  getItem: getItemAsync,
-  setItem: setItemAsync,
-  removeItem: deleteItemAsync,
-} = AsyncStorage;
+export const { getItem: readSecret, setItem: writeSecret, removeItem: removeSecret } = AsyncStorage;

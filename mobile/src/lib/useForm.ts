@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { refusalFrom, type FieldCodes } from "@repasse/domain";
 import { useRef, useState } from "react";
-import type { TextInput } from "react-native";
+import { Keyboard, Platform, type TextInput } from "react-native";
 import type { ZodType } from "zod";
 import { fieldText } from "@/i18n/errors";
 import { useLeaving } from "@/stores/leaving";
@@ -14,6 +14,8 @@ interface FormOptions<Values, Parsed, Result> extends WriteOptions<Result> {
   initial: Values;
   send(parsed: Parsed): Promise<Result>;
   askBeforeLeaving?: boolean;
+  /** Off by default on a phone, where the return key is also how one puts the keyboard away. */
+  sendOnReturn?: boolean;
 }
 
 type TextName<Values> = {
@@ -25,6 +27,7 @@ export function useForm<Values extends object, Parsed, Result>(
   options: FormOptions<Values, Parsed, Result>,
 ) {
   const { schema, initial, send, onDone, onFail, askBeforeLeaving = true } = options;
+  const { sendOnReturn = Platform.OS === "web" } = options;
   type Name = keyof Values & string;
 
   const navigation = useNavigation();
@@ -57,7 +60,9 @@ export function useForm<Values extends object, Parsed, Result>(
     const parsed = (typeof schema === "function" ? schema(values) : schema).safeParse(values);
     write.clearError();
     showErrors(parsed.success ? {} : refusalFrom(parsed.error).details.fieldCodes);
-    if (parsed.success) await write.run(parsed.data);
+    if (!parsed.success) return;
+    Keyboard.dismiss();
+    await write.run(parsed.data);
   }
 
   function set<Field extends Name>(name: Field, value: Values[Field]) {
@@ -77,12 +82,13 @@ export function useForm<Values extends object, Parsed, Result>(
     Object.entries(codes).map(([name, code]) => [name, fieldText(code)]),
   ) as Partial<Record<Name, string>>;
 
-  /** The return key goes to the next field on screen, and from the last one sends the form. */
+  /** The return key goes to the next field on screen, and ends the typing at the last one. */
   function advanceFrom(name: string) {
     const onScreen = Object.keys(values).filter((other) => inputs.current.get(other));
     const next = inputs.current.get(onScreen[onScreen.indexOf(name) + 1] ?? "");
     if (next) next.focus();
-    else void run();
+    else if (sendOnReturn) void run();
+    else Keyboard.dismiss();
   }
 
   return {

@@ -14,12 +14,13 @@ export function setOffline(offline: boolean) {
 }
 
 const LONGEST_PAUSE = 8 * SECOND;
+const RECONNECTION_GAP = 3 * SECOND;
 
 /**
  * Follows the device's network and the app's state. While offline it keeps calling `probe`, since
  * the server can come back with no change on the device; any reply ends the offline state.
  */
-export function watchConnection(probe: () => Promise<unknown>) {
+export function watchConnection(probe: () => Promise<unknown>, onReconnect: () => void) {
   useConnection.setState({ offline: false, inForeground: AppState.currentState !== "background" });
 
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -34,6 +35,21 @@ export function watchConnection(probe: () => Promise<unknown>) {
     if (offline && inForeground) probeAfter(SECOND);
   });
 
+  // With one call failing and the others not, each reconnection would at once cause the next.
+  let reconnection: ReturnType<typeof setTimeout> | undefined;
+  let earliest = 0;
+  const stopReconnecting = useConnection.subscribe(({ offline }, before) => {
+    if (offline || !before.offline) return;
+    clearTimeout(reconnection);
+    reconnection = setTimeout(
+      () => {
+        earliest = performance.now() + RECONNECTION_GAP;
+        onReconnect();
+      },
+      Math.max(0, earliest - performance.now()),
+    );
+  });
+
   // Left to itself, NetInfo would poll an outside host.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const stopNetwork = NetInfo.addEventListener(({ isConnected }) => {
@@ -46,6 +62,8 @@ export function watchConnection(probe: () => Promise<unknown>) {
   return () => {
     stopProbing();
     clearTimeout(timer);
+    stopReconnecting();
+    clearTimeout(reconnection);
     stopNetwork();
     appState.remove();
   };

@@ -2,7 +2,7 @@ import type { Session } from "@repasse/domain";
 import { z } from "zod";
 import { create } from "zustand";
 import { handCacheTo, wipeCache } from "@/lib/cache/store";
-import { deleteItemAsync, getItemAsync, setItemAsync } from "@/lib/secrets";
+import { removeSecret, readSecret, writeSecret } from "@/lib/secrets";
 import { removeShareImage } from "@/lib/share-image";
 import { parseStored, withoutStorage } from "@/lib/stored";
 
@@ -25,7 +25,7 @@ export const currentToken = () => useSession.getState().credentials?.token ?? nu
 
 /** Resolves to the id of the user who is signed in, if any. */
 export async function restoreSession() {
-  const stored = await getItemAsync(STORAGE_KEY).catch(withoutStorage);
+  const stored = await readSecret(STORAGE_KEY).catch(withoutStorage);
   const credentials = parseStored(credentialsSchema, stored) ?? null;
   useSession.setState({ credentials, ending: null });
   return credentials?.userId ?? null;
@@ -35,13 +35,13 @@ export function beginSession({ token, user }: Session) {
   const credentials = { token, userId: user.id };
   handCacheTo(user.id);
   useSession.setState({ credentials, ending: null });
-  setItemAsync(STORAGE_KEY, JSON.stringify(credentials)).catch(withoutStorage);
+  writeSecret(STORAGE_KEY, JSON.stringify(credentials)).catch(withoutStorage);
 }
 
 /** Leaves nothing of the user on the device. */
 export function endSession(ending: Ending) {
   useSession.setState({ credentials: null, ending });
-  deleteItemAsync(STORAGE_KEY).catch(withoutStorage);
+  removeSecret(STORAGE_KEY).catch(withoutStorage);
   wipeCache();
   removeShareImage();
 }

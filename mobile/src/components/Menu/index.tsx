@@ -56,36 +56,35 @@ export function Menu({ state, navigation }: DrawerContentComponentProps) {
   );
 
   return (
-    <ScrollView
-      role="navigation"
-      aria-label={t.menu}
-      aria-hidden={!isOpen}
-      contentContainerStyle={[
-        styles.menu,
-        { paddingTop: Math.max(top, spacing.sm), paddingBottom: Math.max(bottom, spacing.md) },
-      ]}
-    >
-      <View style={styles.head}>
-        <Logo />
-        <IconButton icon="x" label={t.closeMenu} onPress={navigation.closeDrawer} />
-      </View>
-      {isSignedIn ? me && <Profile user={me} /> : <Profile onSignIn={() => open("SignIn")} />}
-      {item("Home", "home")}
-      {item("Wallet", "wallet")}
-      {line}
-      {item("MyListings", "tag")}
-      {item("Sales", "trending-up", me?.salesToSend)}
-      {item("PayoutSettings", "dollar-sign")}
-      {line}
-      {isSignedIn && item("Account", "user")}
-      {item("Help", "help-circle")}
-      {isSignedIn && (
-        <View style={styles.foot}>
-          {line}
-          <MenuItem icon="log-out" label={t.signOut} onPress={signOut} />
+    <View role="navigation" aria-label={t.menu} aria-hidden={!isOpen} style={styles.fill}>
+      <ScrollView
+        contentContainerStyle={[
+          styles.menu,
+          { paddingTop: Math.max(top, spacing.sm), paddingBottom: Math.max(bottom, spacing.md) },
+        ]}
+      >
+        <View style={styles.head}>
+          <Logo />
+          <IconButton icon="x" label={t.closeMenu} onPress={navigation.closeDrawer} />
         </View>
-      )}
-    </ScrollView>
+        {isSignedIn ? me && <Profile user={me} /> : <Profile onSignIn={() => open("SignIn")} />}
+        {item("Home", "home")}
+        {item("Wallet", "wallet")}
+        {line}
+        {item("MyListings", "tag")}
+        {item("Sales", "trending-up", me?.salesToSend)}
+        {item("PayoutSettings", "dollar-sign")}
+        {line}
+        {isSignedIn && item("Account", "user")}
+        {item("Help", "help-circle")}
+        {isSignedIn && (
+          <View style={styles.foot}>
+            {line}
+            <MenuItem icon="log-out" label={t.signOut} onPress={signOut} />
+          </View>
+        )}
+      </ScrollView>
+    </View>
   );
 }
 

@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { Refusal } from "@repasse/domain";
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import { createContext, use, type ReactNode, type Ref } from "react";
@@ -44,7 +45,7 @@ export function Screen({ scrollRef, children, ...props }: Props) {
   // A first visit to a screen that reads nothing must still learn whether the money is real.
   useRead(isDemo === undefined && !read ? queries.support() : null);
   const offline = useOffline();
-  const isStale = Boolean(read?.error) && read?.savedAt !== undefined;
+  const isStale = read?.error instanceof Refusal && read?.savedAt !== undefined;
   const foot = Math.max(insets.bottom, spacing.lg);
   const bodyFoot = footer ? spacing.md : foot;
 

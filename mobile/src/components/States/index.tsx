@@ -11,8 +11,8 @@ import { Text } from "../Text";
 
 export function LoadingState() {
   return (
-    <View style={styles.loading}>
-      <ActivityIndicator size="large" color={colors.blue} aria-label={commonTexts().loading} />
+    <View accessible role="progressbar" aria-label={commonTexts().loading} style={styles.loading}>
+      <ActivityIndicator size="large" color={colors.blue} aria-hidden />
     </View>
   );
 }

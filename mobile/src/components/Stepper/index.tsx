@@ -29,9 +29,11 @@ export function Stepper({ label, value, min, max, onChange }: Props) {
   return (
     <View role="group" aria-label={label} style={styles.row}>
       {step("minus", t.decrease(label), value - 1, value <= min)}
-      <Text variant="heading" center aria-live="polite" style={styles.value}>
-        {value}
-      </Text>
+      <View aria-live="polite" style={styles.value}>
+        <Text variant="heading" center>
+          {value}
+        </Text>
+      </View>
       {step("plus", t.increase(label), value + 1, value >= max)}
     </View>
   );

@@ -53,6 +53,8 @@ export function TextField(props: TextFieldProps) {
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           secureTextEntry={isSecret && !revealed}
+          // Without it, the keyboard would close and reopen between one field and the next.
+          submitBehavior={input.onSubmitEditing && !input.multiline ? "submit" : undefined}
           {...(kind && KINDS[kind])}
           {...input}
           onFocus={(event) => {

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
-import { useInForeground, useOffline } from "@/stores/connection";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { isOffline, useInForeground } from "@/stores/connection";
 import { entryFor, fetchQuery, useCache, type Query } from "./store";
 
 export interface Read<Data> {
@@ -33,34 +33,32 @@ export function useRead<Data>(query: Query<Data> | null, { pollMs }: ReadOptions
   const key = query?.key;
   const entry = useCached(query);
   const revision = useCache((cache) => cache.revision);
-  const offline = useOffline();
   const isFocused = useIsFocused();
   const isWatched = useInForeground() && isFocused;
   const [outcome, setOutcome] = useState<{ key: string; error: Error | null }>();
   const [refreshing, setRefreshing] = useState(false);
   const current = outcome?.key === key ? outcome : undefined;
 
-  async function fetchNow(isWanted = () => true) {
+  // Only the latest fetch reports: an earlier one may be for another key.
+  const fetches = useRef(0);
+  async function fetchNow() {
     if (!query) return;
+    const turn = ++fetches.current;
     const error = await fetchQuery(query).then(
       () => null,
       (failure: Error) => failure,
     );
-    if (isWanted()) setOutcome({ key: query.key, error });
+    if (turn === fetches.current) setOutcome({ key: query.key, error });
   }
   const fetchInEffect = useEffectEvent(fetchNow);
 
   useEffect(() => {
     if (key === undefined || !isWatched) return;
-    let isWanted = true;
-    const read = () => void fetchInEffect(() => isWanted);
-    read();
-    const timer = pollMs && !offline ? setInterval(read, pollMs) : undefined;
-    return () => {
-      isWanted = false;
-      clearInterval(timer);
-    };
-  }, [key, isWatched, revision, offline, pollMs]);
+    void fetchInEffect();
+    if (!pollMs) return;
+    const timer = setInterval(() => isOffline() || void fetchInEffect(), pollMs);
+    return () => clearInterval(timer);
+  }, [key, isWatched, revision, pollMs]);
 
   const error = current?.error ?? null;
   return {

@@ -31,6 +31,7 @@ export function ContactForm({ user }: { user: User }) {
       currentPassword: "",
     },
     send: api.editProfile,
+    sendOnReturn: true,
     onDone(saved) {
       put(queries.me(), saved);
       form.reset();

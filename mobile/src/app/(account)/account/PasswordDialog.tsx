@@ -13,6 +13,7 @@ export function PasswordDialog({ onClose }: { onClose: () => void }) {
     schema: profileEditSchema,
     initial: { currentPassword: "", password: "" },
     send: api.editProfile,
+    sendOnReturn: true,
     onDone() {
       onClose();
       showToast(t.passwordChanged);

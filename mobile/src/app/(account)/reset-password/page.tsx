@@ -21,6 +21,7 @@ export default function ResetPasswordPage({ route }: ScreenProps<"ResetPassword"
     schema: passwordResetSchema,
     initial: { email: "", code: "", password: "" },
     send: api.resetPassword,
+    sendOnReturn: true,
     onDone(session) {
       signedIn(session);
       showToast(t.passwordChanged);

@@ -33,6 +33,7 @@ export function SignInForm({ resume }: { resume?: true }) {
     schema: signInSchema,
     initial: { email: "", password: "" },
     send: api.signIn,
+    sendOnReturn: true,
     onDone: resume ? enter : goHome,
     askBeforeLeaving: false,
   });

@@ -21,6 +21,7 @@ export default function SignUpPage({ route, navigation }: ScreenProps<"SignUp">)
     schema: signUpSchema,
     initial: { name: "", email: "", phone: "", instagram: "", password: "" },
     send: api.signUp,
+    sendOnReturn: true,
     onDone: useSignedIn(resume),
   });
 
