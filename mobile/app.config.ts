@@ -16,62 +16,66 @@ function secureHost(): string | undefined {
   );
 }
 
-const host = secureHost();
-const buildNumber = process.env.BUILD_NUMBER || "1";
-// The server's setting of the same name: the team id, a dot and the bundle identifier.
-const [, appleTeamId, bundleIdentifier] =
-  /^(?:([A-Z0-9]{10})\.)?(.+)$/.exec(process.env.IOS_APP_ID || PLACEHOLDER_ID) ?? [];
+// A function, because Expo loads this file before it has set NODE_ENV and read `.env`.
+export default function appConfig(): ExpoConfig {
+  const host = secureHost();
+  const buildNumber = process.env.BUILD_NUMBER || "1";
+  // The server's setting of the same name: the team id, a dot and the bundle identifier.
+  const [, appleTeamId, bundleIdentifier] =
+    /^(?:([A-Z0-9]{10})\.)?(.+)$/.exec(process.env.IOS_APP_ID || PLACEHOLDER_ID) ?? [];
 
-const config: ExpoConfig = {
-  name: "Repasse",
-  slug: "repasse",
-  description: "Concert tickets from fan to fan",
-  scheme: "repasse",
-  orientation: "portrait",
-  icon: image("icon"),
-  ios: {
-    appleTeamId,
-    bundleIdentifier,
-    buildNumber,
-    associatedDomains: host ? [`applinks:${host}`] : [],
-    config: { usesNonExemptEncryption: false },
-  },
-  android: {
-    package: process.env.ANDROID_PACKAGE || PLACEHOLDER_ID,
-    versionCode: Number(buildNumber),
-    adaptiveIcon: {
-      foregroundImage: image("adaptive-icon"),
-      monochromeImage: image("monochrome-icon"),
-      backgroundColor: INK,
+  return {
+    name: "Repasse",
+    slug: "repasse",
+    description: "Concert tickets from fan to fan",
+    scheme: "repasse",
+    orientation: "portrait",
+    icon: image("icon"),
+    ios: {
+      appleTeamId,
+      bundleIdentifier,
+      buildNumber,
+      associatedDomains: host ? [`applinks:${host}`] : [],
+      config: { usesNonExemptEncryption: false },
     },
-    // A backup would keep a user's cached orders after they signed out or deleted the account.
-    allowBackup: false,
-    // The template and the libraries ask for these; the app uses none of them.
-    blockedPermissions: [
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-      "android.permission.VIBRATE",
-      "android.permission.USE_BIOMETRIC",
-      "android.permission.USE_FINGERPRINT",
+    android: {
+      package: process.env.ANDROID_PACKAGE || PLACEHOLDER_ID,
+      versionCode: Number(buildNumber),
+      adaptiveIcon: {
+        foregroundImage: image("adaptive-icon"),
+        monochromeImage: image("monochrome-icon"),
+        backgroundColor: INK,
+      },
+      // A backup would keep a user's cached orders after they signed out or deleted the account.
+      allowBackup: false,
+      // The template and the libraries ask for these; the app uses none of them.
+      blockedPermissions: [
+        "android.permission.READ_EXTERNAL_STORAGE",
+        "android.permission.WRITE_EXTERNAL_STORAGE",
+        "android.permission.SYSTEM_ALERT_WINDOW",
+        "android.permission.VIBRATE",
+        "android.permission.USE_BIOMETRIC",
+        "android.permission.USE_FINGERPRINT",
+      ],
+      intentFilters: host
+        ? [
+            {
+              action: "VIEW",
+              autoVerify: true,
+              category: ["BROWSABLE", "DEFAULT"],
+              data: [{ scheme: "https", host, pathPrefix: "/e/" }],
+            },
+          ]
+        : [],
+    },
+    web: { bundler: "metro", output: "single", favicon: image("favicon") },
+    plugins: [
+      [
+        "expo-splash-screen",
+        { image: image("splash"), imageWidth: 160, backgroundColor: "#FFFFFF" },
+      ],
+      ["expo-secure-store", { faceIDPermission: false }],
+      ["expo-localization", { supportedLocales: ["en", "pt-BR"] }],
     ],
-    intentFilters: host
-      ? [
-          {
-            action: "VIEW",
-            autoVerify: true,
-            category: ["BROWSABLE", "DEFAULT"],
-            data: [{ scheme: "https", host, pathPrefix: "/e/" }],
-          },
-        ]
-      : [],
-  },
-  web: { bundler: "metro", output: "single", favicon: image("favicon") },
-  plugins: [
-    ["expo-splash-screen", { image: image("splash"), imageWidth: 160, backgroundColor: "#FFFFFF" }],
-    ["expo-secure-store", { faceIDPermission: false }],
-    ["expo-localization", { supportedLocales: ["en", "pt-BR"] }],
-  ],
-};
-
-export default config;
+  };
+}

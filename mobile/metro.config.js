@@ -2,6 +2,9 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
+// The server's address is written into the code, so a cached copy would name the last build's.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? "";
+
 config.resolver.assetExts.push("woff2");
 
 // Parts of zod that its index only re-exports and the app never calls.
