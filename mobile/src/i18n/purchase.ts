@@ -49,9 +49,9 @@ export const purchaseTexts = defineTexts({
   "pt-BR": {
     causes: {
       reservation: "Os ingressos estão reservados para você. Se o prazo acabar, voltam à venda.",
-      payment: "Pagamento confirmado. O vendedor deve enviar o ingresso antes do show, para",
+      payment: "Pagamento confirmado. Antes do show, o vendedor envia o ingresso para",
       delivery: "O ingresso em si chega por e-mail, em",
-      confirmation: "Você confirmou que o ingresso chegou em",
+      confirmation: "Você confirmou o recebimento em",
       no_report: "Nenhum problema foi relatado em 72 h. O ingresso foi enviado para",
       operator_completed: "Nossa equipe analisou e concluiu este pedido. O e-mail de entrega é",
       report:
