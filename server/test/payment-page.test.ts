@@ -84,7 +84,7 @@ describe("the payment page", () => {
   });
 
   test("has no inline script, and every element that its script looks up", () => {
-    const html = render();
+    const html = render({ isDemo: true, sandboxBankUrl: "/sandbox/bank/charge" });
     expect(html.match(/<script.*/g)).toEqual(['<script src="/pay/page.js" defer></script>']);
     expect(() => new Script(PAYMENT_SCRIPT)).not.toThrow();
     const ids = [...PAYMENT_SCRIPT.matchAll(/byId\("(.+?)"\)/g)].map((match) => match[1]);

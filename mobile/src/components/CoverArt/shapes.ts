@@ -17,7 +17,7 @@ export type Dice = (low: number, high: number) => number;
 
 /** The same text always rolls the same numbers, on every device. */
 export function diceFor(text: string): Dice {
-  let state = 0;
+  let state = 0x78f64e;
   const stir = (value: number) => {
     state = Math.imul(state ^ value, 0x2c1b3c6d);
     state ^= state >>> 15;

@@ -5,12 +5,13 @@ const edgesOf = (polygon: Point[]) =>
   polygon.map((from, index) => ({ from, to: polygon[index + 1] ?? polygon[0] ?? from }));
 
 /** How far the polygon reaches on both sides of a point, or null if the point is outside it. */
-function reachAt(polygon: Point[], { x, y }: Point): number | null {
+function reachAt(polygon: Point[], { x, y }: Point) {
   const crossings = edgesOf(polygon)
     .filter(({ from, to }) => from.y > y !== to.y > y)
     .map(({ from, to }) => from.x + ((y - from.y) * (to.x - from.x)) / (to.y - from.y) - x);
-  const isInside = crossings.filter((offset) => offset < 0).length % 2 === 1;
-  return isInside ? Math.min(...crossings.map(Math.abs)) : null;
+  const toLeft = crossings.filter((offset) => offset < 0);
+  if (toLeft.length % 2 === 0) return null;
+  return { left: -Math.max(...toLeft), right: Math.min(...crossings.filter((at) => at >= 0)) };
 }
 
 function distanceToOutline(polygon: Point[], { x, y }: Point): number {
@@ -40,7 +41,13 @@ const LABEL_ASPECT = 2;
 export function labelSpot(polygon: Point[], precision: number): Point {
   const squeezed = polygon.map(({ x, y }) => [x / LABEL_ASPECT, y]);
   const [x = 0, y = 0] = polylabel([squeezed], precision);
-  return { x: x * LABEL_ASPECT, y };
+  const pole = { x: x * LABEL_ASPECT, y };
+
+  // Along an even band every spot is as good as the next, and the middle one looks best.
+  const { left, right } = reachAt(polygon, pole) ?? { left: 0, right: 0 };
+  const middle = { x: pole.x + (right - left) / 2, y };
+  const isAsRoomy = distanceToOutline(polygon, middle) >= 0.8 * distanceToOutline(polygon, pole);
+  return isAsRoomy ? middle : pole;
 }
 
 /** Whether a box centred on a point lies wholly inside the polygon. */
@@ -49,7 +56,8 @@ export function holdsBox(polygon: Point[], centre: Point, width: number, height:
   // The outline is straight between its corners, so it is tightest beside one or at the box's edge.
   const nudge = height / 1000;
   const corners = polygon.flatMap(({ y }) => (y > top && y < bottom ? [y - nudge, y + nudge] : []));
-  return [top, bottom, ...corners].every(
-    (y) => (reachAt(polygon, { x: centre.x, y }) ?? 0) >= width / 2,
-  );
+  return [top, bottom, ...corners].every((y) => {
+    const reach = reachAt(polygon, { x: centre.x, y });
+    return reach !== null && Math.min(reach.left, reach.right) >= width / 2;
+  });
 }

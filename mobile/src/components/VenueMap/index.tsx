@@ -1,6 +1,6 @@
 import type { Offer, Sector, Venue } from "@repasse/domain";
 import { Image } from "expo-image";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import Svg, { Polygon } from "react-native-svg";
 import { colors, pressedLook } from "@/constants/theme";
@@ -31,6 +31,8 @@ export function VenueMap(props: Props) {
   const { venue, offers = [], selectedSectorId, ownSectorId, onSectorPress, bare } = props;
   const [width, setWidth] = useState(0);
   const [pressedId, setPressedId] = useState<string>();
+  // On a busy phone, a tap's start and end arrive with no render between them.
+  const touchedId = useRef<string>(undefined);
   const { mapWidth, mapHeight, sectors } = venue;
   const aspectRatio = mapWidth / mapHeight;
   const scale = width / mapWidth;
@@ -49,10 +51,14 @@ export function VenueMap(props: Props) {
   // Not Pressable, whose press has no location in a browser. A scroll takes the touch away.
   const touches = onSectorPress && {
     onStartShouldSetResponder: () => true,
-    onResponderGrant: (event: GestureResponderEvent) => setPressedId(sectorUnder(event)),
+    onResponderGrant(event: GestureResponderEvent) {
+      touchedId.current = sectorUnder(event);
+      setPressedId(touchedId.current);
+    },
     onResponderTerminate: () => setPressedId(undefined),
     onResponderRelease(event: GestureResponderEvent) {
-      if (pressedId && pressedId === sectorUnder(event)) onSectorPress(pressedId);
+      const sectorId = sectorUnder(event);
+      if (sectorId && sectorId === touchedId.current) onSectorPress(sectorId);
       setPressedId(undefined);
     },
   };

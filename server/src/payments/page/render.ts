@@ -64,7 +64,9 @@ const summary = (page: PaymentPage, texts: PageTexts) => `<div>
 function demoNote({ isDemo, sandboxBankUrl, pixCode }: PaymentPage, texts: PageTexts): string {
   if (!isDemo) return "";
   const link =
-    sandboxBankUrl && pixCode ? `<a href="${escape(sandboxBankUrl)}">${texts.sandboxBank}</a>` : "";
+    sandboxBankUrl && pixCode
+      ? `<a id="sandbox-bank" href="${escape(sandboxBankUrl)}">${texts.sandboxBank}</a>`
+      : "";
   return `<p class="demo">${texts.demo} ${link}</p>`;
 }
 
@@ -107,6 +109,7 @@ export function renderPaymentPage(page: PaymentPage): string {
 <meta name="color-scheme" content="only light">
 <meta name="format-detection" content="telephone=no">
 <meta name="robots" content="noindex">
+<link rel="icon" href="data:,">
 <title>${texts.title}</title>
 <style>${STYLES}</style>
 <script src="/pay/page.js" defer></script>

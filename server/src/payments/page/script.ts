@@ -96,6 +96,12 @@ export const PAYMENT_SCRIPT = `"use strict";
     });
   }
 
+  // A frame's history is part of the browser's, where an extra step would confuse the app's Back.
+  byId("sandbox-bank")?.addEventListener("click", (event) => {
+    event.preventDefault();
+    location.replace(event.currentTarget.href);
+  });
+
   document.addEventListener("visibilitychange", poll);
   setInterval(draw, 250);
   draw();

@@ -1,5 +1,13 @@
+// The web build carries these files. Without it, the device's own typeface serves.
+const FONT_FACES = [400, 600, 700].map(
+  (weight) =>
+    `@font-face{font-family:Inter;font-weight:${weight};font-display:swap;` +
+    `src:url(/fonts/inter-latin-${weight}-normal.woff2)}`,
+);
+
 /** The app's tokens. Sizes are in rem, so that the page follows the reader's text size. */
 export const STYLES = `
+${FONT_FACES.join("")}
 *{box-sizing:border-box;margin:0}
 [hidden]{display:none!important}
 @supports (-webkit-touch-callout:none){html{font:-apple-system-body}}
@@ -10,7 +18,7 @@ header{padding:10px 16px;background:#F4F3F7;color:#565869;font-size:.75rem;text-
 header b{font-weight:600}
 header .icon{margin-right:6px;font-size:.875rem;vertical-align:-.15em}
 .secure{color:#0B6B45}
-main,#payable{display:grid;grid-template-columns:minmax(0,1fr);gap:14px}
+main,#payable{display:grid;grid-template-columns:minmax(0,1fr);gap:12px}
 main{max-width:26rem;margin:auto;padding:16px}
 .icon{flex:none;width:1em;height:1em;fill:none;stroke:currentColor;stroke-width:2;stroke-linecap:round;stroke-linejoin:round}
 .muted{color:#565869}
@@ -29,7 +37,7 @@ button:active,a:active{filter:brightness(.9)}
 #copy-failed{color:#C62828;font-weight:600}
 .divider{display:flex;align-items:center;gap:12px;font-size:.75rem;text-align:center}
 .divider::before,.divider::after{content:"";flex:1;border-top:1px solid #E3E3E5}
-.qr{width:min(100%,248px);margin:auto;padding:6px;border:1px solid #E3E3E5;border-radius:16px}
+.qr{width:min(100%,240px);margin:auto;padding:6px;border:1px solid #E3E3E5;border-radius:16px}
 .qr svg{display:block;fill:#0C0C1B;background:#fff;shape-rendering:crispEdges;forced-color-adjust:none}
 .demo{padding:10px 12px;border-radius:12px;background:#FFF3DC;text-align:center}
 .demo a{display:flex;justify-content:center;align-items:center;min-height:44px;margin:-6px 0 -10px;color:#005BB8;font-size:1rem;font-weight:600}

@@ -44,7 +44,7 @@ const ptBR: PageTexts = {
   secure: "Página de pagamento segura",
   plain: "Página de pagamento",
   total: "Total a pagar",
-  timeLeft: "Tempo restante",
+  timeLeft: "Expira em",
   copy: "Copiar código Pix",
   copied: "Código copiado",
   copyByHand: "Não foi possível copiar. Toque e segure o código abaixo para copiá-lo.",

@@ -7,9 +7,10 @@ import { Text } from "@/components/Text";
 import { VenueMap } from "@/components/VenueMap";
 import { spacing } from "@/constants/theme";
 import { checkoutTexts } from "@/i18n/checkout";
-import { formatDayTime, money } from "@/i18n/format";
+import { money } from "@/i18n/format";
 import { EventHeading } from "../EventHeading";
 import type { Terms } from "../OrderTotal";
+import { showDayTime } from "../show-day";
 
 interface Props {
   event: EventDetail;
@@ -27,7 +28,7 @@ export function OrderSummary({ event, date, listing, terms: { qty, unitPriceCent
     <Card style={styles.card}>
       <EventHeading
         event={event}
-        detail={`${formatDayTime(date.startsAt, venue.timeZone)} · ${venue.name}`}
+        detail={`${showDayTime(date.startsAt, venue.timeZone)} · ${venue.name}`}
       />
       <Card outlined padding={spacing.md} style={styles.seat}>
         <View style={styles.map}>

@@ -72,7 +72,10 @@ export function useCheckout(accepted: StackRoutes["Checkout"], onReserved: (orde
       : { qty, unitPriceCents };
 
   return {
-    read: listing ? eventRead : listingRead,
+    read: {
+      ...(listing ? eventRead : listingRead),
+      refresh: async () => void (await Promise.all([eventRead.refresh(), listingRead.refresh()])),
+    },
     tickets: event && date && listing && { event, date, listing },
     obstacle: findObstacle(),
     offered,

@@ -2,7 +2,7 @@ import type { EventDetail } from "@repasse/domain";
 import { useState } from "react";
 import { Chip, ChipRow } from "@/components/Chip";
 import { eventTexts } from "@/i18n/browsing";
-import { formatDay, formatDayTime } from "@/i18n/format";
+import { showDay, showDayTime } from "../show-day";
 import { SectorDialog } from "./SectorDialog";
 import type { TicketChoice } from "./useTicketChoice";
 
@@ -12,8 +12,8 @@ interface Props {
 }
 
 export function DateChips({ event: { venue }, choice: { dates, filter, narrow } }: Props) {
-  const days = new Set(dates.map(({ startsAt }) => formatDay(startsAt, venue.timeZone)));
-  const format = days.size < dates.length ? formatDayTime : formatDay;
+  const days = new Set(dates.map(({ startsAt }) => showDay(startsAt, venue.timeZone)));
+  const format = days.size < dates.length ? showDayTime : showDay;
   return (
     <ChipRow label={eventTexts().date}>
       {dates.map(({ id, startsAt }) => (

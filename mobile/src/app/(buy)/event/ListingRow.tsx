@@ -1,5 +1,4 @@
 import { priceOrder, type Listing } from "@repasse/domain";
-import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -23,6 +22,7 @@ interface Props {
 
 /** With less room than this for each size of text, the control goes under the words. */
 const WIDTH_FOR_ONE_LINE = 290;
+const PADDING = spacing.md - 2;
 
 export function ListingRow({ listing, title, qty, isOwn, isLinked, onQuantity, onShare }: Props) {
   const t = eventTexts();
@@ -30,87 +30,88 @@ export function ListingRow({ listing, title, qty, isOwn, isLinked, onQuantity, o
   const price = money(listing.unitPriceCents);
   const withFee = homeTexts().withFee(money(priceOrder(1, listing.unitPriceCents).totalCents));
   const left = t.left(listing.quantityAvailable);
-  const summary = `${title}, ${price} ${t.each}, ${withFee}, ${left}`;
-  const testID = `listing-${listing.id}`;
+  const isChosen = qty > 0;
+  const tag = isOwn ? t.yourListing : isLinked && t.fromLink;
+  const summary = [title, `${price} ${t.each}`, left, withFee, tag].filter(Boolean).join(", ");
 
-  const line = (control: ReactNode, name?: string) => (
-    <View style={width / fontScale < WIDTH_FOR_ONE_LINE ? styles.stacked : styles.line}>
-      <View
-        style={styles.words}
-        {...(name && { accessible: true, role: "group", "aria-label": name })}
-      >
-        {isOwn ? (
-          <Tag tone="purple" icon="tag" label={t.yourListing} />
-        ) : (
-          isLinked && <Tag tone="info" icon="link" label={t.sharedWithYou} />
-        )}
-        <Text variant="subheading">{title}</Text>
-        <Text color="muted">
-          <Strong color="purple">{price}</Strong> {t.each} · {left}
-        </Text>
+  const words = (
+    <>
+      <Text variant="subheading">{title}</Text>
+      <Text color="muted">
+        <Strong color="purple">{price}</Strong> {t.each} · {left}
+      </Text>
+      <View style={styles.small}>
         <Text variant="caption" color="muted">
           {withFee}
         </Text>
+        {tag && <Tag tone={isOwn ? "purple" : "info"} label={tag} />}
       </View>
-      <View style={styles.control}>{control}</View>
-    </View>
+    </>
   );
-  const share = { small: true, icon: "share-2", onPress: onShare } as const;
+  const isStacked = width / fontScale < WIDTH_FOR_ONE_LINE;
+  const card = { testID: `listing-${listing.id}`, padding: PADDING };
 
-  if (isOwn) {
+  if (!isOwn && !isChosen) {
+    // "Select" is drawn last and read first, since a control's name must follow its visible text.
     return (
-      <Card testID={testID} padding={spacing.sm} style={styles.card}>
-        {line(
-          <Button {...share} variant="secondary" label={t.share} />,
-          `${t.yourListing}: ${summary}`,
-        )}
-      </Card>
-    );
-  }
-
-  if (qty > 0) {
-    return (
-      <Card testID={testID} padding={spacing.sm} style={[styles.card, styles.chosen]}>
-        {line(
-          <Stepper
-            label={t.quantity}
-            value={qty}
-            min={0}
-            max={listing.quantityAvailable}
-            onChange={onQuantity}
-          />,
-          `${t.selected}: ${summary}`,
-        )}
-        <Button {...share} variant="link" label={t.shareListing} style={styles.shareLink} />
-      </Card>
-    );
-  }
-
-  return (
-    <Card
-      testID={testID}
-      padding={spacing.sm}
-      style={styles.card}
-      accessibilityLabel={`${t.select} ${summary}`}
-      onPress={() => onQuantity(1)}
-    >
-      {line(
-        <View style={styles.select}>
+      <Card
+        {...card}
+        accessibilityLabel={`${t.select} ${summary}`}
+        onPress={() => onQuantity(1)}
+        style={[styles.card, isStacked ? styles.stackedBackwards : styles.lineBackwards]}
+      >
+        <View style={[styles.control, styles.select]}>
           <Text variant="label" color="link">
             {t.select}
           </Text>
-        </View>,
+        </View>
+        <View style={styles.words}>{words}</View>
+      </Card>
+    );
+  }
+
+  const share = { small: true, icon: "share-2", onPress: onShare } as const;
+  return (
+    <Card {...card} style={[styles.card, isChosen && styles.chosen]}>
+      <View style={isStacked ? styles.stacked : styles.line}>
+        <View
+          accessible
+          role="group"
+          aria-label={isChosen ? `${t.selected}: ${summary}` : summary}
+          style={styles.words}
+        >
+          {words}
+        </View>
+        <View style={styles.control}>
+          {isChosen ? (
+            <Stepper
+              label={t.quantity}
+              value={qty}
+              min={0}
+              max={listing.quantityAvailable}
+              onChange={onQuantity}
+            />
+          ) : (
+            <Button {...share} variant="secondary" label={t.share} />
+          )}
+        </View>
+      </View>
+      {isChosen && (
+        <Button {...share} variant="link" label={t.shareListing} style={styles.shareLink} />
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingLeft: 14, paddingRight: 10, borderWidth: 2, borderColor: colors.white },
+  card: { borderWidth: 2, borderColor: colors.white },
   chosen: { borderColor: colors.blue },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  lineBackwards: { flexDirection: "row-reverse", alignItems: "center", gap: spacing.sm },
   stacked: { gap: spacing.sm },
-  words: { flexGrow: 1, flexShrink: 1, alignItems: "flex-start", gap: 2 },
+  stackedBackwards: { flexDirection: "column-reverse", gap: spacing.sm },
+  small: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.xs },
+  words: { flexGrow: 1, flexShrink: 1, gap: 1, marginLeft: spacing.xs },
   control: { minWidth: 124 },
   select: {
     minHeight: sizes.touch,
@@ -123,8 +124,8 @@ const styles = StyleSheet.create({
   shareLink: {
     alignSelf: "flex-start",
     maxWidth: "100%",
-    marginTop: -spacing.xs,
-    marginBottom: -spacing.sm,
-    paddingHorizontal: 0,
+    marginTop: -6,
+    marginBottom: -PADDING,
+    paddingHorizontal: spacing.xs,
   },
 });

@@ -8,11 +8,12 @@ import { EmptyState } from "@/components/States";
 import { VenueMap } from "@/components/VenueMap";
 import { spacing } from "@/constants/theme";
 import { eventTexts } from "@/i18n/browsing";
-import { formatDayTime, formatTime } from "@/i18n/format";
+import { formatTime } from "@/i18n/format";
 import { serverUrl } from "@/lib/server-url";
 import { useUserId } from "@/stores/session";
 import { showToast } from "@/stores/toast";
 import { EventHeading } from "../EventHeading";
+import { showDayTime } from "../show-day";
 import { DateChips, FilterChips } from "./Filters";
 import { ListingRow } from "./ListingRow";
 import { shareLink } from "./share-link";
@@ -72,7 +73,7 @@ export function Listings({ event, startsAt, choice, linkedId }: Props) {
   function row({ item: listing }: { item: Listing }) {
     const sector = venue.sectors.find(({ id }) => id === listing.sectorId);
     const title = `${sector?.name ?? listing.sectorId} · ${listing.ticketType}`;
-    const tickets = `${formatDayTime(startsAt, venue.timeZone)}, ${title}`;
+    const tickets = `${showDayTime(startsAt, venue.timeZone)}, ${title}`;
     return (
       <ListingRow
         listing={listing}

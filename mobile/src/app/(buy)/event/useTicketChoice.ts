@@ -96,7 +96,7 @@ export function useTicketChoice(link: StackRoutes["Event"]) {
     },
     /** A quantity of 0 lets go of the listing. */
     choose(listing: Listing, qty: number) {
-      if (listing.id !== choice?.listingId) put(queries.listing(listing.id), listing);
+      if (listing.id !== chosen?.id) put(queries.listing(listing.id), listing);
       setChoice(qty > 0 ? { listingId: listing.id, qty } : null);
     },
     refresh: () => Promise.all([eventRead, listings, chosenRead].map((read) => read.refresh())),

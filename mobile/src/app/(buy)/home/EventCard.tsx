@@ -8,13 +8,14 @@ import { Icon, type IconName } from "@/components/Icon";
 import { Strong, Text } from "@/components/Text";
 import { colors, radii, spacing, typography } from "@/constants/theme";
 import { homeTexts } from "@/i18n/browsing";
-import { formatDay, money } from "@/i18n/format";
+import { money } from "@/i18n/format";
+import { showDay } from "../show-day";
 
 export const EventCard = memo(function EventCard({ event }: { event: EventSummary }) {
   const t = homeTexts();
   const navigation = useNavigation();
   const { id, name, city, dateCount, lowestPriceCents } = event;
-  const day = formatDay(event.firstDate, event.timeZone);
+  const day = showDay(event.firstDate, event.timeZone);
   const dates = dateCount > 1 && t.dates(dateCount);
   const price = lowestPriceCents !== null && {
     unit: money(lowestPriceCents),
@@ -25,18 +26,10 @@ export const EventCard = memo(function EventCard({ event }: { event: EventSummar
   return (
     <Card
       padding={0}
-      accessibilityLabel={[name, city, day, dates, offer].filter(Boolean).join(", ")}
+      accessibilityLabel={[name, city, day, offer, dates].filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("Event", { eventId: id })}
     >
-      <CoverArt eventId={id} imageUrl={event.imageUrl} style={styles.cover}>
-        {dates && (
-          <View style={styles.dates}>
-            <Text variant="tag" color="purple">
-              {dates}
-            </Text>
-          </View>
-        )}
-      </CoverArt>
+      <CoverArt eventId={id} imageUrl={event.imageUrl} style={styles.cover} />
       <View style={styles.body}>
         <Text variant="heading" numberOfLines={3}>
           {name}
@@ -46,22 +39,30 @@ export const EventCard = memo(function EventCard({ event }: { event: EventSummar
           <Detail icon="calendar" text={day} />
         </View>
         <View style={styles.foot}>
-          <Text color="muted" style={styles.shrink}>
-            {price ? (
-              <>
+          <View style={styles.offer}>
+            {price && (
+              <Text color="muted" style={styles.shrink}>
                 {t.from}{" "}
                 <Strong color="purple" style={styles.price}>
                   {price.unit}
                 </Strong>{" "}
-                · {price.withFee}
-              </>
-            ) : (
-              t.noTickets
+                ·
+              </Text>
             )}
-          </Text>
+            <Text color="muted" style={styles.shrink}>
+              {price ? price.withFee : t.noTickets}
+            </Text>
+          </View>
           <Icon name="arrow-right" color={colors.blue} />
         </View>
       </View>
+      {dates && (
+        <View style={styles.dates}>
+          <Text variant="tag" color="purple">
+            {dates}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 });
@@ -94,9 +95,15 @@ const styles = StyleSheet.create({
   foot: {
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
     gap: spacing.sm,
     marginTop: spacing.xs,
+  },
+  offer: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.xs,
   },
   price: { fontSize: typography.large.fontSize },
   shrink: { flexShrink: 1 },
