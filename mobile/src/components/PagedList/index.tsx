@@ -6,6 +6,7 @@ import type { PagedRead } from "@/lib/cache/usePagedRead";
 import { Loaded } from "../Loaded";
 import { useFootInset } from "../Screen";
 import { ErrorState, LoadingState } from "../States";
+import { Cell } from "./Cell";
 
 interface Props<Item, Row> extends Omit<FlashListProps<Row>, "data"> {
   read: PagedRead<Item>;
@@ -31,6 +32,7 @@ export function PagedList<Item, Row extends { id: string } = Item & { id: string
       <FlashList
         data={data ?? (read.items as unknown as Row[])}
         keyExtractor={(row) => row.id}
+        CellRendererComponent={Cell}
         ItemSeparatorComponent={Gap}
         ListEmptyComponent={<Loaded read={read}>{() => empty}</Loaded>}
         ListHeaderComponentStyle={styles.header}
