@@ -269,28 +269,28 @@ CREATE INDEX "listings_on_offer" ON "listings" USING btree ("event_id","date_id"
 CREATE INDEX "listings_by_placement" ON "listings" USING btree ("event_id","date_id","sector_id");--> statement-breakpoint
 CREATE INDEX "listings_by_seller" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "operator_actions_order_id_index" ON "operator_actions" USING btree ("order_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "orders_hold_slot" ON "orders" USING btree ("buyer_id","hold_slot") WHERE status = 'reserved';--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_hold_slot" ON "orders" USING btree ("buyer_id","hold_slot") WHERE status = 'reserved' and buyer_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_idempotency" ON "orders" USING btree ("buyer_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_buyer" ON "orders" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_seller" ON "orders" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_listing" ON "orders" USING btree ("listing_id");--> statement-breakpoint
-CREATE INDEX "orders_to_send" ON "orders" USING btree ("seller_id") WHERE status = 'paid';--> statement-breakpoint
-CREATE INDEX "orders_holds" ON "orders" USING btree ("reserved_until") WHERE status = 'reserved';--> statement-breakpoint
-CREATE INDEX "orders_delivered" ON "orders" USING btree ("delivered_at") WHERE status = 'delivered';--> statement-breakpoint
-CREATE INDEX "orders_open" ON "orders" USING btree ("event_id","status","date_id") WHERE status in ('reserved', 'paid', 'delivered', 'disputed');--> statement-breakpoint
+CREATE INDEX "orders_to_send" ON "orders" USING btree ("seller_id") WHERE status = 'paid' and seller_id is not null;--> statement-breakpoint
+CREATE INDEX "orders_holds" ON "orders" USING btree ("reserved_until") WHERE status = 'reserved' and reserved_until is not null;--> statement-breakpoint
+CREATE INDEX "orders_delivered" ON "orders" USING btree ("delivered_at") WHERE status = 'delivered' and delivered_at is not null;--> statement-breakpoint
+CREATE INDEX "orders_open" ON "orders" USING btree ("event_id","status","date_id") WHERE status in ('reserved', 'paid', 'delivered', 'disputed') and event_id is not null;--> statement-breakpoint
 CREATE INDEX "orders_charges_to_remove" ON "orders" USING btree ("reserved_until") WHERE charge_to_remove;--> statement-breakpoint
 CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "payments_one_accepted" ON "payments" USING btree ("order_id") WHERE accepted;--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_accepted" ON "payments" USING btree ("order_id") WHERE accepted and order_id is not null;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "throttles_expires_at_index" ON "throttles" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "transfer_attempts_transfer_id_index" ON "transfer_attempts" USING btree ("transfer_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "transfer_attempts_one_live" ON "transfer_attempts" USING btree ("transfer_id") WHERE state <> 'failed';--> statement-breakpoint
-CREATE UNIQUE INDEX "transfers_one_payout" ON "transfers" USING btree ("order_id") WHERE kind = 'payout';--> statement-breakpoint
-CREATE UNIQUE INDEX "transfers_one_per_payment" ON "transfers" USING btree ("payment_id") WHERE status <> 'void';--> statement-breakpoint
+CREATE UNIQUE INDEX "transfer_attempts_one_live" ON "transfer_attempts" USING btree ("transfer_id") WHERE state <> 'failed' and transfer_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "transfers_one_payout" ON "transfers" USING btree ("order_id") WHERE kind = 'payout' and order_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "transfers_one_per_payment" ON "transfers" USING btree ("payment_id") WHERE status <> 'void' and payment_id is not null;--> statement-breakpoint
 CREATE INDEX "transfers_order_id_index" ON "transfers" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "transfers_due" ON "transfers" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
-CREATE INDEX "transfers_unfinished" ON "transfers" USING btree ("recipient_id") WHERE status in ('pending', 'failed');--> statement-breakpoint
+CREATE INDEX "transfers_unfinished" ON "transfers" USING btree ("recipient_id") WHERE status in ('pending', 'failed') and recipient_id is not null;--> statement-breakpoint
 CREATE INDEX "bank_payments_by_txid" ON "sandbox"."bank_movements" USING btree ("txid") WHERE kind = 'payment';--> statement-breakpoint
 CREATE INDEX "bank_payments_by_time" ON "sandbox"."bank_movements" USING btree ("at") WHERE kind = 'payment';--> statement-breakpoint
 CREATE UNIQUE INDEX "bank_refund_ids" ON "sandbox"."bank_movements" USING btree ("payment","request_id") WHERE kind = 'refund';--> statement-breakpoint

@@ -26,8 +26,8 @@ export async function readMe(db: Db, userId: string): Promise<User> {
         (select json_build_object(
             'orderId', o.id, 'eventName', e.name, 'timeZone', v.time_zone,
             'deliveredAt', o.delivered_at)
-          from orders o join events e on e.id = o.event_id join venues v on v.id = e.venue_id
-          where o.buyer_id = u.id and o.status = 'delivered'
+          from (select * from orders where buyer_id = u.id and status = 'delivered' offset 0) o
+          join events e on e.id = o.event_id join venues v on v.id = e.venue_id
           order by o.delivered_at, o.id limit 1) as "nextToConfirm",
         exists (select from transfers
           where recipient_id = u.id and status = 'failed' and taken_at is null)

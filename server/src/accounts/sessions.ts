@@ -1,7 +1,9 @@
-import { DAY, HOUR, Refusal, shift } from "@repasse/domain";
+import { DAY, hasPassed, HOUR, Refusal, shift } from "@repasse/domain";
 import { and, eq, isNull, sql } from "drizzle-orm";
 import type { Context } from "../context";
-import { prepared, type Db } from "../db/database";
+import { batched } from "../db/batched";
+import { query, type Db } from "../db/database";
+import { array, iso } from "../db/fragments";
 import { sessions, users } from "../db/schema";
 import { newSecret, sha256 } from "../secrets";
 
@@ -17,18 +19,21 @@ export async function startSession(db: Db, userId: string, now: Date): Promise<s
   return token;
 }
 
-const sessionByHash = prepared((db) =>
-  db
-    .select({ userId: sessions.userId, expiresAt: sessions.expiresAt })
-    .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder("tokenHash"))),
-);
+const sessionByHash = batched(async (db, tokenHashes: readonly string[]) => {
+  const rows = await query<{ tokenHash: string; userId: string; expiresAt: string }>(
+    db,
+    sql`
+      select token_hash as "tokenHash", user_id as "userId", ${iso("expires_at")} as "expiresAt"
+      from sessions where token_hash = any (${array(tokenHashes, "text")})`,
+  );
+  return tokenHashes.map((wanted) => rows.find(({ tokenHash }) => tokenHash === wanted));
+});
 
 export async function findSession({ database: { db }, clock }: Context, token: string) {
   const tokenHash = sha256(token);
   const now = clock.now();
-  const [session] = await sessionByHash(db).execute({ tokenHash });
-  if (!session || session.expiresAt <= now) throw new Refusal("unauthorized");
+  const session = await sessionByHash(db, tokenHash);
+  if (!session || hasPassed(session.expiresAt, now)) throw new Refusal("unauthorized");
   const expiresAt = shift(now, IDLE_LIFETIME);
   if (shift(session.expiresAt, RENEWAL_STEP) < expiresAt) {
     await db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));

@@ -13,7 +13,7 @@ import type { Context } from "../context";
 import { query, type Db } from "../db/database";
 import { array, iso } from "../db/fragments";
 import { faqItems } from "../db/schema";
-import { cursorTime, readCursor, toPage, type PageRequest } from "../http/paging";
+import { cursorTime, limitFor, readCursor, toPage, type PageRequest } from "../http/paging";
 import { absoluteUrl, withAbsoluteImage } from "./show";
 
 const eventKey = z.tuple([cursorTime, catalogueId]);
@@ -39,7 +39,7 @@ export async function listEvents(
               and (sooner.starts_at, sooner.id) < (d.starts_at, d.id))
           ${patterns.length > 0 ? sql`and e.search_text like all (${array(patterns, "text")})` : undefined}
           ${after && sql`and (d.starts_at, d.event_id) > (${after[0]}::timestamptz, ${after[1]})`}
-        order by d.starts_at, d.event_id limit ${limit + 1})
+        order by d.starts_at, d.event_id ${limitFor(limit)})
       select p.id, p.name, v.city, v.name as "venueName", v.time_zone as "timeZone",
         p.image_url as "imageUrl", ${iso("p.starts_at")} as "firstDate", coming.*
       from page p join venues v on v.id = p.venue_id,

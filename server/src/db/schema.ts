@@ -31,6 +31,13 @@ import {
 export const moment = () => timestamp({ withTimezone: true, precision: 3 });
 const rowNumber = () => bigint({ mode: "number" }).generatedAlwaysAsIdentity();
 
+/**
+ * The predicate of a partial index that only queries on its first column may use. Such an index is
+ * often empty when a plan is made, and the planner would pick a scan of all of it over a key.
+ */
+const keyedBy = (column: string, predicate: string) =>
+  sql.raw(`${predicate} and ${column} is not null`);
+
 /** One row: what this database is for. */
 export const installation = pgTable("installation", {
   id: boolean().primaryKey().default(true),
@@ -242,25 +249,23 @@ export const orders = pgTable(
     check("orders_total", sql`qty > 0 and total_cents = qty * unit_price_cents + fee_cents`),
     uniqueIndex("orders_hold_slot")
       .on(table.buyerId, table.holdSlot)
-      .where(sql`status = 'reserved'`),
+      .where(keyedBy("buyer_id", "status = 'reserved'")),
     uniqueIndex("orders_idempotency")
       .on(table.buyerId, table.idempotencyKey)
       .where(sql`idempotency_key is not null`),
     index("orders_by_buyer").on(table.buyerId, table.createdAt, table.id),
     index("orders_by_seller").on(table.sellerId, table.createdAt, table.id),
     index("orders_by_listing").on(table.listingId),
-    index("orders_to_send")
-      .on(table.sellerId)
-      .where(sql`status = 'paid'`),
+    index("orders_to_send").on(table.sellerId).where(keyedBy("seller_id", "status = 'paid'")),
     index("orders_holds")
       .on(table.reservedUntil)
-      .where(sql`status = 'reserved'`),
+      .where(keyedBy("reserved_until", "status = 'reserved'")),
     index("orders_delivered")
       .on(table.deliveredAt)
-      .where(sql`status = 'delivered'`),
+      .where(keyedBy("delivered_at", "status = 'delivered'")),
     index("orders_open")
       .on(table.eventId, table.status, table.dateId)
-      .where(sql`status in ('reserved', 'paid', 'delivered', 'disputed')`),
+      .where(keyedBy("event_id", "status in ('reserved', 'paid', 'delivered', 'disputed')")),
     index("orders_charges_to_remove")
       .on(table.reservedUntil)
       .where(sql`charge_to_remove`),
@@ -299,9 +304,7 @@ export const payments = pgTable(
   },
   (table) => [
     index().on(table.orderId),
-    uniqueIndex("payments_one_accepted")
-      .on(table.orderId)
-      .where(sql`accepted`),
+    uniqueIndex("payments_one_accepted").on(table.orderId).where(keyedBy("order_id", "accepted")),
   ],
 );
 
@@ -337,18 +340,18 @@ export const transfers = pgTable(
   (table) => [
     uniqueIndex("transfers_one_payout")
       .on(table.orderId)
-      .where(sql`kind = 'payout'`),
+      .where(keyedBy("order_id", "kind = 'payout'")),
     // A Pix is paid out or refunded, never both and never twice.
     uniqueIndex("transfers_one_per_payment")
       .on(table.paymentId)
-      .where(sql`status <> 'void'`),
+      .where(keyedBy("payment_id", "status <> 'void'")),
     index().on(table.orderId),
     index("transfers_due")
       .on(table.dueAt)
       .where(sql`due_at is not null`),
     index("transfers_unfinished")
       .on(table.recipientId)
-      .where(sql`status in ('pending', 'failed')`),
+      .where(keyedBy("recipient_id", "status in ('pending', 'failed')")),
   ],
 );
 
@@ -376,7 +379,7 @@ export const transferAttempts = pgTable(
     index().on(table.transferId),
     uniqueIndex("transfer_attempts_one_live")
       .on(table.transferId)
-      .where(sql`state <> 'failed'`),
+      .where(keyedBy("transfer_id", "state <> 'failed'")),
   ],
 );
 

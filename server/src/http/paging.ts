@@ -1,4 +1,5 @@
-import { invalid, type Page } from "@repasse/domain";
+import { DEFAULT_PAGE_SIZE, invalid, MAX_PAGE_SIZE, type Page } from "@repasse/domain";
+import { sql } from "drizzle-orm";
 import { z } from "zod";
 
 export interface PageRequest {
@@ -19,7 +20,11 @@ export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>)
   }
 }
 
-/** `rows` was read with a limit of one more than the page's, to learn whether another follows. */
+/** Reads past the page, to learn whether another follows. A constant, since the plan turns on it. */
+export const limitFor = (limit: number) =>
+  sql.raw(`limit ${(limit <= DEFAULT_PAGE_SIZE ? DEFAULT_PAGE_SIZE : MAX_PAGE_SIZE) + 1}`);
+
+/** `rows` holds more than `limit` if another page follows. */
 export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unknown[]): Page<Row> {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {

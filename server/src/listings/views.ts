@@ -15,7 +15,7 @@ import type { Context } from "../context";
 import { only, query, type Db } from "../db/database";
 import { iso } from "../db/fragments";
 import { events } from "../db/schema";
-import { cursorTime, readCursor, toPage, type PageRequest } from "../http/paging";
+import { cursorTime, limitFor, readCursor, toPage, type PageRequest } from "../http/paging";
 import { found } from "../http/routes";
 
 export type ListingRow = Omit<OwnListing, "status" | "quantityAvailable" | "show"> & {
@@ -65,9 +65,9 @@ export async function listEventListings(
           ${sectorId ? sql`and sector_id = ${sectorId}` : undefined}
           ${ticketType ? sql`and ticket_type = ${ticketType}` : undefined}
           ${after && sql`and (unit_price_cents, id) > (${after[0]}, ${after[1]}::uuid)`}
-        order by unit_price_cents, id limit ${limit + 1}) l
+        order by unit_price_cents, id ${limitFor(limit)}) l
       where d.event_id = ${eventId} ${dateId ? sql`and d.id = ${dateId}` : undefined}
-      order by l.unit_price_cents, l.id limit ${limit + 1}`,
+      order by l.unit_price_cents, l.id ${limitFor(limit)}`,
   );
   if (rows.length === 0) found((await db.select().from(events).where(eq(events.id, eventId)))[0]);
   return toPage(rows.map(toListing), limit, (listing) => [listing.unitPriceCents, listing.id]);
@@ -119,7 +119,7 @@ export async function listOwnListings(
     context.database.db,
     sql`where l.seller_id = ${sellerId} and l.state <> 'removed'
       ${before && sql`and (l.created_at, l.id) < (${before[0]}::timestamptz, ${before[1]}::uuid)`}
-      order by l.created_at desc, l.id desc limit ${limit + 1}`,
+      order by l.created_at desc, l.id desc ${limitFor(limit)}`,
   );
   return toPage(own, limit, (listing) => [listing.createdAt, listing.id]);
 }

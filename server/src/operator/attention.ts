@@ -5,7 +5,7 @@ import { z } from "zod";
 import type { Context } from "../context";
 import { query } from "../db/database";
 import { iso } from "../db/fragments";
-import { cursorTime, readCursor, toPage, type PageRequest } from "../http/paging";
+import { cursorTime, limitFor, readCursor, toPage, type PageRequest } from "../http/paging";
 
 const STALLED_AFTER = HOUR;
 const itemKey = z.tuple([cursorTime, z.enum(ATTENTION_KINDS), recordId]);
@@ -49,7 +49,7 @@ export async function listAttention(
       from item i join orders o on o.id = i.order_id join events e on e.id = o.event_id
       where i.kind is not null
         ${after && sql`and (i.since, i.kind, coalesce(i.transfer_id, i.order_id)) > (${after[0]}::timestamptz, ${after[1]}, ${after[2]}::uuid)`}
-      order by i.since, i.kind, coalesce(i.transfer_id, i.order_id) limit ${limit + 1}`,
+      order by i.since, i.kind, coalesce(i.transfer_id, i.order_id) ${limitFor(limit)}`,
   );
   return toPage(rows, limit, (item) => [item.since, item.kind, item.transferId ?? item.orderId]);
 }

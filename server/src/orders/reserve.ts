@@ -13,8 +13,11 @@ import { v7 as newId } from "uuid";
 import type { z } from "zod";
 import { joinShow, showColumn } from "../catalogue/show";
 import type { Context } from "../context";
+import { batched } from "../db/batched";
 import { query, type Db } from "../db/database";
 import { violatedUniqueIndex } from "../db/errors";
+import { array } from "../db/fragments";
+import { found } from "../http/routes";
 import { listingColumns, type ListingRow } from "../listings/views";
 import { newSecret } from "../secrets";
 import { readOrder, toOrder, type OrderRow } from "./views";
@@ -24,7 +27,9 @@ type Wanted = z.output<typeof reservationSchema> & {
   idempotencyKey: string | null;
 };
 
-interface Situation {
+/** The listing, and how the buyer stands. */
+interface Situation extends ListingRow {
+  show: Show;
   buyerIsLive: boolean;
   /** The order that this idempotency key has already made. */
   earlierOrderId: string | null;
@@ -34,24 +39,38 @@ interface Situation {
 /** A lost race changes the situation for good, so a few looks settle it. */
 const MAX_LOOKS = 10;
 
-async function readSituation(db: Db, { buyerId, listingId, idempotencyKey }: Wanted) {
-  const [situation] = await query<Situation & ListingRow & { show: Show }>(
+const readSituation = batched(async (db, all: readonly Wanted[]) => {
+  const rows = await query<Situation & { turn: number }>(
     db,
     sql`
-      select ${listingColumns}, ${showColumn},
-        (select deleted_at is null from users where id = ${buyerId}) as "buyerIsLive",
-        (select id from orders where buyer_id = ${buyerId} and idempotency_key = ${idempotencyKey})
-          as "earlierOrderId",
-        array(select hold_slot from orders where buyer_id = ${buyerId} and status = 'reserved')
-          as "usedSlots"
-      from listings l ${joinShow} where l.id = ${listingId}`,
+      select asked.turn::int, situation.*
+      from unnest(
+        ${array(
+          all.map(({ buyerId }) => buyerId),
+          "uuid",
+        )},
+        ${array(
+          all.map(({ listingId }) => listingId),
+          "uuid",
+        )},
+        ${array(
+          all.map(({ idempotencyKey }) => idempotencyKey),
+          "text",
+        )}
+      ) with ordinality asked (buyer_id, listing_id, key, turn),
+      lateral (
+        select ${listingColumns}, ${showColumn},
+          (select deleted_at is null from users where id = asked.buyer_id) as "buyerIsLive",
+          (select id from orders where buyer_id = asked.buyer_id and idempotency_key = asked.key)
+            as "earlierOrderId",
+          array(select hold_slot from orders where buyer_id = asked.buyer_id and status = 'reserved')
+            as "usedSlots"
+        from listings l ${joinShow} where l.id = asked.listing_id limit 1) situation`,
   );
-  if (!situation) throw new Refusal("not_found");
-  if (!situation.buyerIsLive) throw new Refusal("unauthorized");
-  return situation;
-}
+  return all.map((_, index) => rows.find(({ turn }) => turn === index + 1));
+});
 
-function draftOrder(wanted: Wanted, listing: ListingRow & { show: Show }, now: Date): OrderRow {
+function draftOrder(wanted: Wanted, listing: Situation, now: Date): OrderRow {
   const { feeCents, totalCents } = priceOrder(wanted.qty, wanted.unitPriceCents);
   const createdAt = now.toISOString();
   return {
@@ -133,7 +152,9 @@ function firstFreeSlot(used: number[]) {
 export async function reserve(context: Context, wanted: Wanted): Promise<Order> {
   const { db } = context.database;
   for (let look = 0; look < MAX_LOOKS; look++) {
-    const { earlierOrderId, usedSlots, ...listing } = await readSituation(db, wanted);
+    const listing = found(await readSituation(db, wanted));
+    const { buyerIsLive, earlierOrderId, usedSlots, show } = listing;
+    if (!buyerIsLive) throw new Refusal("unauthorized");
     if (earlierOrderId) {
       const earlier = await readOrder(context, db, wanted.buyerId, earlierOrderId);
       if (!isSameReservation(earlier, wanted)) throw new Refusal("key_reused");
@@ -142,7 +163,7 @@ export async function reserve(context: Context, wanted: Wanted): Promise<Order> 
 
     const now = context.clock.now();
     const buyer = { id: wanted.buyerId, openHolds: usedSlots.length };
-    const refusal = reservationRefusal({ ...listing, ...listing.show }, wanted, buyer, now);
+    const refusal = reservationRefusal({ ...listing, ...show }, wanted, buyer, now);
     if (refusal) throw new Refusal(refusal);
 
     const order = draftOrder(wanted, listing, now);

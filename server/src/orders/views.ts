@@ -15,7 +15,7 @@ import { joinShow, showColumn, withAbsoluteImage } from "../catalogue/show";
 import type { Context } from "../context";
 import { query, type Db } from "../db/database";
 import { iso, literals } from "../db/fragments";
-import { cursorTime, readCursor, toPage } from "../http/paging";
+import { cursorTime, limitFor, readCursor, toPage } from "../http/paging";
 import { found } from "../http/routes";
 import {
   summariseTransfers,
@@ -44,13 +44,39 @@ const ordersWithShow = sql`
     ${transfersColumn}, ${iso("o.created_at")} as "createdAt"
   from orders o join listings l on l.id = o.listing_id ${joinShow}`;
 
-export function toOrder(context: Context, { paymentToken, transfers, ...row }: OrderRow): Order {
+// Field by field: spreading a row this wide costs more than the rest of the request.
+export function toOrder(context: Context, row: OrderRow): Order {
+  const transfers = summariseTransfers(row.transfers ?? []);
   return {
-    ...row,
-    ...summariseTransfers(transfers ?? []),
+    id: row.id,
+    buyerId: row.buyerId,
+    sellerId: row.sellerId,
+    listingId: row.listingId,
+    eventId: row.eventId,
+    dateId: row.dateId,
+    sectorId: row.sectorId,
+    ticketType: row.ticketType,
     show: withAbsoluteImage(context, row.show),
+    qty: row.qty,
+    unitPriceCents: row.unitPriceCents,
+    feeCents: row.feeCents,
+    totalCents: row.totalCents,
+    deliveryEmail: row.deliveryEmail,
+    status: row.status,
+    timeline: row.timeline,
+    paymentRef: row.paymentRef,
     paymentUrl:
-      row.status === "reserved" ? `${context.settings.PUBLIC_URL}/pay/${paymentToken}` : null,
+      row.status === "reserved" ? `${context.settings.PUBLIC_URL}/pay/${row.paymentToken}` : null,
+    reservedUntil: row.reservedUntil,
+    deliveredAt: row.deliveredAt,
+    deliveryNote: row.deliveryNote,
+    reportReason: row.reportReason,
+    payoutStatus: transfers.payoutStatus,
+    payoutWaitsFor: transfers.payoutWaitsFor,
+    refundStatus: transfers.refundStatus,
+    refundWaitsFor: transfers.refundWaitsFor,
+    refundCents: transfers.refundCents,
+    createdAt: row.createdAt,
   };
 }
 
@@ -68,11 +94,11 @@ export function roleIn(
   return order.sellerId === userId ? "seller" : undefined;
 }
 
-const seenBy = (role: Role, order: Order): Order => ({
-  ...order,
-  deliveryEmail: seesDeliveryEmail(role, order.status) ? order.deliveryEmail : null,
-  paymentUrl: role === "buyer" ? order.paymentUrl : null,
-});
+function seenBy(role: Role, order: Order): Order {
+  if (role === "buyer") return order;
+  const deliveryEmail = seesDeliveryEmail(role, order.status) ? order.deliveryEmail : null;
+  return { ...order, deliveryEmail, paymentUrl: null };
+}
 
 export const readWholeOrder = async (context: Context, db: Db, orderId: string) =>
   found((await selectOrders(context, db, sql`where o.id = ${orderId}`))[0]);
@@ -109,7 +135,7 @@ export async function listOrders(
   const orders = await selectOrders(
     context,
     context.database.db,
-    sql`where ${party} = ${userId} ${narrowed} limit ${limit + 1}`,
+    sql`where ${party} = ${userId} ${narrowed} ${limitFor(limit)}`,
   );
   return toPage(
     orders.map((order) => seenBy(role, order)),

@@ -32,7 +32,8 @@ export async function openBill({ database, clock }: Context, paymentToken: strin
       with opened as (
         update orders set payment_ref = replace(id::text, '-', '')
         where payment_token = ${paymentToken} and payment_ref is null
-          and status = 'reserved' and reserved_until > ${clock.now()}
+          -- A case, so that the planner goes by the token and not through the index of all holds.
+          and case when status = 'reserved' then reserved_until > ${clock.now()} end
         returning id)
       select o.id, o.status, o.qty, o.total_cents as "totalCents", o.pix_code as "pixCode",
         ${iso("o.reserved_until")} as "reservedUntil", e.name as "eventName", s.name as "sectorName",

@@ -1,4 +1,4 @@
-import { randomBytes } from "node:crypto";
+import { hash } from "node:crypto";
 import { hasPassed, HOUR, MINUTE, nextTryAt, SECOND, shift } from "@repasse/domain";
 import { and, eq, sql } from "drizzle-orm";
 import type { SendResult } from "../bank/bank";
@@ -30,6 +30,12 @@ export const canBeSent = ({ bank }: Context, transfer: TransferRow, pixKey: stri
   !transfer.takenAt &&
   (transfer.route === "return" || (bank.sendsPayouts && pixKey !== null));
 
+/** Not random, so that the bank knows a repeat made by a database restored from a backup. */
+async function nextAttemptId(tx: Db, { id, paymentId, kind, route }: TransferRow) {
+  const earlier = await tx.$count(transferAttempts, eq(transferAttempts.transferId, id));
+  return hash("sha256", [paymentId, kind, route, earlier].join(" ")).slice(0, 32);
+}
+
 /** Commits the intent to send. Null if the transfer must wait, or is no longer this worker's. */
 export function openAttempt(context: Context, claimed: TransferRow): Promise<Attempt | null> {
   const now = context.clock.now();
@@ -56,7 +62,7 @@ export function openAttempt(context: Context, claimed: TransferRow): Promise<Att
     const [attempt] = await tx
       .insert(transferAttempts)
       .values({
-        id: randomBytes(16).toString("hex"),
+        id: await nextAttemptId(tx, transfer),
         transferId: transfer.id,
         route: transfer.route,
         pixKey: transfer.route === "key" ? pixKey : null,
