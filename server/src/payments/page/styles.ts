@@ -39,8 +39,8 @@ button:active,a:active{filter:brightness(.9)}
 .divider::before,.divider::after{content:"";flex:1;border-top:1px solid #E3E3E5}
 .qr{width:min(100%,240px);margin:auto;padding:6px;border:1px solid #E3E3E5;border-radius:16px}
 .qr svg{display:block;fill:#0C0C1B;background:#fff;shape-rendering:crispEdges;forced-color-adjust:none}
-.demo{padding:10px 12px;border-radius:12px;background:#FFF3DC;text-align:center}
-.demo a{display:flex;justify-content:center;align-items:center;min-height:44px;margin:-6px 0 -10px;color:#005BB8;font-size:1rem;font-weight:600}
+.demo{padding:8px 12px;border-radius:12px;background:#FFF3DC;text-align:center}
+.demo a{display:flex;justify-content:center;align-items:center;min-height:44px;margin-bottom:-8px;color:#005BB8;font-size:1rem;font-weight:600}
 .notice{display:flex;align-items:center;gap:12px;padding:12px;border-radius:12px;background:#FFE9BF;color:#7A4300}
 .notice b{display:block;font-size:1rem;line-height:1.25;font-weight:600}
 .notice .icon{font-size:26px}

@@ -12,7 +12,7 @@ import { Listings } from "./Listings";
 import { useTicketChoice } from "./useTicketChoice";
 
 export default function EventPage({ route: { params } }: ScreenProps<"Event">) {
-  // A link that arrives while this screen is open only changes its params, and must start afresh.
+  // Checkout comes back here with new params when the tickets are gone, and the choice starts over.
   const [visit, setVisit] = useState({ params, number: 0 });
   if (visit.params !== params) setVisit({ params, number: visit.number + 1 });
   return <EventScreen key={visit.number} link={visit.params} />;

@@ -1,9 +1,9 @@
 import { MINUTE, Refusal, salesAreOpen, type Listing } from "@repasse/domain";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import type { StackRoutes } from "@/app/navigation";
 import { errorText } from "@/i18n/errors";
 import { queries } from "@/lib/cache/queries";
-import { invalidate, put } from "@/lib/cache/store";
+import { invalidate, peek, prefetch, put } from "@/lib/cache/store";
 import { useFilteredRead } from "@/lib/cache/useFilteredRead";
 import { useCached, useRead } from "@/lib/cache/useRead";
 import { isRefusal } from "@/lib/failures";
@@ -21,6 +21,8 @@ const passes = (listing: Listing, { dateId, sectorId, ticketType }: Filter) =>
   listing.dateId === dateId &&
   listing.sectorId === (sectorId ?? listing.sectorId) &&
   listing.ticketType === (ticketType ?? listing.ticketType);
+
+const DATES_STORED = 4;
 
 /** The event, the filter, the listings that pass it, and the one that the buyer has chosen. */
 export function useTicketChoice(link: StackRoutes["Event"]) {
@@ -58,6 +60,17 @@ export function useTicketChoice(link: StackRoutes["Event"]) {
     listingsBy({ dateId: date?.id }),
     (listing) => passes(listing, filter),
   );
+
+  // A show that was opened once should work offline, and that includes its nearest other dates.
+  const storeDates = useEffectEvent(() => {
+    for (const { id } of dates.slice(0, DATES_STORED)) {
+      const query = queries.eventListings(eventId, { dateId: id });
+      if (!peek(query)) void prefetch(query);
+    }
+  });
+  useEffect(() => {
+    if (listings.fresh) storeDates();
+  }, [listings.fresh]);
 
   // A linked listing stands first, so it is found at once however many cheaper ones there are.
   const rows = [
