@@ -19,7 +19,9 @@ function isInstalled() {
 export async function installWhatIsMissing() {
   if (isInstalled()) return;
   console.log("Installing dependencies. This takes a minute or two.");
-  // No dependency needs its install script, and ours would build what tests don't need.
   const quietly = ["--no-audit", "--no-fund", "--loglevel=error"];
-  await runNpm(["install", "--no-save", "--include=dev", "--ignore-scripts", ...quietly]);
+  // The npm command that started us hands down its own options, such as --global.
+  const here = ["--prefix", ROOT, "--global=false", "--dry-run=false", "--include=dev"];
+  // No dependency needs its install script, and ours would build what tests don't need.
+  await runNpm(["install", "--no-save", "--ignore-scripts", ...here, ...quietly]);
 }

@@ -24,17 +24,16 @@ const bundlesUnder = (folder, extension) =>
     .filter((file) => file.endsWith(extension))
     .map((file) => readFileSync(file));
 
-function bundleAsXcodeDoes(address, output) {
-  const command = [join(ROOT, "node_modules/expo/bin/cli"), "export:embed"];
-  const options = ["--platform", "ios", "--dev", "false", "--bundle-output", output];
-  return exec(
-    process.execPath,
-    [...command, ...options, "--entry-file", join(MOBILE, "index.ts")],
-    {
-      cwd: MOBILE,
-      env: { ...env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_PUBLIC_API_URL: address },
-    },
-  );
+/** Bundles the one module that holds the address, with the command that Xcode and Gradle run. */
+async function bundleAddress(address) {
+  const output = join(scratchFolder(), "main.jsbundle");
+  const command = [join(ROOT, "node_modules/expo/bin/cli"), "export:embed", "--dev", "false"];
+  const files = ["--entry-file", join(MOBILE, "src/lib/server-url.ts"), "--bundle-output", output];
+  await exec(process.execPath, [...command, "--platform", "ios", ...files], {
+    cwd: MOBILE,
+    env: { ...env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_PUBLIC_API_URL: address },
+  });
+  return readFileSync(output, "utf8");
 }
 
 test("both phones' bundles compile, are small, and hold no in-memory Api", async () => {
@@ -61,17 +60,13 @@ test("the web bundle holds no in-memory Api, and no server's address", () => {
 });
 
 test("a bundle names the server that it was built for, whatever Metro has cached", async () => {
-  const output = join(scratchFolder(), "main.jsbundle");
-  await bundleAsXcodeDoes("https://other.example.com", output);
-  expect(readFileSync(output, "utf8").match(/https:\/\/\w+\.example\.com/g)).toEqual([
-    "https://other.example.com",
-  ]);
+  for (const address of [SERVER, "https://other.example.com"]) {
+    expect((await bundleAddress(address)).match(/https:[/\w]+\.example\.com/g)).toEqual([address]);
+  }
 });
 
 test.each(["", "http://127.0.0.1:4000"])("a release build refuses the address '%s'", (address) =>
-  expect(bundleAsXcodeDoes(address, join(scratchFolder(), "main.jsbundle"))).rejects.toThrow(
-    "A release build needs EXPO_PUBLIC_API_URL",
-  ),
+  expect(bundleAddress(address)).rejects.toThrow("A release build needs EXPO_PUBLIC_API_URL"),
 );
 
 test("prebuild writes both projects, with app links and no needless permission", async () => {
