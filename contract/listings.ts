@@ -41,6 +41,13 @@ export function listingsContract() {
     }
   });
 
+  it("makes one listing for one seller's key", async ({ scene: { list, seller, buyer } }) => {
+    const model = await list();
+    const [first, repeat] = await Promise.all([0, 1].map(() => seller.createListing(model, "key")));
+    expect(repeat).toEqual(first);
+    expect((await buyer.createListing(model, "key")).id).not.toBe(first!.id);
+  });
+
   it("refuses a listing outside the limits or the catalogue", async ({ scene: { list } }) => {
     expect(await refusal(list({ quantityTotal: 11, unitPriceCents: 9_99 }))).toEqual({
       quantityTotal: "quantity_range",

@@ -5,6 +5,7 @@ import { expect } from "vitest";
 import { z } from "zod";
 import type { Api } from "../../mobile/src/lib/api/api";
 import type { Backend } from "./backends";
+import { newKey } from "../../mobile/src/lib/idempotency";
 
 const REPLIES: Record<keyof Api, z.ZodType> = {
   signUp: domain.sessionSchema,
@@ -108,15 +109,18 @@ export async function setScene(backend: Backend) {
   const [seller, buyer] = await Promise.all([signUp("bia"), signUp("ana")]);
 
   const list = (changes: Partial<NewListingInput> = {}) =>
-    seller.createListing({
-      eventId: event.id,
-      dateId: "day-10",
-      sectorId: "floor",
-      ticketType: "Full",
-      quantityTotal: 2,
-      unitPriceCents: 150_00,
-      ...changes,
-    });
+    seller.createListing(
+      {
+        eventId: event.id,
+        dateId: "day-10",
+        sectorId: "floor",
+        ticketType: "Full",
+        quantityTotal: 2,
+        unitPriceCents: 150_00,
+        ...changes,
+      },
+      newKey(),
+    );
 
   const wanted = ({ id, unitPriceCents }: Listing, qty = 2) => {
     return { listingId: id, qty, unitPriceCents, deliveryEmail: "tickets@example.com" };

@@ -82,6 +82,14 @@ describe("input as people type it", () => {
     expect(phoneField.parse(formatMobile("+5555987654321"))).toBe("+5555987654321");
   });
 
+  test("a bad Pix key is reported even while the password is missing", () => {
+    const { error } = payoutSettingsEditSchema.safeParse({ pixKeyType: "cpf", pixKey: "123" });
+    expect(refusalFrom(error).details.fieldCodes).toEqual({
+      pixKey: "cpf_invalid",
+      currentPassword: "required",
+    });
+  });
+
   test("each bad field gets a code", () => {
     const { error } = signUpSchema.safeParse({ name: " \u0000", email: 7, password: "short" });
     expect(refusalFrom(error).details.fieldCodes).toEqual({

@@ -75,8 +75,8 @@ describe("listing tickets", () => {
     await pass(MINUTE);
     await fill("Price per ticket", "1400");
     await press("Publish listing");
-    await see("Your listing is on sale.");
-    expect(await listings()).toMatchObject([{ unitPriceCents: 1400_00 }]);
+    await see("Your first try went through, without your later changes. Check the listing.");
+    expect(await listings()).toMatchObject([{ unitPriceCents: 1500_00 }]);
   });
 
   it("keeps the form through a refusal, going offline and a stray Back", async () => {

@@ -14,6 +14,9 @@ export type OrderStatus = (typeof ORDER_STATUSES)[number];
 export const ROLES = ["buyer", "seller"] as const;
 export type Role = (typeof ROLES)[number];
 
+export const roleIn = (order: Record<`${Role}Id`, string>, userId: string) =>
+  ROLES.find((role) => order[`${role}Id`] === userId);
+
 /** Of an order's payout, or of its refunds taken together. */
 export const TRANSFER_STATUSES = ["none", "pending", "paid", "failed"] as const;
 export type TransferStatus = (typeof TRANSFER_STATUSES)[number];

@@ -88,19 +88,20 @@ export const needsCurrentPassword = (
   currentEmail: string | null,
 ) => edit.password !== undefined || (edit.email !== undefined && edit.email !== currentEmail);
 
-export const payoutSettingsEditSchema = z
+const pixKeySchema = z
   .object({
     pixKeyType: z.enum(PIX_KEY_TYPES, problem("unknown_choice")),
     pixKey: typedText().min(1, "required"),
-    currentPassword: givenPasswordField,
   })
-  .transform((edit, context) => {
-    const rule = PIX_KEY_RULES[edit.pixKeyType];
-    return {
-      ...edit,
-      pixKey: rule.parse(edit.pixKey) ?? reject(context, rule.problem, ["pixKey"]),
-    };
+  .transform(({ pixKeyType, pixKey }, context) => {
+    const { parse, problem: code } = PIX_KEY_RULES[pixKeyType];
+    return { pixKeyType, pixKey: parse(pixKey) ?? reject(context, code, ["pixKey"]) };
   });
+
+// Side by side, so that a bad key and a missing password are reported together.
+export const payoutSettingsEditSchema = pixKeySchema.and(
+  z.object({ currentPassword: givenPasswordField }),
+);
 export type PayoutSettingsInput = z.input<typeof payoutSettingsEditSchema>;
 
 export const blockerSchema = z.object({

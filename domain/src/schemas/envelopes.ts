@@ -34,6 +34,9 @@ export const errorSchema = z.object({
 });
 export type ErrorBody = z.infer<typeof errorSchema>;
 
+/** On a request that creates something: a repeat with the same key creates nothing more. */
+export const IDEMPOTENCY_HEADER = "idempotency-key";
+
 /** On every API reply: the server's clock in ISO 8601, by which countdowns and deadlines run. */
 export const SERVER_TIME_HEADER = "x-server-time";
 /** On every API reply: "demo" when the money is not real, else "live". */

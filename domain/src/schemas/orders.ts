@@ -67,8 +67,6 @@ export const reservationSchema = z.object({
 });
 export type ReservationInput = z.input<typeof reservationSchema>;
 
-export const IDEMPOTENCY_HEADER = "idempotency-key";
-
 export const ordersQuerySchema = pageQuerySchema.extend({
   role: z.enum(ROLES, problem("unknown_choice")).default("buyer"),
   group: z.enum(ORDER_GROUPS, problem("unknown_choice")).optional(),

@@ -42,6 +42,7 @@ export const sellTexts = defineTexts({
     choicesMissing: "Choose the date, sector and type above.",
     publish: "Publish listing",
     published: "Your listing is on sale.",
+    publishedEarlier: "Your first try went through, without your later changes. Check the listing.",
     saved: "Listing saved.",
     pause: "Pause",
     resume: "Put back on sale",
@@ -107,6 +108,8 @@ export const sellTexts = defineTexts({
     choicesMissing: "Escolha acima a data, o setor e o tipo.",
     publish: "Publicar anúncio",
     published: "Seu anúncio está à venda.",
+    publishedEarlier:
+      "A primeira tentativa deu certo, sem as últimas alterações. Confira o anúncio.",
     saved: "Anúncio salvo.",
     pause: "Pausar",
     resume: "Voltar a vender",

@@ -3,6 +3,7 @@ import type { MoveCause, NewListingInput, Order, OrderStatus, User } from "@repa
 import type { CatalogueInput } from "@repasse/domain/operator";
 import { randomUUID } from "node:crypto";
 import { backend } from "./world";
+import { newKey } from "@/lib/idempotency";
 
 const box = (left: number, top: number, right: number, bottom: number) => [
   { x: left, y: top },
@@ -68,15 +69,18 @@ export const savePixKey = (owner: Person) =>
 
 /** By default, 2 full tickets on the Floor on Friday, at R$150. */
 export const list = (seller: Person, changes: Partial<NewListingInput> = {}) =>
-  seller.api.createListing({
-    eventId: SHOW.id,
-    dateId: "fri",
-    sectorId: "floor",
-    ticketType: "Full",
-    quantityTotal: 2,
-    unitPriceCents: 150_00,
-    ...changes,
-  });
+  seller.api.createListing(
+    {
+      eventId: SHOW.id,
+      dateId: "fri",
+      sectorId: "floor",
+      ticketType: "Full",
+      quantityTotal: 2,
+      unitPriceCents: 150_00,
+      ...changes,
+    },
+    newKey(),
+  );
 
 const WAY_TO: Record<OrderStatus, MoveCause[]> = {
   reserved: [],

@@ -1,11 +1,9 @@
 import {
-  automaticMoveAt,
-  blockerCode,
+  blockersAmong,
   FUNDED_STATUSES,
   Refusal,
   type Blocker,
   type DeletionPreview,
-  type Order,
 } from "@repasse/domain";
 import { and, eq, ne, sql } from "drizzle-orm";
 import type { Context } from "../context";
@@ -14,32 +12,11 @@ import { literals } from "../db/fragments";
 import { takeTurnAtWideChange } from "../db/locks";
 import { listings, resetCodes, sessions, users } from "../db/schema";
 import { moveIfAllowed } from "../orders/move";
-import { roleIn, selectOrders } from "../orders/views";
+import { selectOrders } from "../orders/views";
 import { lockUser } from "./sessions";
 import { eraseTries } from "./throttle";
 
 const isParty = (userId: string) => sql`(o.buyer_id = ${userId} or o.seller_id = ${userId})`;
-
-function toBlocker(order: Order, userId: string): Blocker[] {
-  const role = roleIn(order, userId);
-  const code = role && blockerCode(order, role);
-  if (!role || !code) return [];
-  const { eventName, sectorName, timeZone, startsAt } = order.show;
-  return [
-    {
-      code,
-      orderId: order.id,
-      role,
-      eventName,
-      sectorName,
-      timeZone,
-      qty: order.qty,
-      amountCents: role === "buyer" ? order.totalCents : order.totalCents - order.feeCents,
-      clearsAt: automaticMoveAt({ ...order, startsAt })?.toISOString() ?? null,
-      payoutWaitsFor: order.payoutWaitsFor,
-    },
-  ];
-}
 
 async function findBlockers(context: Context, db: Db, userId: string): Promise<Blocker[]> {
   const unsettled = await selectOrders(
@@ -50,7 +27,7 @@ async function findBlockers(context: Context, db: Db, userId: string): Promise<B
         union select order_id from transfers where recipient_id = ${userId} and status = 'pending')
       order by o.created_at, o.id`,
   );
-  return unsettled.flatMap((order) => toBlocker(order, userId));
+  return blockersAmong(unsettled, userId);
 }
 
 export async function previewDeletion(context: Context, userId: string): Promise<DeletionPreview> {

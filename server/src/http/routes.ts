@@ -1,4 +1,11 @@
-import { catalogueId, errorSchema, recordId, Refusal } from "@repasse/domain";
+import {
+  catalogueId,
+  errorSchema,
+  IDEMPOTENCY_HEADER,
+  recordId,
+  Refusal,
+  typedText,
+} from "@repasse/domain";
 import type { FastifyRequest } from "fastify";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
@@ -15,6 +22,10 @@ export type Routes = FastifyPluginAsyncZod<{ context: Context }>;
 
 export const recordParams = z.object({ id: recordId });
 export const eventParams = z.object({ id: catalogueId });
+
+export const idempotencyHeaders = z.looseObject({
+  [IDEMPOTENCY_HEADER]: typedText(255).optional(),
+});
 
 export function found<Record>(record: Record | undefined): Record {
   if (record === undefined) throw new Refusal("not_found");

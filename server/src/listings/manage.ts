@@ -9,7 +9,7 @@ import {
   type OwnListing,
 } from "@repasse/domain";
 import { and, eq, inArray, ne } from "drizzle-orm";
-import { v7 as newId } from "uuid";
+import { v5 as idFrom, v7 as newId } from "uuid";
 import type { z } from "zod";
 import { lockUser } from "../accounts/sessions";
 import type { Context } from "../context";
@@ -30,10 +30,12 @@ async function lockEvent(tx: Db, eventId: string) {
   return { ...event, dates, venue: { sectors: inVenue } };
 }
 
+/** A repeated key answers with the listing that it made, as that now stands. */
 export function createListing(
   context: Context,
   sellerId: string,
   input: z.output<typeof newListingSchema>,
+  idempotencyKey?: string,
 ): Promise<OwnListing> {
   return context.database.transaction(async (tx) => {
     await lockUser(tx, sellerId, "share");
@@ -44,8 +46,11 @@ export function createListing(
     if (!salesAreOpen({ eventStatus: event.status, startsAt }, now))
       throw new Refusal("sales_closed");
 
-    const id = newId();
-    await tx.insert(listings).values({ ...input, id, sellerId, createdAt: now, updatedAt: now });
+    const id = idempotencyKey ? idFrom(idempotencyKey, sellerId) : newId();
+    await tx
+      .insert(listings)
+      .values({ ...input, id, sellerId, createdAt: now, updatedAt: now })
+      .onConflictDoNothing();
     return readOwnListing(context, tx, id);
   });
 }

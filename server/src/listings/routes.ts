@@ -1,4 +1,5 @@
 import {
+  IDEMPOTENCY_HEADER,
   listingEditSchema,
   listingSchema,
   listingsQuerySchema,
@@ -7,7 +8,14 @@ import {
   pageOf,
   pageQuerySchema,
 } from "@repasse/domain";
-import { eventParams, noContent, recordParams, replies, type Routes } from "../http/routes";
+import {
+  eventParams,
+  idempotencyHeaders,
+  noContent,
+  recordParams,
+  replies,
+  type Routes,
+} from "../http/routes";
 import { sendShared } from "../http/shared-reads";
 import { createListing, deleteListing, editListing } from "./manage";
 import { listEventListings, listOwnListings, readListingOnOffer } from "./views";
@@ -42,9 +50,17 @@ export const sellerRoutes: Routes = async (app, { context }) => {
 
   app.post(
     "/listings",
-    { schema: { body: newListingSchema, response: replies(ownListingSchema, 201) } },
-    async ({ session, body }, reply) =>
-      reply.code(201).send(await createListing(context, session.userId, body)),
+    {
+      schema: {
+        headers: idempotencyHeaders,
+        body: newListingSchema,
+        response: replies(ownListingSchema, 201),
+      },
+    },
+    async ({ session, headers, body }, reply) =>
+      reply
+        .code(201)
+        .send(await createListing(context, session.userId, body, headers[IDEMPOTENCY_HEADER])),
   );
 
   app.patch(

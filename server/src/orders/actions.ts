@@ -1,8 +1,8 @@
-import { causeOfAction, Refusal, type Order, type OrderAction } from "@repasse/domain";
+import { causeOfAction, Refusal, roleIn, type Order, type OrderAction } from "@repasse/domain";
 import type { Context } from "../context";
 import { found } from "../http/routes";
 import { applyMove, lockOrder, type MoveTexts } from "./move";
-import { readOrder, roleIn } from "./views";
+import { readOrder } from "./views";
 
 /** A buyer's or seller's move. Repeating the one just made changes nothing. */
 export function actOnOrder(

@@ -6,15 +6,12 @@ import {
   pageOf,
   reportSchema,
   reservationSchema,
-  typedText,
 } from "@repasse/domain";
-import { z } from "zod";
-import { recordParams, replies, type Routes } from "../http/routes";
+import { idempotencyHeaders, recordParams, replies, type Routes } from "../http/routes";
 import { actOnOrder } from "./actions";
 import { reserve } from "./reserve";
 import { listOrders, readOrder } from "./views";
 
-const reservationHeaders = z.looseObject({ [IDEMPOTENCY_HEADER]: typedText(255).optional() });
 const oneOrder = { params: recordParams, response: replies(orderSchema) };
 
 export const orderRoutes: Routes = async (app, { context }) => {
@@ -22,7 +19,7 @@ export const orderRoutes: Routes = async (app, { context }) => {
     "/orders",
     {
       schema: {
-        headers: reservationHeaders,
+        headers: idempotencyHeaders,
         body: reservationSchema,
         response: replies(orderSchema, 201),
       },

@@ -1,5 +1,6 @@
 import {
   recordId,
+  roleIn,
   seesDeliveryEmail,
   shift,
   UNDONE_STATUSES,
@@ -84,14 +85,6 @@ export function toOrder(context: Context, row: OrderRow): Order {
 export async function selectOrders(context: Context, db: Db, rest: SQL): Promise<Order[]> {
   const rows = await query<OrderRow>(db, sql`${ordersWithShow} ${rest}`);
   return rows.map((row) => toOrder(context, row));
-}
-
-export function roleIn(
-  order: Pick<Order, "buyerId" | "sellerId">,
-  userId: string,
-): Role | undefined {
-  if (order.buyerId === userId) return "buyer";
-  return order.sellerId === userId ? "seller" : undefined;
 }
 
 function seenBy(role: Role, order: Order): Order {

@@ -61,7 +61,7 @@ export interface Api {
   getSupport(): Promise<Support>;
 
   listOwnListings(query?: PageQuery): Promise<Page<OwnListing>>;
-  createListing(input: NewListingInput): Promise<OwnListing>;
+  createListing(input: NewListingInput, idempotencyKey: string): Promise<OwnListing>;
   editListing(listingId: string, input: ListingEditInput): Promise<OwnListing>;
   deleteListing(listingId: string): Promise<void>;
 

@@ -79,7 +79,8 @@ export function createHttpApi(baseUrl: string, host: ApiHost): Api {
     getSupport: () => send("GET", "/support"),
 
     listOwnListings: (params) => send("GET", "/listings", { params }),
-    createListing: (data) => send("POST", "/listings", { data }),
+    createListing: (data, key) =>
+      send("POST", "/listings", { data, headers: { [IDEMPOTENCY_HEADER]: key } }),
     editListing: (id, data) => send("PATCH", path`/listings/${id}`, { data }),
     deleteListing: (id) => send("DELETE", path`/listings/${id}`),
 

@@ -14,13 +14,11 @@ import { usePagedRead } from "@/lib/cache/usePagedRead";
 import { useRead } from "@/lib/cache/useRead";
 import { api } from "@/lib/client";
 import { isOutcomeUnknown, isRefusal } from "@/lib/failures";
+import { newKey } from "@/lib/idempotency";
 import { useForm } from "@/lib/useForm";
 import { now } from "@/stores/clock";
 import { useUserId } from "@/stores/session";
 import type { Terms } from "../OrderTotal";
-
-/** The server keeps each buyer's keys apart, so a key needn't be hard to guess. */
-const newKey = () => `${Date.now()}-${Math.random().toString(36).slice(2)}`;
 
 /** The route holds the terms that the buyer has seen and accepted. No others are ever sent. */
 export function useCheckout(accepted: StackRoutes["Checkout"], onReserved: (order: Order) => void) {

@@ -1,14 +1,13 @@
 import {
-  automaticMoveAt,
-  blockerCode,
+  blockersAmong,
   priceOrder,
   Refusal,
-  type Blocker,
+  roleIn,
   type DeletionPreview,
   type Role,
 } from "@repasse/domain";
 import { move } from "./lifecycle";
-import { roleIn } from "./orders";
+import { orderAs } from "./orders";
 import type { OrderRecord, Records, UserRecord } from "./records";
 
 const payoutCents = (order: OrderRecord) =>
@@ -21,7 +20,7 @@ function unpaidCents(order: OrderRecord, role: Role) {
 
 const dealingsOf = (records: Records, user: UserRecord) =>
   records.orders.flatMap((order) => {
-    const role = roleIn(order, user);
+    const role = roleIn(order, user.id);
     return role ? { order, role } : [];
   });
 
@@ -30,25 +29,9 @@ const listingsOf = (records: Records, user: UserRecord) =>
 
 export function previewDeletion(records: Records, user: UserRecord): DeletionPreview {
   const dealings = dealingsOf(records, user);
-  const blockers = dealings.flatMap(({ order, role }): Blocker | [] => {
-    const code = blockerCode(order, role);
-    if (!code) return [];
-    const { eventName, sectorName, timeZone } = records.showOf(order);
-    return {
-      code,
-      orderId: order.id,
-      role,
-      eventName,
-      sectorName,
-      timeZone,
-      qty: order.qty,
-      amountCents: role === "buyer" ? order.totalCents : payoutCents(order),
-      clearsAt: automaticMoveAt(records.withShow(order))?.toISOString() ?? null,
-      payoutWaitsFor: order.payoutWaitsFor,
-    };
-  });
+  const orders = dealings.map(({ order, role }) => orderAs(records, role, order));
   return {
-    blockers,
+    blockers: blockersAmong(orders, user.id),
     listings: listingsOf(records, user).length,
     holds: dealings.filter(({ order }) => order.status === "reserved").length,
     unpaidCents: dealings.reduce((sum, { order, role }) => sum + unpaidCents(order, role), 0),

@@ -25,11 +25,14 @@ export function listingCalls(records: Records, caller: Caller) {
       return paged(listings.reverse(), parse(pageQuerySchema, input));
     },
 
-    createListing(input) {
+    createListing(input, idempotencyKey) {
       const seller = caller.user();
       const offered = parse(newListingSchema, input);
       checkPlacement(records.events.get(offered.eventId), offered);
       if (!salesAreOpen(records.showOf(offered), records.now())) throw new Refusal("sales_closed");
+      const key = `${seller.id} ${idempotencyKey}`;
+      const earlier = records.listingsByKey.get(key);
+      if (earlier) return records.ownListing(earlier);
       const listing: ListingRecord = {
         ...offered,
         id: records.newId(),
@@ -41,6 +44,7 @@ export function listingCalls(records: Records, caller: Caller) {
         updatedAt: records.now().toISOString(),
       };
       records.listings.push(listing);
+      records.listingsByKey.set(key, listing);
       return records.ownListing(listing);
     },
 

@@ -10,7 +10,7 @@ import {
   reportSchema,
   reservationRefusal,
   reservationSchema,
-  ROLES,
+  roleIn,
   seesDeliveryEmail,
   type Order,
   type OrderAction,
@@ -18,13 +18,10 @@ import {
 } from "@repasse/domain";
 import type { Caller, Calls } from "./calls";
 import { move } from "./lifecycle";
-import { found, paged, parse, type OrderRecord, type Records, type UserRecord } from "./records";
+import { found, paged, parse, type OrderRecord, type Records } from "./records";
 
 /** Where the in-memory backend claims to be served from. Nothing answers there. */
 export const MEMORY_ORIGIN = "https://repasse.invalid";
-
-export const roleIn = (order: OrderRecord, user: UserRecord) =>
-  ROLES.find((role) => order[`${role}Id`] === user.id);
 
 export function orderAs(records: Records, role: Role, record: OrderRecord): Order {
   const { idempotencyKey, ...order } = record;
@@ -41,7 +38,7 @@ export function orderCalls(records: Records, caller: Caller) {
   function ownOrder(orderId: string) {
     const user = caller.user();
     const order = records.order(orderId);
-    return { order, role: found(roleIn(order, user)) };
+    return { order, role: found(roleIn(order, user.id)) };
   }
 
   function act(action: OrderAction, orderId: string, texts?: () => Partial<OrderRecord>) {
@@ -109,7 +106,7 @@ export function orderCalls(records: Records, caller: Caller) {
       const user = caller.user();
       const { role, group, ...page } = parse(ordersQuerySchema, input);
       const orders = records.orders
-        .filter((order) => roleIn(order, user) === role)
+        .filter((order) => roleIn(order, user.id) === role)
         .map((order) => orderAs(records, role, order))
         .filter(({ status, show }) => {
           return !group || orderGroup(status, show.startsAt, records.now()) === group;

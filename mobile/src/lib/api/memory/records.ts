@@ -52,6 +52,7 @@ export class Records {
   readonly sessions = new Map<string, UserRecord>();
   readonly events = new Map<string, EventRecord>();
   readonly listings: ListingRecord[] = [];
+  readonly listingsByKey = new Map<string, ListingRecord>();
   readonly orders: OrderRecord[] = [];
   faq: FaqItem[] = [];
   private lastId = 0;
