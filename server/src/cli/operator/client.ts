@@ -74,6 +74,8 @@ export function connect(address: string, env: NodeJS.ProcessEnv) {
     const success = schema.safeParse(content);
     if (reply.ok && success.success) return success.data;
 
+    // The proxy may be the one to say so.
+    if (reply.status === 413) throw new CommandError("The file is too large. Import it in parts.");
     const refusal = errorSchema.safeParse(content).data;
     if (!refusal) {
       throw new CommandError(`${origin} did not answer as Repasse does (HTTP ${reply.status}).`);
