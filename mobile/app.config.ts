@@ -75,7 +75,11 @@ export default function appConfig(): ExpoConfig {
         { image: image("splash"), imageWidth: 160, backgroundColor: "#FFFFFF" },
       ],
       ["expo-secure-store", { faceIDPermission: false }],
-      ["expo-localization", { supportedLocales: ["en", "pt-BR"] }],
+      // Screens read the language as they are built, so Android must rebuild them when it changes.
+      [
+        "expo-localization",
+        { supportedLocales: ["en", "pt-BR"], allowDynamicLocaleChangesAndroid: false },
+      ],
     ],
   };
 }
