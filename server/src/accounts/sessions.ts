@@ -2,8 +2,7 @@ import { DAY, hasPassed, HOUR, Refusal, shift } from "@repasse/domain";
 import { and, eq, isNull, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { batched } from "../db/batched";
-import { query, type Db } from "../db/database";
-import { array, iso } from "../db/fragments";
+import type { Db } from "../db/database";
 import { sessions, users } from "../db/schema";
 import { newSecret, sha256 } from "../secrets";
 
@@ -19,20 +18,18 @@ export async function startSession(db: Db, userId: string, now: Date): Promise<s
   return token;
 }
 
-const sessionByHash = batched(async (db, tokenHashes: readonly string[]) => {
-  const rows = await query<{ tokenHash: string; userId: string; expiresAt: string }>(
-    db,
-    sql`
-      select token_hash as "tokenHash", user_id as "userId", ${iso("expires_at")} as "expiresAt"
-      from sessions where token_hash = any (${array(tokenHashes, "text")})`,
-  );
-  return tokenHashes.map((wanted) => rows.find(({ tokenHash }) => tokenHash === wanted));
+const sessionByHash = batched<{ tokenHash: string }, { userId: string; expiresAt: string }>({
+  asked: { tokenHash: "text" },
+  most: 100,
+  statement: sql`
+    select user_id as "userId", expires_at as "expiresAt"
+    from sessions where token_hash = asked."tokenHash"`,
 });
 
 export async function findSession({ database: { db }, clock }: Context, token: string) {
   const tokenHash = sha256(token);
   const now = clock.now();
-  const session = await sessionByHash(db, tokenHash);
+  const [session] = await sessionByHash(db, { tokenHash });
   if (!session || hasPassed(session.expiresAt, now)) throw new Refusal("unauthorized");
   const expiresAt = shift(now, IDLE_LIFETIME);
   if (shift(session.expiresAt, RENEWAL_STEP) < expiresAt) {

@@ -10,10 +10,11 @@ export const joinShow = sql`
   join venues v on v.id = e.venue_id
   join sectors s on s.venue_id = e.venue_id and s.id = l.sector_id`;
 
-export const showColumn = sql`json_build_object(
-  'eventName', e.name, 'eventStatus', e.status, 'imageUrl', e.image_url,
-  'venueName', v.name, 'city', v.city, 'timeZone', v.time_zone,
-  'startsAt', ${iso("d.starts_at")}, 'sectorName', s.name) as show`;
+export const showColumn = sql`(
+  select to_json(show) from (
+    select e.name as "eventName", e.status as "eventStatus", e.image_url as "imageUrl",
+      v.name as "venueName", v.city, v.time_zone as "timeZone",
+      ${iso("d.starts_at")} as "startsAt", s.name as "sectorName") show) as show`;
 
 /** An image is stored as an https URL or as a path under /media. */
 export const absoluteUrl = ({ settings }: Context, address: string) =>

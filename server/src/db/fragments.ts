@@ -8,5 +8,5 @@ export const iso = (column: string) =>
 export const literals = (values: readonly string[]) => sql.raw(`('${values.join("', '")}')`);
 
 /** One array parameter. Left bare, drizzle would spread the array into a list. */
-export const array = (values: readonly (string | null)[], type: "text" | "uuid") =>
+export const array = (values: readonly string[], type: "text" | "uuid") =>
   sql`${sql.param(values)}::${sql.raw(type)}[]`;

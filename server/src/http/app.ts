@@ -41,7 +41,7 @@ export async function buildApp(
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   app.setErrorHandler(sendError);
   app.decorateRequest("session");
-  await addSecurityHeaders(app, settings);
+  addSecurityHeaders(app, settings);
 
   if (settings.LOG_LEVEL === "debug") {
     app.addHook("onResponse", async ({ method, routeOptions }, { statusCode, elapsedTime }) => {

@@ -1,7 +1,7 @@
-import helmet from "@fastify/helmet";
 import rateLimit, { normalizeIP } from "@fastify/rate-limit";
 import { MINUTE, Refusal } from "@repasse/domain";
 import type { FastifyInstance, FastifyRequest } from "fastify";
+import helmet from "helmet";
 import type { Settings } from "../settings";
 
 // Generous, because a mobile carrier puts many fans behind one address.
@@ -13,9 +13,10 @@ export const addressOf = (request: FastifyRequest) => normalizeIP(request.ip);
 export const perAddress = (limit: number, { RATE_LIMIT_SCALE }: Settings) =>
   Math.ceil(limit * RATE_LIMIT_SCALE);
 
-export async function addSecurityHeaders(app: FastifyInstance, settings: Settings) {
+export function addSecurityHeaders(app: FastifyInstance, settings: Settings) {
   const isHttps = settings.PUBLIC_URL.startsWith("https:");
-  await app.register(helmet, {
+  // Built once. Fastify's plugin builds it again for every request.
+  const setHeaders = helmet({
     strictTransportSecurity: isHttps && { includeSubDomains: false },
     crossOriginOpenerPolicy: isHttps,
     originAgentCluster: isHttps,
@@ -29,6 +30,7 @@ export async function addSecurityHeaders(app: FastifyInstance, settings: Setting
       },
     },
   });
+  app.addHook("onRequest", ({ raw }, reply, done) => setHeaders(raw, reply.raw, () => done()));
 }
 
 /** Counted in each process. The throttles on guessing are shared: see accounts/throttle.ts. */

@@ -16,7 +16,6 @@ import type { Context } from "../context";
 import { batched } from "../db/batched";
 import { query, type Db } from "../db/database";
 import { violatedUniqueIndex } from "../db/errors";
-import { array } from "../db/fragments";
 import { found } from "../http/routes";
 import { listingColumns, type ListingRow } from "../listings/views";
 import { newSecret } from "../secrets";
@@ -39,35 +38,18 @@ interface Situation extends ListingRow {
 /** A lost race changes the situation for good, so a few looks settle it. */
 const MAX_LOOKS = 10;
 
-const readSituation = batched(async (db, all: readonly Wanted[]) => {
-  const rows = await query<Situation & { turn: number }>(
-    db,
-    sql`
-      select asked.turn::int, situation.*
-      from unnest(
-        ${array(
-          all.map(({ buyerId }) => buyerId),
-          "uuid",
-        )},
-        ${array(
-          all.map(({ listingId }) => listingId),
-          "uuid",
-        )},
-        ${array(
-          all.map(({ idempotencyKey }) => idempotencyKey),
-          "text",
-        )}
-      ) with ordinality asked (buyer_id, listing_id, key, turn),
-      lateral (
-        select ${listingColumns}, ${showColumn},
-          (select deleted_at is null from users where id = asked.buyer_id) as "buyerIsLive",
-          (select id from orders where buyer_id = asked.buyer_id and idempotency_key = asked.key)
-            as "earlierOrderId",
-          array(select hold_slot from orders where buyer_id = asked.buyer_id and status = 'reserved')
-            as "usedSlots"
-        from listings l ${joinShow} where l.id = asked.listing_id limit 1) situation`,
-  );
-  return all.map((_, index) => rows.find(({ turn }) => turn === index + 1));
+const readSituation = batched<Pick<Wanted, "buyerId" | "listingId" | "idempotencyKey">, Situation>({
+  asked: { buyerId: "uuid", listingId: "uuid", idempotencyKey: "text" },
+  most: 16,
+  statement: sql`
+    select ${listingColumns}, ${showColumn},
+      (select deleted_at is null from users where id = asked."buyerId") as "buyerIsLive",
+      (select id from orders
+        where buyer_id = asked."buyerId" and idempotency_key = asked."idempotencyKey")
+        as "earlierOrderId",
+      array(select hold_slot from orders where buyer_id = asked."buyerId" and status = 'reserved')
+        as "usedSlots"
+    from listings l ${joinShow} where l.id = asked."listingId"`,
 });
 
 function draftOrder(wanted: Wanted, listing: Situation, now: Date): OrderRow {
@@ -152,7 +134,7 @@ function firstFreeSlot(used: number[]) {
 export async function reserve(context: Context, wanted: Wanted): Promise<Order> {
   const { db } = context.database;
   for (let look = 0; look < MAX_LOOKS; look++) {
-    const listing = found(await readSituation(db, wanted));
+    const listing = found((await readSituation(db, wanted))[0]);
     const { buyerIsLive, earlierOrderId, usedSlots, show } = listing;
     if (!buyerIsLive) throw new Refusal("unauthorized");
     if (earlierOrderId) {

@@ -11,9 +11,11 @@ import {
   type Role,
 } from "@repasse/domain";
 import { sql, type SQL } from "drizzle-orm";
+import { NIL } from "uuid";
 import { z } from "zod";
 import { joinShow, showColumn, withAbsoluteImage } from "../catalogue/show";
 import type { Context } from "../context";
+import { batched } from "../db/batched";
 import { query, type Db } from "../db/database";
 import { iso, literals } from "../db/fragments";
 import { cursorTime, limitFor, readCursor, toPage } from "../http/paging";
@@ -36,9 +38,9 @@ const ordersWithShow = sql`
     l.ticket_type as "ticketType", ${showColumn},
     o.qty, o.unit_price_cents as "unitPriceCents", o.fee_cents as "feeCents",
     o.total_cents as "totalCents", o.delivery_email as "deliveryEmail", o.status,
-    (select json_agg(json_build_object('status', status, 'at', ${iso("at")}, 'cause', cause)
-        order by position)
-      from order_history where order_id = o.id) as timeline,
+    (select json_agg(step) from (
+      select status, ${iso("at")} as at, cause from order_history
+      where order_id = o.id order by position) step) as timeline,
     o.payment_ref as "paymentRef", o.payment_token as "paymentToken",
     ${iso("o.reserved_until")} as "reservedUntil", ${iso("o.delivered_at")} as "deliveredAt",
     o.delivery_note as "deliveryNote", o.report_reason as "reportReason",
@@ -107,31 +109,44 @@ export async function readOrder(
 }
 
 const orderKey = z.tuple([cursorTime, recordId]);
+type Listed = z.output<typeof ordersQuerySchema>;
+
+const isUpcoming = sql`(o.status not in ${literals(UNDONE_STATUSES)} and d.starts_at > asked."since")`;
+const newestFirst = sql`(o.created_at, o.id) < (coalesce(asked."lastAt", 'infinity'), asked."lastId")
+  order by o.created_at desc, o.id desc`;
+const NARROWED = {
+  all: newestFirst,
+  past: sql`not ${isUpcoming} and ${newestFirst}`,
+  upcoming: sql`${isUpcoming}
+    and (d.starts_at, o.id) > (coalesce(asked."lastAt", '-infinity'), asked."lastId")
+    order by d.starts_at, o.id`,
+};
+
+const pageReader = ({ role, group, limit }: Listed) =>
+  batched<{ userId: string; since: Date; lastAt?: string; lastId: string }, OrderRow>({
+    asked: { userId: "uuid", since: "timestamptz", lastAt: "timestamptz", lastId: "uuid" },
+    most: 4,
+    statement: sql`${ordersWithShow}
+      where ${role === "buyer" ? sql`o.buyer_id` : sql`o.seller_id`} = asked."userId"
+        and ${NARROWED[group ?? "all"]} ${limitFor(limit)}`,
+  });
+const pageReaders = new Map<string, ReturnType<typeof pageReader>>();
 
 export async function listOrders(
   context: Context,
   userId: string,
-  { role, group, cursor, limit }: z.output<typeof ordersQuerySchema>,
+  listed: Listed,
 ): Promise<Page<Order>> {
-  const last = readCursor(cursor, orderKey);
-  const key = last && sql`(${last[0]}::timestamptz, ${last[1]}::uuid)`;
-  const isUpcoming = sql`(o.status not in ${literals(UNDONE_STATUSES)}
-    and d.starts_at > ${shift(context.clock.now(), -UPCOMING_GRACE)})`;
-  const narrowed =
-    group === "upcoming"
-      ? sql`and ${isUpcoming} ${key && sql`and (d.starts_at, o.id) > ${key}`}
-          order by d.starts_at, o.id`
-      : sql`${group && sql`and not ${isUpcoming}`} ${key && sql`and (o.created_at, o.id) < ${key}`}
-          order by o.created_at desc, o.id desc`;
-  const party = role === "buyer" ? sql`o.buyer_id` : sql`o.seller_id`;
+  const { role, group, cursor, limit } = listed;
+  const kind = [role, group, limit].join();
+  const read = pageReaders.get(kind) ?? pageReader(listed);
+  pageReaders.set(kind, read);
 
-  const orders = await selectOrders(
-    context,
-    context.database.db,
-    sql`where ${party} = ${userId} ${narrowed} ${limitFor(limit)}`,
-  );
+  const [lastAt, lastId = NIL] = readCursor(cursor, orderKey) ?? [];
+  const since = shift(context.clock.now(), -UPCOMING_GRACE);
+  const rows = await read(context.database.db, { userId, since, lastAt, lastId });
   return toPage(
-    orders.map((order) => seenBy(role, order)),
+    rows.map((row) => seenBy(role, toOrder(context, row))),
     limit,
     (order) => [group === "upcoming" ? order.show.startsAt : order.createdAt, order.id],
   );

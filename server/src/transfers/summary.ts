@@ -4,25 +4,26 @@ import { sql } from "drizzle-orm";
 export interface TransferFacts {
   kind: "payout" | "refund";
   status: Exclude<TransferStatus, "none">;
-  /** The whole Pix, for a refund: what the bank sent back itself reaches the buyer too. */
-  paymentCents: number;
+  /** The whole Pix, since what the bank sent back itself reaches the buyer too. */
+  refundCents: number;
   waitsFor: TransferWait | null;
 }
 
-/** Why a transfer `t` to the user `u` is not on its way. */
-export const waitsFor = sql`case
-  when t.status = 'paid' then null
-  when t.held_at is not null or t.taken_at is not null then 'operator'
-  when t.status = 'failed' or (t.route = 'key' and u.pix_key is null) then 'key'
-  when t.due_at is null then 'operator' end`;
-
-/** The transfers of an order named `o`. */
+/** The transfers of an order named `o`. Other tables are read only in the cases that need them. */
 export const transfersColumn = sql`(
-  select json_agg(json_build_object(
-    'kind', t.kind, 'status', t.status, 'paymentCents', p.amount_cents, 'waitsFor', ${waitsFor}))
-  from transfers t join users u on u.id = t.recipient_id
-  join payments p on p.end_to_end_id = t.payment_id
-  where t.order_id = o.id and t.status <> 'void') as transfers`;
+  select json_agg(facts) from (
+    select t.kind, t.status,
+      case when t.kind = 'payout' then 0
+        else (select amount_cents from payments where end_to_end_id = t.payment_id) end
+        as "refundCents",
+      case
+        when t.status = 'paid' then null
+        when t.held_at is not null or t.taken_at is not null then 'operator'
+        when t.status = 'failed' then 'key'
+        when t.route = 'key' and (select pix_key from users where id = t.recipient_id) is null
+          then 'key'
+        when t.due_at is null then 'operator' end as "waitsFor"
+    from transfers t where t.order_id = o.id and t.status <> 'void') facts) as transfers`;
 
 export type TransferSummary = Pick<
   Order,
@@ -41,6 +42,6 @@ export function summariseTransfers(transfers: TransferFacts[]): TransferSummary 
     refundStatus:
       WORST_FIRST.find((worst) => refunds.some(({ status }) => status === worst)) ?? "none",
     refundWaitsFor: refunds.find((refund) => refund.waitsFor)?.waitsFor ?? null,
-    refundCents: refunds.reduce((sum, { paymentCents }) => sum + paymentCents, 0),
+    refundCents: refunds.reduce((sum, { refundCents }) => sum + refundCents, 0),
   };
 }
