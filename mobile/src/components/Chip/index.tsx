@@ -68,7 +68,9 @@ export function ChipRow(props: { label: string; wrap?: boolean; children: ReactN
   const visibleWidth = Math.min(useWindowDimensions().width, sizes.column) - 2 * spacing.lg;
   const centre = useCallback(
     ({ x, width }: LayoutRectangle) =>
-      scroller.current?.scrollTo({ x: Math.max(0, x - Math.max(0, visibleWidth - width) / 2) }),
+      scroller.current?.scrollTo({
+        x: x + width <= visibleWidth ? 0 : x - Math.max(0, visibleWidth - width) / 2,
+      }),
     [visibleWidth],
   );
 

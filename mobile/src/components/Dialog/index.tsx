@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, shadows, spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
 import type { Write } from "@/lib/useWrite";
 import { Button, type ButtonProps } from "../Button";
+import { FormScrollView } from "../FormScrollView";
 import { Text } from "../Text";
 import { WriteButton } from "../WriteButton";
 
@@ -49,8 +50,7 @@ export function Dialog({
       onRequestClose={close}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[styles.centre, { paddingTop: top, paddingBottom: bottom }]}
         >
           <View onAccessibilityEscape={close} style={styles.dialog}>
@@ -70,7 +70,7 @@ export function Dialog({
               />
             </View>
           </View>
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
     </Modal>
   );

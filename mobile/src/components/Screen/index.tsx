@@ -3,7 +3,13 @@ import { Refusal } from "@repasse/domain";
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import { createContext, use, type ReactNode, type Ref } from "react";
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  StyleSheet,
+  View,
+  type ScrollView,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { backdrop, colors, sizes, spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
@@ -11,6 +17,7 @@ import { queries } from "@/lib/cache/queries";
 import { useRead, type Read } from "@/lib/cache/useRead";
 import { useIsDemo } from "@/stores/clock";
 import { useOffline } from "@/stores/connection";
+import { FormScrollView } from "../FormScrollView";
 import { ScreenTitle } from "../ScreenTitle";
 import { Steps } from "../Steps";
 import { Text } from "../Text";
@@ -82,9 +89,8 @@ export function Screen({ scrollRef, children, ...props }: Props) {
             </View>
           )}
           {scroll ? (
-            <ScrollView
+            <FormScrollView
               ref={scrollRef}
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.column, styles.body, { paddingBottom: bodyFoot }]}
               refreshControl={
                 read && (
@@ -97,7 +103,7 @@ export function Screen({ scrollRef, children, ...props }: Props) {
               }
             >
               {body}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <FootInset value={bodyFoot}>
               <View style={[styles.fill, styles.column, styles.body]}>{body}</View>
