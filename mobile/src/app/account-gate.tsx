@@ -9,7 +9,7 @@ const OPEN_SCREENS = ["Home", "Event", "Help"];
 export function needsAccount<Props extends object>(Page: ComponentType<Props>) {
   return function AccountGate(props: Props) {
     const userId = useUserId();
-    return userId ? <Page {...props} /> : <SignInForm resume />;
+    return userId ? <Page key={userId} {...props} /> : <SignInForm resume />;
   };
 }
 

@@ -75,7 +75,13 @@ export function Screen({ scrollRef, children, ...props }: Props) {
           style={[styles.column, styles.head, { paddingTop: Math.max(insets.top, spacing.sm) }]}
         >
           {isDemo && (
-            <Text role="status" variant="caption" color={dark ? "mutedOnDark" : "muted"} center>
+            <Text
+              role="status"
+              variant="caption"
+              maxFontSizeMultiplier={1.2}
+              color={dark ? "mutedOnDark" : "muted"}
+              center
+            >
               {commonTexts().demo}
             </Text>
           )}

@@ -90,6 +90,6 @@ export function SignInForm({ resume }: { resume?: true }) {
 
 const styles = StyleSheet.create({
   welcome: { flexGrow: 1, justifyContent: "center", gap: spacing.xs, marginBottom: spacing.md },
-  sheet: { flexGrow: 0, paddingVertical: spacing.xl },
+  sheet: { flexGrow: 0 },
   newcomers: { gap: spacing.md, marginTop: -spacing.sm },
 });
