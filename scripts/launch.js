@@ -1,4 +1,5 @@
 // The way in for package.json's scripts. It runs on a fresh clone, so it imports only Node itself.
+import { availableParallelism } from "node:os";
 import { pathToFileURL } from "node:url";
 import { buildServer, buildWebApp, SERVER_BUNDLE } from "./build.js";
 import { MOBILE, run, runTool, Stop, stopWithParent } from "./commands.js";
@@ -19,9 +20,17 @@ async function start(args) {
   await import(pathToFileURL(SERVER_BUNDLE).href);
 }
 
+// Both runners leave a core free, which on two cores would be half the machine.
+const WORKERS = `--maxWorkers=${Math.max(2, availableParallelism() - 1)}`;
+
 /** @param {string[]} projects @param {string[]} args */
 const vitest = (projects, args) =>
-  runTool("vitest", ["run", ...projects.map((project) => `--project=${project}`), ...args]);
+  runTool("vitest", [
+    "run",
+    WORKERS,
+    ...projects.map((project) => `--project=${project}`),
+    ...args,
+  ]);
 
 /** @param {string[]} args */
 async function testOnPostgres(args) {
@@ -38,7 +47,7 @@ const TASKS = {
   async test(filters) {
     const args = filters.length > 0 ? ["--passWithNoTests", ...filters] : [];
     await vitest(["domain", "server", "contract"], args);
-    await runTool("jest", args, { cwd: MOBILE });
+    await runTool("jest", [WORKERS, ...args], { cwd: MOBILE });
   },
 
   "test:postgres": testOnPostgres,
