@@ -266,7 +266,6 @@ ALTER TABLE "transfers" ADD CONSTRAINT "transfers_payment_id_payments_end_to_end
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "event_dates_starts_at_event_id_index" ON "event_dates" USING btree ("starts_at","event_id");--> statement-breakpoint
 CREATE INDEX "listings_on_offer" ON "listings" USING btree ("event_id","date_id","unit_price_cents","id") WHERE on_offer;--> statement-breakpoint
-CREATE INDEX "listings_by_placement" ON "listings" USING btree ("event_id","date_id","sector_id");--> statement-breakpoint
 CREATE INDEX "listings_by_seller" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "operator_actions_order_id_index" ON "operator_actions" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_hold_slot" ON "orders" USING btree ("buyer_id","hold_slot") WHERE status = 'reserved' and buyer_id is not null;--> statement-breakpoint

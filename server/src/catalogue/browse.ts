@@ -19,6 +19,10 @@ import { absoluteUrl, withAbsoluteImage } from "./show";
 const eventKey = z.tuple([cursorTime, catalogueId]);
 const containing = (word: string) => `%${word.replace(/[\\%_]/g, "\\$&")}%`;
 
+// `is true` keeps this a filter on the dates, which are read in order only until the page is full.
+const isAmongMatches = (patterns: string[]) => sql`and (d.event_id in (
+  select id from events where search_text like all (${array(patterns, "text")}))) is true`;
+
 export async function listEvents(
   context: Context,
   { q = "", cursor, limit }: PageRequest & { q?: string },
@@ -37,7 +41,7 @@ export async function listEvents(
             select from event_dates sooner
             where sooner.event_id = d.event_id and sooner.starts_at > ${now}
               and (sooner.starts_at, sooner.id) < (d.starts_at, d.id))
-          ${patterns.length > 0 ? sql`and e.search_text like all (${array(patterns, "text")})` : undefined}
+          ${patterns.length > 0 ? isAmongMatches(patterns) : undefined}
           ${after && sql`and (d.starts_at, d.event_id) > (${after[0]}::timestamptz, ${after[1]})`}
         order by d.starts_at, d.event_id ${limitFor(limit)})
       select p.id, p.name, v.city, v.name as "venueName", v.time_zone as "timeZone",
@@ -74,14 +78,15 @@ export async function findEvent(
             select json_agg(json_build_object('id', id, 'name', name, 'polygon', polygon)
               order by position)
             from sectors where venue_id = v.id)) as venue,
-        (select coalesce(json_agg(offer order by "dateId", "sectorId"), '[]') from (
-          select l.date_id as "dateId", l.sector_id as "sectorId",
-            sum(l.quantity_total - l.quantity_reserved - l.quantity_sold) as available,
-            min(l.unit_price_cents) as "lowestPriceCents"
-          from event_dates d join listings l on l.event_id = d.event_id and l.date_id = d.id
-          where d.event_id = e.id and d.starts_at > ${context.clock.now()}
-            and e.status = 'on_sale' and l.on_offer
-          group by l.date_id, l.sector_id) offer) as offers
+        (select coalesce(json_agg(offer order by "dateId", "sectorId"), '[]')
+          from event_dates d, lateral (
+            select d.id as "dateId", sector_id as "sectorId",
+              sum(quantity_total - quantity_reserved - quantity_sold) as available,
+              min(unit_price_cents) as "lowestPriceCents"
+            from listings where event_id = d.event_id and date_id = d.id and on_offer
+            group by sector_id) offer
+          where d.event_id = e.id and d.starts_at > ${context.clock.now()} and e.status = 'on_sale')
+          as offers
       from events e join venues v on v.id = e.venue_id
       where e.id = ${eventId}`,
   );

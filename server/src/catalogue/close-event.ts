@@ -17,7 +17,7 @@ export async function readEventImpact(
 ): Promise<EventImpact> {
   const isFunded = sql`o.status in ${literals(FUNDED_STATUSES)}`;
   const [impact] = await query<EventImpact>(
-    database.db,
+    database.patient.db,
     sql`
       select e.id as "eventId", e.name, e.status,
         count(*) filter (where o.status = 'reserved')::int as holds,

@@ -29,15 +29,17 @@ const findUses = (tx: Db, eventIds: string[]) =>
     tx,
     sql`
       select e.id as "eventId", e.venue_id as "venueId", d.id as "dateId",
-        ${iso("d.starts_at")} as "startsAt", used.*,
+        ${iso("d.starts_at")} as "startsAt",
+        used.sector_ids as "sectorIds", used.ticket_types as "ticketTypes",
         exists (select from orders where event_id = e.id and date_id = d.id
           and status in ${literals(OPEN_STATUSES)}) as "hasOpenOrders"
-      from events e join event_dates d on d.event_id = e.id,
-      lateral (
-        select array_agg(distinct sector_id) as "sectorIds",
-          array_agg(distinct ticket_type) as "ticketTypes"
-        from listings where event_id = e.id and date_id = d.id having count(*) > 0) used
-      where e.id = any (${array(eventIds, "text")})`,
+      from (
+        select event_id, date_id, array_agg(distinct sector_id) as sector_ids,
+          array_agg(distinct ticket_type) as ticket_types
+        from listings where event_id in (select unnest(${array(eventIds, "text")}))
+        group by event_id, date_id) used
+      join events e on e.id = used.event_id
+      join event_dates d on d.event_id = used.event_id and d.id = used.date_id`,
   );
 
 function* eventProblems(event: PlacedEvent, use: Use, now: Date): Generator<[string, string]> {

@@ -206,7 +206,6 @@ export const listings = pgTable(
     index("listings_on_offer")
       .on(table.eventId, table.dateId, table.unitPriceCents, table.id)
       .where(sql`on_offer`),
-    index("listings_by_placement").on(table.eventId, table.dateId, table.sectorId),
     index("listings_by_seller").on(table.sellerId, table.createdAt, table.id),
   ],
 );
