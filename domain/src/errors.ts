@@ -84,10 +84,15 @@ export class Refusal extends Error {
 export const invalid = (fieldCodes: FieldCodes, fields?: Record<string, string>) =>
   new Refusal("invalid_fields", { fieldCodes, fields });
 
-export const isFieldCode = (text: string): text is FieldCode => Object.hasOwn(FIELD_MESSAGES, text);
+export function found<Item>(item: Item | undefined): Item {
+  if (item === undefined) throw new Refusal("not_found");
+  return item;
+}
+
+const isFieldCode = (text: string): text is FieldCode => Object.hasOwn(FIELD_MESSAGES, text);
 
 /** Names a place in a body, such as `events[0].dates[1].startsAt`. */
-export const fieldPath = (path: readonly PropertyKey[]) =>
+const fieldPath = (path: readonly PropertyKey[]) =>
   path
     .map((step) => (typeof step === "number" ? `[${step}]` : `.${String(step)}`))
     .join("")

@@ -107,6 +107,7 @@ describe("deleting", () => {
     const { unpaidCents, claimReference } = await preview(seller);
     await ok(seller.delete("/me"));
     expect(unpaidCents).toBe(300_00);
+    expect(JSON.stringify(order).toUpperCase()).not.toContain(claimReference.toUpperCase());
     expect(await api.attention(order)).toMatchObject([
       { kind: "payout_failed", amountCents: 300_00, claimReference },
     ]);
@@ -152,6 +153,7 @@ describe("erasure", () => {
   };
   const NOT_PERSONAL = {
     installation: "mode callback_secret",
+    users: "claim_reference",
     throttles: "kind",
     reconciliations: "pass",
     venues: "id name city time_zone map_image_url",

@@ -10,7 +10,7 @@ export const BLOCKER_CODES = [
   "order_disputed",
   "payout_pending",
 ] as const;
-export type BlockerCode = (typeof BLOCKER_CODES)[number];
+type BlockerCode = (typeof BLOCKER_CODES)[number];
 
 function blockerCode({ status, payoutStatus }: Order, role: Role): BlockerCode | null {
   if (isOneOf(FUNDED_STATUSES, status)) return `order_${status}`;
@@ -18,7 +18,7 @@ function blockerCode({ status, payoutStatus }: Order, role: Role): BlockerCode |
 }
 
 /** When the order moves on by itself; null if it waits for a person or a bank. */
-export function automaticMoveAt({ status, show, deliveredAt }: Order): Date | null {
+function automaticMoveAt({ status, show, deliveredAt }: Order): Date | null {
   if (status === "paid") return undeliveredDeadline(show.startsAt);
   return status === "delivered" && deliveredAt ? reportDeadline(deliveredAt) : null;
 }

@@ -2,7 +2,7 @@ import type { ErrorCode } from "../errors";
 import { salesAreOpen, type SalesWindow } from "./events";
 import { quantityAvailable, type ListingState, type Stock } from "./listings";
 
-export const MAX_OPEN_HOLDS = 3;
+const MAX_OPEN_HOLDS = 3;
 
 interface Offered extends Stock, SalesWindow {
   sellerId: string;

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { HISTORY_CAUSES, type Movable } from "../rules/moves";
+import { HISTORY_CAUSES } from "../rules/moves";
 import { ORDER_GROUPS, ORDER_STATUSES, ROLES, TRANSFER_STATUSES } from "../rules/orders";
 import { TRANSFER_WAITS } from "../rules/transfers";
 import { showSchema } from "./catalogue";
@@ -21,7 +21,6 @@ const timelineEntrySchema = z.object({
   at: timestamp,
   cause: z.enum(HISTORY_CAUSES),
 });
-export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
 
 export const orderSchema = z.object({
   id: z.string(),
@@ -55,9 +54,6 @@ export const orderSchema = z.object({
   createdAt: timestamp,
 });
 export type Order = z.infer<typeof orderSchema>;
-
-/** An API order in the form that `canMove` judges. */
-export const movableOf = (order: Order): Movable => ({ ...order, ...order.show });
 
 export const reservationSchema = z.object({
   listingId: recordId,

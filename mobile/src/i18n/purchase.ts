@@ -6,7 +6,7 @@ export const purchaseTexts = defineTexts({
   en: {
     causes: {
       reservation: "These tickets are held for you. If time runs out, they go back on sale.",
-      payment: "Payment confirmed. The seller is to e-mail the ticket before the show, to",
+      payment: "Payment confirmed. The seller will send the ticket before the show, to",
       delivery: "The ticket itself comes by e-mail, to",
       confirmation: "You confirmed that the ticket arrived at",
       no_report: "No problem was reported within 72 h. The ticket was sent to",

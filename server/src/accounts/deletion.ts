@@ -32,9 +32,9 @@ async function findBlockers(context: Context, db: Db, userId: string): Promise<B
 
 export async function previewDeletion(context: Context, userId: string): Promise<DeletionPreview> {
   const { db } = context.database;
-  const counts = await query<{ listings: number; holds: number; unpaidCents: number }>(
+  const counts = await query<Omit<DeletionPreview, "blockers">>(
     db,
-    sql`select
+    sql`select (select claim_reference from users where id = ${userId}) as "claimReference",
       (select count(*)::int from listings where seller_id = ${userId} and state <> 'removed')
         as listings,
       (select count(*)::int from orders o where ${isParty(userId)} and status = 'reserved') as holds,
@@ -43,7 +43,7 @@ export async function previewDeletion(context: Context, userId: string): Promise
           and (status = 'failed' or kind = 'refund')) as "unpaidCents"`,
   );
   const blockers = await findBlockers(context, db, userId);
-  return { ...only(counts), blockers, claimReference: userId };
+  return { ...only(counts), blockers };
 }
 
 async function erasePersonalData(tx: Db, user: { id: string; email: string | null }, now: Date) {

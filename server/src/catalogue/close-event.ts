@@ -1,11 +1,10 @@
-import { FUNDED_STATUSES } from "@repasse/domain";
+import { found, FUNDED_STATUSES } from "@repasse/domain";
 import type { EventImpact } from "@repasse/domain/operator";
 import { eq, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { query } from "../db/database";
 import { literals } from "../db/fragments";
 import { events } from "../db/schema";
-import { found } from "../http/routes";
 import { recordAction } from "../operator/actions";
 import { raiseFlags } from "../operator/flags";
 import { undoOrdersOf } from "../orders/closed-events";

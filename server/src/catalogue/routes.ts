@@ -4,10 +4,11 @@ import {
   eventSummarySchema,
   faqItemSchema,
   faqQuerySchema,
+  found,
   pageOf,
   supportSchema,
 } from "@repasse/domain";
-import { eventParams, found, replies, type Routes } from "../http/routes";
+import { eventParams, replies, type Routes } from "../http/routes";
 import { sendShared } from "../http/shared-reads";
 import { findEvent, listEvents, listFaq } from "./browse";
 

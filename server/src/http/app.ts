@@ -33,6 +33,8 @@ export async function buildApp(
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: MAX_BODY_BYTES,
+    // An overlong id is then refused by its route, like any other that names nothing.
+    routerOptions: { maxParamLength: MAX_BODY_BYTES },
     frameworkErrors: sendError,
   });
   acceptOnlyJson(app);

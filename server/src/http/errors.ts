@@ -35,7 +35,7 @@ export function errorBody({ code, message, details }: Refusal): ErrorBody {
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const refusal = asRefusal(error);
-  if (refusal.status >= 500) {
+  if (refusal !== error && refusal.status >= 500) {
     request.log.error({ err: error, route: request.routeOptions.url }, "request failed");
   }
   const { retryAfterSeconds } = refusal.details;

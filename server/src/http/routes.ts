@@ -27,11 +27,6 @@ export const idempotencyHeaders = z.looseObject({
   [IDEMPOTENCY_HEADER]: typedText(255).optional(),
 });
 
-export function found<Record>(record: Record | undefined): Record {
-  if (record === undefined) throw new Refusal("not_found");
-  return record;
-}
-
 /** For the OpenAPI document: a route's reply, beside the error that any route may give. */
 export const replies = <Schema extends z.ZodType, Status extends number = 200>(
   schema: Schema,

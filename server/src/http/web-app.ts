@@ -30,6 +30,7 @@ export async function serveWebApp(app: FastifyInstance) {
   await app.register(staticFiles, {
     root: WEB_APP_DIR,
     preCompressed: true,
+    dotfiles: "ignore",
     cacheControl: false,
     suppressWarning: true,
     setHeaders: (reply, path) => {

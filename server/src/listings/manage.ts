@@ -1,6 +1,7 @@
 import {
   checkNewTotal,
   checkPlacement,
+  found,
   OPEN_STATUSES,
   Refusal,
   salesAreOpen,
@@ -15,7 +16,6 @@ import { lockUser } from "../accounts/sessions";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { eventDates, events, listings, orders, sectors } from "../db/schema";
-import { found } from "../http/routes";
 import { readOwnListing } from "./views";
 
 /** The lock keeps an import from dropping the date or sector that is about to be used. */

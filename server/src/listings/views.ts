@@ -1,4 +1,5 @@
 import {
+  found,
   listingStatus,
   quantityAvailable,
   recordId,
@@ -16,7 +17,6 @@ import { only, query, type Db } from "../db/database";
 import { iso } from "../db/fragments";
 import { events } from "../db/schema";
 import { cursorTime, limitFor, readCursor, toPage, type PageRequest } from "../http/paging";
-import { found } from "../http/routes";
 
 export type ListingRow = Omit<OwnListing, "status" | "quantityAvailable" | "show"> & {
   state: ListingState;

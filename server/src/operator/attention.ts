@@ -22,7 +22,7 @@ export async function listAttention(
     sql`
       with item (kind, order_id, since, transfer_id, amount_cents, claim_reference) as (
         select 'dispute', o.id, (select max(at) from order_history where order_id = o.id),
-          null::uuid, null::bigint, null::uuid
+          null::uuid, null::bigint, null::text
         from orders o where o.status = 'disputed'
         union all
         select 'undelivered', o.id, d.starts_at, null, null, null
@@ -40,7 +40,7 @@ export async function listAttention(
               then case when t.kind = 'refund' then 'refund_needs_key' end
             when t.due_at is null then 'transfer_by_hand' end,
           t.order_id, coalesce(t.taken_at, t.held_at, t.created_at), t.id, t.amount_cents,
-          case when u.deleted_at is not null then u.id end
+          case when u.deleted_at is not null then u.claim_reference end
         from transfers t join users u on u.id = t.recipient_id
         where t.status in ('pending', 'failed'))
       select i.kind, i.order_id as "orderId", e.name as "eventName",

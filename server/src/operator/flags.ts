@@ -1,9 +1,9 @@
+import { found } from "@repasse/domain";
 import type { FlagKind } from "@repasse/domain/operator";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { flags } from "../db/schema";
-import { found } from "../http/routes";
 import { recordAction } from "./actions";
 
 /** Puts on the operator's list the orders that the query `orderIds` finds. */

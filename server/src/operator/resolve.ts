@@ -1,11 +1,10 @@
-import { MOVES, Refusal, type Order } from "@repasse/domain";
+import { found, MOVES, Refusal, type Order } from "@repasse/domain";
 import type { resolutionSchema } from "@repasse/domain/operator";
 import { and, eq } from "drizzle-orm";
 import type { z } from "zod";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { transfers } from "../db/schema";
-import { found } from "../http/routes";
 import { applyMove, lockOrder, type LockedOrder } from "../orders/move";
 import { readWholeOrder } from "../orders/views";
 import { changeTransfer } from "../transfers/attempts";

@@ -1,6 +1,12 @@
-import { causeOfAction, Refusal, roleIn, type Order, type OrderAction } from "@repasse/domain";
+import {
+  causeOfAction,
+  found,
+  Refusal,
+  roleIn,
+  type Order,
+  type OrderAction,
+} from "@repasse/domain";
 import type { Context } from "../context";
-import { found } from "../http/routes";
 import { applyMove, lockOrder, type MoveTexts } from "./move";
 import { readOrder } from "./views";
 

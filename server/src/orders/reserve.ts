@@ -1,4 +1,5 @@
 import {
+  found,
   holdDeadline,
   isSameReservation,
   priceOrder,
@@ -16,7 +17,6 @@ import type { Context } from "../context";
 import { batched } from "../db/batched";
 import { query, type Db } from "../db/database";
 import { violatedUniqueIndex } from "../db/errors";
-import { found } from "../http/routes";
 import { listingColumns, type ListingRow } from "../listings/views";
 import { newSecret } from "../secrets";
 import { readOrder, toOrder, type OrderRow } from "./views";

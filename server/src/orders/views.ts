@@ -1,4 +1,5 @@
 import {
+  found,
   recordId,
   roleIn,
   seesDeliveryEmail,
@@ -19,7 +20,6 @@ import { batched } from "../db/batched";
 import { query, type Db } from "../db/database";
 import { iso, literals } from "../db/fragments";
 import { cursorTime, limitFor, readCursor, toPage } from "../http/paging";
-import { found } from "../http/routes";
 import {
   summariseTransfers,
   transfersColumn,

@@ -1,11 +1,10 @@
-import { hasPassed, SECOND, type Order } from "@repasse/domain";
+import { found, hasPassed, SECOND, type Order } from "@repasse/domain";
 import { sql } from "drizzle-orm";
 import { BankUnavailable } from "../bank/bank";
 import type { Context } from "../context";
 import { query } from "../db/database";
 import { iso } from "../db/fragments";
 import { joinShow } from "../catalogue/show";
-import { found } from "../http/routes";
 import { txidOf } from "./txid";
 
 export interface Bill extends Pick<

@@ -1,10 +1,10 @@
-import { languageFor, PAYMENT_RETURN_PATH, Refusal } from "@repasse/domain";
+import { found, languageFor, PAYMENT_RETURN_PATH, Refusal } from "@repasse/domain";
 import { sql } from "drizzle-orm";
 import { z } from "zod";
 import { BankUnavailable } from "../bank/bank";
 import { txidsInCallback } from "../bank/callback";
 import { limitRate } from "../http/guards";
-import { found, type Routes } from "../http/routes";
+import { type Routes } from "../http/routes";
 import { selectOrders } from "../orders/views";
 import { secretsMatch } from "../secrets";
 import { isPayable, millisecondsLeft, obtainPixCode, openBill } from "./charge";

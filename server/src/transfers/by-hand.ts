@@ -1,12 +1,11 @@
-import { invalid, Refusal } from "@repasse/domain";
+import { found, invalid, Refusal } from "@repasse/domain";
 import type { Transfer } from "@repasse/domain/operator";
-import { eq, type SQL } from "drizzle-orm";
+import { eq, sql, type SQL } from "drizzle-orm";
 import { nullIfUnavailable } from "../bank/bank";
 import type { Context } from "../context";
 import { only, type Db } from "../db/database";
 import { violatedUniqueIndex } from "../db/errors";
 import { transferAttempts, transfers, users } from "../db/schema";
-import { found } from "../http/routes";
 import { recordAction } from "../operator/actions";
 import { lowerFlag } from "../operator/flags";
 import { checkReturns } from "../payments/returns";
@@ -34,8 +33,7 @@ export async function selectTransfers(db: Db, where: SQL): Promise<Transfer[]> {
   return rows.map((row) => ({ ...row, takenAt: row.takenAt?.toISOString() ?? null }));
 }
 
-export const isUnfinished = ({ status }: TransferRow) =>
-  status === "pending" || status === "failed";
+const isUnfinished = ({ status }: TransferRow) => status === "pending" || status === "failed";
 
 export const isBeingSent = async (tx: Db, transferId: string) =>
   (await tx.$count(transferAttempts, isOpenAttemptOf(transferId))) > 0;
@@ -48,6 +46,10 @@ function actOnTransfer(
 ): Promise<Transfer> {
   return database.transaction(async (tx) => {
     const now = clock.now();
+    // A row's second update rechecks its foreign keys, which would lock the user out of order.
+    await tx.execute(
+      sql`select from users where id = (select recipient_id from transfers where id = ${transferId}) for share`,
+    );
     const transfer = found(await lockTransfer(tx, transferId));
     await act(tx, transfer, now);
     await recordAction(tx, { action, subject: transferId, orderId: transfer.orderId, at: now });

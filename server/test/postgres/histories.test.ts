@@ -130,6 +130,7 @@ const STEPS = {
   async deleteAccount(world, a) {
     const user = pick(live(world), a);
     if (!user) return;
+    user.claimReference = (await ok(user.get("/me/deletion"))).claimReference;
     const result = outcome(await user.delete("/me"));
     if (world.model.hasFundedOrder(user)) expect(result).toMatch(/^(order_|payout_pending)/);
     else expect([204, "payout_pending"]).toContain(result);
@@ -203,7 +204,7 @@ async function settleUp(world) {
         : kind === "refund" && purchases.some(({ paymentRef }) => paymentRef === txid);
     const unclaimed = model.deleted.has(user)
       ? (await api.all(api.operator, "/attention")).filter(
-          ({ claimReference }) => claimReference === user.id,
+          ({ claimReference }) => claimReference === user.claimReference,
         )
       : [];
     expect(

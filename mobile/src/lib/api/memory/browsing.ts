@@ -1,6 +1,7 @@
 import {
   canBeBought,
   eventsQuerySchema,
+  found,
   listingSchema,
   listingsQuerySchema,
   matchesSearch,
@@ -11,9 +12,9 @@ import {
   type Offer,
 } from "@repasse/domain";
 import type { Calls } from "./calls";
-import { found, paged, parse, type EventRecord, type ListingRecord, type Records } from "./records";
+import { paged, parse, type EventRecord, type ListingRecord, type Records } from "./records";
 
-export const SUPPORT_PROFILE_URL = "https://example.com/repasse";
+const SUPPORT_PROFILE_URL = "https://example.com/repasse";
 
 export function browsingCalls(records: Records) {
   const isOnOffer = (listing: ListingRecord) =>

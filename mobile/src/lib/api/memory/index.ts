@@ -1,4 +1,5 @@
 import {
+  found,
   plainResetCode,
   shift,
   type EventStatus,
@@ -10,12 +11,10 @@ import { toDate } from "date-fns-tz";
 import type { ApiHost } from "../api";
 import { MemoryClient } from "./client";
 import { move, sweep } from "./lifecycle";
-import { found, Records } from "./records";
+import { Records } from "./records";
 
-export { SUPPORT_PROFILE_URL } from "./browsing";
 export type { MemoryClient } from "./client";
 export { TRANSFER_DELAY } from "./lifecycle";
-export { MEMORY_ORIGIN } from "./orders";
 
 type Transfers = Pick<
   Order,

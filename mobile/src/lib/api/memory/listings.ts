@@ -1,6 +1,7 @@
 import {
   checkNewTotal,
   checkPlacement,
+  found,
   isOneOf,
   listingEditSchema,
   newListingSchema,
@@ -10,7 +11,7 @@ import {
   salesAreOpen,
 } from "@repasse/domain";
 import type { Caller, Calls } from "./calls";
-import { found, paged, parse, type ListingRecord, type Records } from "./records";
+import { paged, parse, type ListingRecord, type Records } from "./records";
 
 export function listingCalls(records: Records, caller: Caller) {
   function ownListings() {

@@ -1,6 +1,7 @@
 import {
   causeOfAction,
   deliverySchema,
+  found,
   holdDeadline,
   isSameReservation,
   orderGroup,
@@ -18,7 +19,7 @@ import {
 } from "@repasse/domain";
 import type { Caller, Calls } from "./calls";
 import { move } from "./lifecycle";
-import { found, paged, parse, type OrderRecord, type Records } from "./records";
+import { paged, parse, type OrderRecord, type Records } from "./records";
 
 /** Where the in-memory backend claims to be served from. Nothing answers there. */
 export const MEMORY_ORIGIN = "https://repasse.invalid";

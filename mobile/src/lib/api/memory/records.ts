@@ -1,7 +1,7 @@
 import {
+  found,
   listingStatus,
   quantityAvailable,
-  Refusal,
   refusalFrom,
   type EventDetail,
   type FaqItem,
@@ -28,11 +28,6 @@ export type ListingRecord = NewListingInput &
   Pick<OwnListing, "id" | "sellerId" | "createdAt" | "updatedAt"> & { state: ListingState };
 
 export type OrderRecord = Omit<Order, "show" | "paymentUrl"> & { idempotencyKey: string };
-
-export function found<Item>(item: Item | undefined): Item {
-  if (item === undefined) throw new Refusal("not_found");
-  return item;
-}
 
 export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown) {
   const result = schema.safeParse(input);
