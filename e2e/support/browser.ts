@@ -60,6 +60,8 @@ export const fill = (scope, label, text) => field(scope, label).fill(text);
 
 /** Takes a page or a frame. The script is evaluated, since the pages' CSP refuses a script tag. */
 export async function expectAccessible(page) {
+  // A dialog gets its role only when it has faded in.
+  await page.locator("[aria-modal]:not([role])").waitFor({ state: "detached" });
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate("axe.run({ iframes: false })");
   const found = violations.flatMap(({ id, nodes }) =>
