@@ -72,6 +72,18 @@ describe("Home", () => {
     expect(line.calls).toEqual(["listEvents"]);
   });
 
+  test("loads the next page at the end of the list, and all of it again when pulled", async () => {
+    addShows(shows(60));
+    await launch();
+    const homeList = () => screen.UNSAFE_getAllByProps({ onEndReachedThreshold: 1 })[0].props;
+    expect(homeList().data).toHaveLength(50);
+    await act(() => homeList().onEndReached());
+    expect(homeList().data).toHaveLength(60);
+    addShows(shows(61));
+    await act(() => homeList().onRefresh());
+    expect(homeList().data).toHaveLength(61);
+  });
+
   test("searches the cache as you type, and the server once you pause", async () => {
     addShows([...shows(60), { ...SHOW, id: "zz", name: "Ação Final" }]);
     await launch();
