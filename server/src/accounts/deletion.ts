@@ -16,14 +16,17 @@ import { selectOrders } from "../orders/views";
 import { lockUser } from "./sessions";
 import { eraseTries } from "./throttle";
 
-const isParty = (userId: string) => sql`(o.buyer_id = ${userId} or o.seller_id = ${userId})`;
+// A union, so that each half walks its own index.
+const ordersOf = (userId: string) => sql`(
+  select * from orders where buyer_id = ${userId}
+  union all select * from orders where seller_id = ${userId})`;
 
 async function findBlockers(context: Context, db: Db, userId: string): Promise<Blocker[]> {
   const unsettled = await selectOrders(
     context,
     db,
     sql`where o.id in (
-        select id from orders o where ${isParty(userId)} and status in ${literals(FUNDED_STATUSES)}
+        select id from ${ordersOf(userId)} o where status in ${literals(FUNDED_STATUSES)}
         union select order_id from transfers where recipient_id = ${userId} and status = 'pending')
       order by o.created_at, o.id`,
   );
@@ -37,7 +40,7 @@ export async function previewDeletion(context: Context, userId: string): Promise
     sql`select (select claim_reference from users where id = ${userId}) as "claimReference",
       (select count(*)::int from listings where seller_id = ${userId} and state <> 'removed')
         as listings,
-      (select count(*)::int from orders o where ${isParty(userId)} and status = 'reserved') as holds,
+      (select count(*)::int from ${ordersOf(userId)} o where status = 'reserved') as holds,
       (select coalesce(sum(amount_cents), 0)::float8 from transfers
         where recipient_id = ${userId} and status in ('pending', 'failed')
           and (status = 'failed' or kind = 'refund')) as "unpaidCents"`,
@@ -51,15 +54,16 @@ async function erasePersonalData(tx: Db, user: { id: string; email: string | nul
     update orders o set delivery_note = null, report_reason = null,
       delivery_email = case when buyer_id <> ${user.id} then delivery_email end,
       idempotency_key = case when buyer_id <> ${user.id} then idempotency_key end
-    where buyer_id = ${user.id}
-      or (seller_id = ${user.id} and num_nonnulls(delivery_note, report_reason) > 0)`);
+    where id = any (array(
+      select id from ${ordersOf(user.id)} own
+      where buyer_id = ${user.id} or num_nonnulls(delivery_note, report_reason) > 0))`);
   await tx.execute(sql`
     update operator_actions set note = null
-    where note is not null and order_id in (select id from orders o where ${isParty(user.id)})`);
+    where note is not null and order_id in (select id from ${ordersOf(user.id)} o)`);
   await tx.execute(sql`
     update transfer_attempts a set pix_key = null
-    from orders o join transfers t on t.order_id = o.id
-    where ${isParty(user.id)} and t.recipient_id = ${user.id}
+    from ${ordersOf(user.id)} o join transfers t on t.order_id = o.id
+    where t.recipient_id = ${user.id}
       and a.transfer_id = t.id and a.pix_key is not null`);
   await tx.delete(sessions).where(eq(sessions.userId, user.id));
   await tx.delete(resetCodes).where(eq(resetCodes.userId, user.id));
@@ -90,7 +94,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
     const now = context.clock.now();
     const holds = await query<{ id: string }>(
       tx,
-      sql`select id from orders o where ${isParty(userId)} and status = 'reserved'`,
+      sql`select id from ${ordersOf(userId)} o where status = 'reserved'`,
     );
     for (const hold of holds) await moveIfAllowed(tx, hold.id, "account_deleted", now);
     await tx

@@ -10,7 +10,7 @@ import {
 import { and, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../context";
-import { query, type Db } from "../db/database";
+import { query, queryPage, type Db } from "../db/database";
 import { array, iso } from "../db/fragments";
 import { faqItems } from "../db/schema";
 import { cursorTime, limitFor, readCursor, toPage, type PageRequest } from "../http/paging";
@@ -30,7 +30,7 @@ export async function listEvents(
   const now = context.clock.now();
   const after = readCursor(cursor, eventKey);
   const patterns = searchWords(q).map(containing);
-  const rows = await query<EventSummary>(
+  const rows = await queryPage<EventSummary>(
     context.database.db,
     sql`
       with page as materialized (

@@ -1,4 +1,4 @@
-import type { SQL } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 
 /** The pool, or one open transaction. */
@@ -23,6 +23,12 @@ export const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
 /** Runs SQL written out in full. Times come back as text, and so may a `bigint`: cast counts. */
 export async function query<Row>(db: Db, statement: SQL): Promise<Row[]> {
   return ((await db.execute(statement)) as { rows: Row[] }).rows;
+}
+
+/** For a page of rows: one JSON value is read much faster than hundreds of separate fields. */
+export async function queryPage<Row>(db: Db, statement: SQL): Promise<Row[]> {
+  const asJson = sql`select json_agg(found) as rows from (${statement}) found`;
+  return only(await query<{ rows: Row[] | null }>(db, asJson)).rows ?? [];
 }
 
 /** Builds a hot query once for each connection, since building costs more than running it. */

@@ -13,12 +13,12 @@ import { eq, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import { joinShow, showColumn, withAbsoluteImage } from "../catalogue/show";
 import type { Context } from "../context";
-import { only, query, type Db } from "../db/database";
+import { only, query, queryPage, type Db } from "../db/database";
 import { iso } from "../db/fragments";
 import { events } from "../db/schema";
 import { cursorTime, limitFor, readCursor, toPage, type PageRequest } from "../http/paging";
 
-export type ListingRow = Omit<OwnListing, "status" | "quantityAvailable" | "show"> & {
+export type ListingRow = Omit<OwnListing, "status" | "quantityAvailable" | "show" | "createdAt"> & {
   state: ListingState;
 };
 
@@ -55,7 +55,7 @@ export async function listEventListings(
 ): Promise<Page<Listing>> {
   const after = readCursor(cursor, priceKey);
   // Each date's cheapest come off the index in order, so only a few pages' worth are ever sorted.
-  const rows = await query<ListingRow>(
+  const rows = await queryPage<ListingRow>(
     db,
     sql`
       select ${listingColumns} from ${openDates(clock.now())},
@@ -88,18 +88,19 @@ export async function readListingOnOffer(
 }
 
 async function selectOwn(context: Context, db: Db, rest: SQL) {
-  const rows = await query<ListingRow & Pick<OwnListing, "show"> & { createdAt: string }>(
+  const rows = await queryPage<ListingRow & Pick<OwnListing, "show" | "createdAt">>(
     db,
     sql`select ${listingColumns}, ${showColumn}, ${iso("l.created_at")} as "createdAt"
       from listings l ${joinShow} ${rest}`,
   );
-  return rows.map((row) => ({
-    ...toListing(row),
-    quantitySold: row.quantitySold,
-    quantityReserved: row.quantityReserved,
-    show: withAbsoluteImage(context, row.show),
-    createdAt: row.createdAt,
-  }));
+  return rows.map((row) =>
+    Object.assign(toListing(row), {
+      quantitySold: row.quantitySold,
+      quantityReserved: row.quantityReserved,
+      show: withAbsoluteImage(context, row.show),
+      createdAt: row.createdAt,
+    }),
+  );
 }
 
 export const readOwnListing = async (

@@ -1,9 +1,10 @@
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
 import { describe, expect, onTestFinished, test } from "vitest";
+import { freePort } from "../../../scripts/postgres.js";
 import { createClient, ok, OPERATOR_TOKEN, outcome, times } from "../support/client";
 import { countLockWaits, createPostgresDatabase, lockListings, runSql } from "../support/postgres";
-import { freePort, runCli, startDemo, useTwoServers } from "../support/process";
+import { runCli, startDemo, useTwoServers } from "../support/process";
 
 const demo = useTwoServers();
 

@@ -1,20 +1,11 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { createServer } from "node:net";
 import { fileURLToPath } from "node:url";
 import { afterAll, beforeAll } from "vitest";
 import { createClient, OPERATOR_TOKEN } from "./client";
 import { createPostgresDatabase, runSql } from "./postgres";
 
 const BUILT_CLI = fileURLToPath(new URL("../../dist/cli.js", import.meta.url));
-
-export async function freePort() {
-  const server = createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address();
-  await once(server.close(), "close");
-  return port;
-}
 
 /** Runs the built `repasse` command. `ready` resolves once the server says that it is up. */
 export function runCli(args: string[], env = {}, cli = BUILT_CLI) {
