@@ -95,8 +95,14 @@ function seenBy(role: Role, order: Order): Order {
   return { ...order, deliveryEmail, paymentUrl: null };
 }
 
-export const readWholeOrder = async (context: Context, db: Db, orderId: string) =>
-  found((await selectOrders(context, db, sql`where o.id = ${orderId}`))[0]);
+const orderById = batched<{ id: string }, OrderRow>({
+  asked: { id: "uuid" },
+  most: 16,
+  statement: sql`${ordersWithShow} where o.id = asked."id"`,
+});
+
+export const readWholeOrder = async (context: Context, db: Db, id: string) =>
+  toOrder(context, found((await orderById(db, { id }))[0]));
 
 export async function readOrder(
   context: Context,
