@@ -56,6 +56,7 @@ describe("buying", () => {
 
     const frame = await paymentFrame(page);
     await see(frame, "R$165.00");
+    await expectAccessible(page);
     await expectAccessible(frame);
     await press(frame, "Copy Pix code");
     await see(frame, "Code copied");
