@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { buildServer, SERVER_BUNDLE } from "../../../scripts/build.js";
 import { DAY, ok, OPERATOR_TOKEN, VENUE } from "../support/client";
-import { freePort } from "../support/process";
+import { freePort } from "../../../scripts/postgres.js";
 import { useServer } from "../support/server";
 
 beforeAll(buildServer);
