@@ -161,6 +161,7 @@ describe("erasure", () => {
     events: "id name venue_id image_url ticket_types status search_text",
     event_dates: "event_id id",
     faq_items: "id language question answer",
+    offer_counts: "event_id date_id sector_id",
     listings: "event_id date_id sector_id ticket_type state",
     orders: "event_id date_id status last_cause payment_token payment_ref pix_code",
     order_history: "status cause",

@@ -1,5 +1,6 @@
 import {
   catalogueId,
+  found,
   languageFor,
   searchWords,
   type EventDetail,
@@ -10,7 +11,8 @@ import {
 import { and, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../context";
-import { query, queryPage, type Db } from "../db/database";
+import { batched } from "../db/batched";
+import { queryPage } from "../db/database";
 import { array, iso } from "../db/fragments";
 import { faqItems } from "../db/schema";
 import { cursorTime, limitFor, readCursor, toPage, type PageRequest } from "../http/paging";
@@ -58,39 +60,38 @@ export async function listEvents(
   return toPage(events, limit, (event) => [event.firstDate, event.id]);
 }
 
-export async function findEvent(
-  context: Context,
-  db: Db,
-  eventId: string,
-): Promise<EventDetail | undefined> {
-  const [event] = await query<EventDetail>(
-    db,
-    sql`
-      select e.id, e.name, e.venue_id as "venueId", e.image_url as "imageUrl",
-        e.ticket_types as "ticketTypes", e.status,
-        (select json_agg(json_build_object('id', id, 'startsAt', ${iso("starts_at")})
-            order by starts_at, id)
-          from event_dates where event_id = e.id) as dates,
-        json_build_object(
-          'id', v.id, 'name', v.name, 'city', v.city, 'timeZone', v.time_zone,
-          'mapImageUrl', v.map_image_url, 'mapWidth', v.map_width, 'mapHeight', v.map_height,
-          'sectors', (
-            select json_agg(json_build_object('id', id, 'name', name, 'polygon', polygon)
-              order by position)
-            from sectors where venue_id = v.id)) as venue,
-        (select coalesce(json_agg(offer order by "dateId", "sectorId"), '[]')
-          from event_dates d, lateral (
-            select d.id as "dateId", sector_id as "sectorId",
-              sum(quantity_total - quantity_reserved - quantity_sold) as available,
-              min(unit_price_cents) as "lowestPriceCents"
-            from listings where event_id = d.event_id and date_id = d.id and on_offer
-            group by sector_id) offer
-          where d.event_id = e.id and d.starts_at > ${context.clock.now()} and e.status = 'on_sale')
-          as offers
-      from events e join venues v on v.id = e.venue_id
-      where e.id = ${eventId}`,
-  );
-  if (!event) return undefined;
+const eventById = batched<{ id: string; now: Date }, EventDetail>({
+  asked: { id: "text", now: "timestamptz" },
+  most: 4,
+  statement: sql`
+    select e.id, e.name, e.venue_id as "venueId", e.image_url as "imageUrl",
+      e.ticket_types as "ticketTypes", e.status,
+      (select json_agg(json_build_object('id', id, 'startsAt', ${iso("starts_at")})
+          order by starts_at, id)
+        from event_dates where event_id = e.id) as dates,
+      json_build_object(
+        'id', v.id, 'name', v.name, 'city', v.city, 'timeZone', v.time_zone,
+        'mapImageUrl', v.map_image_url, 'mapWidth', v.map_width, 'mapHeight', v.map_height,
+        'sectors', (
+          select json_agg(json_build_object('id', id, 'name', name, 'polygon', polygon)
+            order by position)
+          from sectors where venue_id = v.id)) as venue,
+      (select coalesce(json_agg(offer order by "dateId", "sectorId"), '[]')
+        from event_dates d, lateral (
+          select d.id as "dateId", c.sector_id as "sectorId", sum(c.tickets) as available,
+            (select unit_price_cents from listings
+              where event_id = d.event_id and date_id = d.id and sector_id = c.sector_id and on_offer
+              order by unit_price_cents limit 1) as "lowestPriceCents"
+          from offer_counts c where c.event_id = d.event_id and c.date_id = d.id
+          group by c.sector_id having sum(c.tickets) > 0) offer
+        where d.event_id = e.id and d.starts_at > asked."now" and e.status = 'on_sale')
+        as offers
+    from events e join venues v on v.id = e.venue_id
+    where e.id = asked."id"`,
+});
+
+export async function readEvent(context: Context, id: string): Promise<EventDetail> {
+  const event = found((await eventById(context.database.db, { id, now: context.clock.now() }))[0]);
   const venue = { ...event.venue, mapImageUrl: absoluteUrl(context, event.venue.mapImageUrl) };
   return { ...withAbsoluteImage(context, event), venue };
 }

@@ -4,13 +4,12 @@ import {
   eventSummarySchema,
   faqItemSchema,
   faqQuerySchema,
-  found,
   pageOf,
   supportSchema,
 } from "@repasse/domain";
 import { eventParams, replies, type Routes } from "../http/routes";
 import { sendShared } from "../http/shared-reads";
-import { findEvent, listEvents, listFaq } from "./browse";
+import { listEvents, listFaq, readEvent } from "./browse";
 
 export const catalogueRoutes: Routes = async (app, { context }) => {
   app.get(
@@ -22,10 +21,7 @@ export const catalogueRoutes: Routes = async (app, { context }) => {
   app.get(
     "/events/:id",
     { schema: { params: eventParams, response: replies(eventDetailSchema) } },
-    ({ params }, reply) =>
-      sendShared(reply, async () =>
-        found(await findEvent(context, context.database.db, params.id)),
-      ),
+    ({ params }, reply) => sendShared(reply, () => readEvent(context, params.id)),
   );
 
   app.get(

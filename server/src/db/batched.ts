@@ -4,7 +4,7 @@ import { query, type Db } from "./database";
 
 interface Lookup<Asked> {
   /** The SQL type of each value. The statement reads them as `asked."name"`. */
-  asked: Record<keyof Asked, "uuid" | "text" | "timestamptz">;
+  asked: Record<keyof Asked, "uuid" | "text" | "integer" | "timestamptz">;
   statement: SQL;
   /** Small for a heavy statement, so that several connections share the work. */
   most: number;
@@ -35,5 +35,16 @@ export function batched<Asked, Row>({ asked, statement, most }: Lookup<Asked>) {
     const loader = loaders.get(db) ?? new DataLoader((all) => run(db, all), options);
     loaders.set(db, loader);
     return loader.load(values);
+  };
+}
+
+/** For a statement with a few forms, each of which gets its own plan and its own batches. */
+export function batchedByForm<Form, Asked, Row>(lookupFor: (form: Form) => Lookup<Asked>) {
+  const readers = new Map<string, ReturnType<typeof batched<Asked, Row>>>();
+  return (db: Db, form: Form, values: Asked): Promise<Row[]> => {
+    const name = JSON.stringify(form);
+    const read = readers.get(name) ?? batched<Asked, Row>(lookupFor(form));
+    readers.set(name, read);
+    return read(db, values);
   };
 }

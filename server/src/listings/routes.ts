@@ -18,7 +18,8 @@ import {
 } from "../http/routes";
 import { sendShared } from "../http/shared-reads";
 import { createListing, deleteListing, editListing } from "./manage";
-import { listEventListings, listOwnListings, readListingOnOffer } from "./views";
+import { listEventListings, readListingOnOffer } from "./on-offer";
+import { listOwnListings } from "./views";
 
 export const browseListingRoutes: Routes = async (app, { context }) => {
   app.get(

@@ -1,21 +1,18 @@
 import {
-  found,
   listingStatus,
   quantityAvailable,
   recordId,
   type Listing,
-  type listingsQuerySchema,
   type ListingState,
   type OwnListing,
   type Page,
 } from "@repasse/domain";
-import { eq, sql, type SQL } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import { joinShow, showColumn, withAbsoluteImage } from "../catalogue/show";
 import type { Context } from "../context";
-import { only, query, queryPage, type Db } from "../db/database";
+import { only, queryPage, type Db } from "../db/database";
 import { iso } from "../db/fragments";
-import { events } from "../db/schema";
 import { cursorTime, limitFor, readCursor, toPage, type PageRequest } from "../http/paging";
 
 export type ListingRow = Omit<OwnListing, "status" | "quantityAvailable" | "show" | "createdAt"> & {
@@ -29,7 +26,7 @@ export const listingColumns = sql`
   l.quantity_sold as "quantitySold", l.unit_price_cents as "unitPriceCents",
   ${iso("l.updated_at")} as "updatedAt"`;
 
-const toListing = (row: ListingRow): Listing => ({
+export const toListing = (row: ListingRow): Listing => ({
   id: row.id,
   sellerId: row.sellerId,
   eventId: row.eventId,
@@ -42,50 +39,6 @@ const toListing = (row: ListingRow): Listing => ({
   status: listingStatus(row),
   updatedAt: row.updatedAt,
 });
-
-const openDates = (now: Date) => sql`
-  event_dates d join events e on e.id = d.event_id and e.status = 'on_sale' and d.starts_at > ${now}`;
-
-const priceKey = z.tuple([z.int32(), recordId]);
-
-export async function listEventListings(
-  { database: { db }, clock }: Context,
-  eventId: string,
-  { dateId, sectorId, ticketType, cursor, limit }: z.output<typeof listingsQuerySchema>,
-): Promise<Page<Listing>> {
-  const after = readCursor(cursor, priceKey);
-  // Each date's cheapest come off the index in order, so only a few pages' worth are ever sorted.
-  const rows = await queryPage<ListingRow>(
-    db,
-    sql`
-      select ${listingColumns} from ${openDates(clock.now())},
-      lateral (
-        select * from listings
-        where event_id = d.event_id and date_id = d.id and on_offer
-          ${sectorId ? sql`and sector_id = ${sectorId}` : undefined}
-          ${ticketType ? sql`and ticket_type = ${ticketType}` : undefined}
-          ${after && sql`and (unit_price_cents, id) > (${after[0]}, ${after[1]}::uuid)`}
-        order by unit_price_cents, id ${limitFor(limit)}) l
-      where d.event_id = ${eventId} ${dateId ? sql`and d.id = ${dateId}` : undefined}
-      order by l.unit_price_cents, l.id ${limitFor(limit)}`,
-  );
-  if (rows.length === 0) found((await db.select().from(events).where(eq(events.id, eventId)))[0]);
-  return toPage(rows.map(toListing), limit, (listing) => [listing.unitPriceCents, listing.id]);
-}
-
-export async function readListingOnOffer(
-  { database, clock }: Context,
-  listingId: string,
-): Promise<Listing> {
-  const [row] = await query<ListingRow>(
-    database.db,
-    sql`
-      select ${listingColumns} from ${openDates(clock.now())}
-      join listings l on l.event_id = d.event_id and l.date_id = d.id
-      where l.id = ${listingId} and l.on_offer`,
-  );
-  return toListing(found(row));
-}
 
 async function selectOwn(context: Context, db: Db, rest: SQL) {
   const rows = await queryPage<ListingRow & Pick<OwnListing, "show" | "createdAt">>(

@@ -20,6 +20,14 @@ const CHECKS: Record<string, { message: string; offenders: SQL }> = {
       where l.quantity_reserved <> coalesce(o.reserved, 0) or l.quantity_sold <> coalesce(o.sold, 0)
         or l.quantity_reserved + l.quantity_sold > l.quantity_total`,
   },
+  offers: {
+    message: "The tickets that the map shows for this sector differ from its listings.",
+    offenders: sql`
+      select concat_ws('/', event_id, date_id, sector_id) as id from (
+        select event_id, date_id, sector_id, tickets from offer_counts
+        union all select event_id, date_id, sector_id, -tickets_on_offer(l) from listings l) sides
+      group by event_id, date_id, sector_id having sum(tickets) <> 0`,
+  },
   payment: {
     message: "The order's status or total differs from the Pix that paid it.",
     offenders: sql`

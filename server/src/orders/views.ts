@@ -16,7 +16,7 @@ import { NIL } from "uuid";
 import { z } from "zod";
 import { joinShow, showColumn, withAbsoluteImage } from "../catalogue/show";
 import type { Context } from "../context";
-import { batched } from "../db/batched";
+import { batched, batchedByForm } from "../db/batched";
 import { query, type Db } from "../db/database";
 import { iso, literals } from "../db/fragments";
 import { cursorTime, limitFor, readCursor, toPage } from "../http/paging";
@@ -128,29 +128,30 @@ const NARROWED = {
     order by d.starts_at, o.id`,
 };
 
-const pageReader = ({ role, group, limit }: Listed) =>
-  batched<{ userId: string; since: Date; lastAt?: string; lastId: string }, OrderRow>({
-    asked: { userId: "uuid", since: "timestamptz", lastAt: "timestamptz", lastId: "uuid" },
-    most: 4,
-    statement: sql`${ordersWithShow}
-      where ${role === "buyer" ? sql`o.buyer_id` : sql`o.seller_id`} = asked."userId"
-        and ${NARROWED[group ?? "all"]} ${limitFor(limit)}`,
-  });
-const pageReaders = new Map<string, ReturnType<typeof pageReader>>();
+const pageOfOrders = batchedByForm<
+  Omit<Listed, "cursor">,
+  { userId: string; since: Date; lastAt?: string; lastId: string },
+  OrderRow
+>(({ role, group, limit }) => ({
+  asked: { userId: "uuid", since: "timestamptz", lastAt: "timestamptz", lastId: "uuid" },
+  most: 4,
+  statement: sql`${ordersWithShow}
+    where ${role === "buyer" ? sql`o.buyer_id` : sql`o.seller_id`} = asked."userId"
+      and ${NARROWED[group ?? "all"]} ${limitFor(limit)}`,
+}));
 
 export async function listOrders(
   context: Context,
   userId: string,
-  listed: Listed,
+  { role, group, cursor, limit }: Listed,
 ): Promise<Page<Order>> {
-  const { role, group, cursor, limit } = listed;
-  const kind = [role, group, limit].join();
-  const read = pageReaders.get(kind) ?? pageReader(listed);
-  pageReaders.set(kind, read);
-
   const [lastAt, lastId = NIL] = readCursor(cursor, orderKey) ?? [];
   const since = shift(context.clock.now(), -UPCOMING_GRACE);
-  const rows = await read(context.database.db, { userId, since, lastAt, lastId });
+  const rows = await pageOfOrders(
+    context.database.db,
+    { role, group, limit },
+    { userId, since, lastAt, lastId },
+  );
   return toPage(
     rows.map((row) => seenBy(role, toOrder(context, row))),
     limit,

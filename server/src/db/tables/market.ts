@@ -53,8 +53,27 @@ export const listings = pgTable(
     index("listings_on_offer")
       .on(table.eventId, table.dateId, table.unitPriceCents, table.id)
       .where(sql`on_offer`),
+    index("listings_on_offer_by_sector")
+      .on(table.eventId, table.dateId, table.sectorId, table.unitPriceCents, table.id)
+      .where(keyedBy("sector_id", "on_offer")),
     index("listings_by_seller").on(table.sellerId, table.createdAt, table.id),
   ],
+);
+
+/**
+ * The tickets on offer in a sector are the sum of its parts. A trigger on `listings` adds each
+ * change to a part that nobody has locked, or to a new one, so that no write waits for another.
+ */
+export const offerCounts = pgTable(
+  "offer_counts",
+  {
+    eventId: text().notNull(),
+    dateId: text().notNull(),
+    sectorId: text().notNull(),
+    part: rowNumber(),
+    tickets: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.eventId, table.dateId, table.sectorId, table.part] })],
 );
 
 export const orders = pgTable(
