@@ -7,6 +7,7 @@ import { startDemoServer } from "../../src/sandbox/demo-server";
 import { demoSettingsSchema } from "../../src/settings";
 import { createClient, OPERATOR_TOKEN } from "./client";
 import { openTestDatabase } from "./database";
+import { useTwoServers } from "./process";
 
 /** The demo server in this process, on a database of its own, for the tests of one file or block. */
 export function useServer({ env = {}, bankSettings = {} } = {}) {
@@ -39,3 +40,6 @@ export function useServer({ env = {}, bankSettings = {} } = {}) {
     },
   );
 }
+
+/** Two processes on PostgreSQL. PGlite can't be shared, so there it is one. */
+export const useServers = () => (process.env.TEST_DATABASE_URL ? useTwoServers() : useServer());
