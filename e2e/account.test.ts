@@ -113,6 +113,16 @@ test("a reset code from the operator signs in with a new password", async () => 
   await expect(me(user)).rejects.toThrow("401");
 });
 
+test("support opens in a new tab, and the form keeps what was typed", async () => {
+  const { profileUrl } = await demo.api("GET", "/support");
+  const page = await open({ path: "/reset-password" });
+  await page.context().route(profileUrl, (route) => route.fulfill({ body: "Support" }));
+  await fill(page, "E-mail", "ana@example.com");
+  const [tab] = await Promise.all([page.waitForEvent("popup"), press(page, "Contact support")]);
+  await tab.waitForURL(profileUrl);
+  expect(await field(page, "E-mail").inputValue()).toBe("ana@example.com");
+});
+
 test("the browser's Back asks before a typed form is lost", async () => {
   const page = await open({ path: "/sign-in" });
   await press(page, "Create account");

@@ -1,9 +1,9 @@
-import { openURL } from "expo-linking";
 import { Button } from "@/components/Button";
 import { accountTexts } from "@/i18n/account";
 import { errorText } from "@/i18n/errors";
 import { queries } from "@/lib/cache/queries";
 import { useRead } from "@/lib/cache/useRead";
+import { openOutside } from "@/lib/open-outside";
 import { showToast } from "@/stores/toast";
 
 export function SupportButton() {
@@ -12,7 +12,8 @@ export function SupportButton() {
 
   function open() {
     const address = support.data?.profileUrl;
-    if (address) return void openURL(address).catch(() => showToast(t.supportDidNotOpen(address)));
+    if (address)
+      return void openOutside(address).catch(() => showToast(t.supportDidNotOpen(address)));
     showToast(errorText(support.error));
     void support.refresh();
   }
