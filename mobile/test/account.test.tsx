@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Refusal } from "@repasse/domain";
 import { act, fireEvent } from "@testing-library/react-native";
+import { Image } from "expo-image";
 import { shareImageFile } from "@/lib/share-image";
 import typedInput from "../../domain/test/fixtures/typed-input.json";
 import {
@@ -193,6 +194,7 @@ describe("deleting the account", () => {
     const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
     for (const trace of [user.id, user.token, user.email]) expect(stored).not.toContain(trace);
     expect(shareImageFile().exists).toBe(false);
+    expect(Image.clearDiskCache).toHaveBeenCalled();
   }
 
   test("every blocker is listed with how it clears, on both sides", async () => {

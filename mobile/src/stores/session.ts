@@ -1,4 +1,5 @@
 import type { Session } from "@repasse/domain";
+import { Image } from "expo-image";
 import { z } from "zod";
 import { create } from "zustand";
 import { handCacheTo, wipeCache } from "@/lib/cache/store";
@@ -44,4 +45,6 @@ export function endSession(ending: Ending) {
   removeSecret(STORAGE_KEY).catch(withoutStorage);
   wipeCache();
   removeShareImage();
+  // Stored covers and maps would tell which shows the user looked at.
+  Image.clearDiskCache().catch(withoutStorage);
 }

@@ -89,6 +89,12 @@ jest.mock("expo-sharing", () => ({
 
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn(async () => "aW1hZ2U=") }));
 
+jest.mock("expo-image", () => {
+  const actual = jest.requireActual("expo-image");
+  actual.Image.clearDiskCache = jest.fn(async () => true);
+  return actual;
+});
+
 jest.mock("expo-clipboard", () => ({
   async setStringAsync(text) {
     mockPhone.clipboard = text;
