@@ -4,7 +4,7 @@ import { DAY, HOUR, Refusal, SECOND } from "@repasse/domain";
 import { act } from "@testing-library/react-native";
 import { z } from "zod";
 import { rootNavigation } from "@/app/navigation";
-import { formatDayTime, formatFullDay } from "@/i18n/format";
+import { formatDayTime, formatFullDay, isPhonesTime } from "@/i18n/format";
 import { Unreachable } from "@/lib/api/api";
 import { queries } from "@/lib/cache/queries";
 import { MAX_CACHE_CHARACTERS, peek, put } from "@/lib/cache/store";
@@ -211,5 +211,10 @@ describe("time and mode", () => {
     await launch({ language: "pt-BR" });
     expect(formatDayTime("2027-03-14T03:05:00Z", "America/Sao_Paulo")).toBe("Dom 14 mar, 00:05");
     expect(formatFullDay("2027-01-01T03:00:00Z", "America/Manaus")).toBe("Qui 31 dez 2026");
+  });
+
+  test("a venue's time counts as the phone's when their clocks agree", () => {
+    const zones = ["Asia/Seoul", "America/Manaus"];
+    expect(zones.map((zone) => isPhonesTime("2027-03-14T03:05:00Z", zone))).toEqual([true, false]);
   });
 });

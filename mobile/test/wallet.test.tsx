@@ -183,6 +183,7 @@ describe("Order Detail", () => {
       await see(text);
     }
     await see("Total R$330.00, including a R$30.00 fee");
+    await see("All times are local to São Paulo.");
     expect(
       within(timeline())
         .getAllByText(/\w/)

@@ -1,4 +1,4 @@
-import { formatMoney, shift, type Instant } from "@repasse/domain";
+import { formatMoney, MINUTE, shift, type Instant } from "@repasse/domain";
 import { getTimezoneOffset } from "date-fns-tz/getTimezoneOffset";
 import { toZonedTime } from "date-fns-tz/toZonedTime";
 import { currentLanguage, defineTexts } from "./language";
@@ -17,10 +17,17 @@ const names = defineTexts({
   },
 });
 
+const offsetAt = (moment: Instant, timeZone: string) =>
+  getTimezoneOffset(timeZone, toZonedTime(new Date(moment), timeZone));
+
+/** Whether the phone's own clock reads as one in this zone does. */
+export const isPhonesTime = (moment: Instant, timeZone: string) =>
+  offsetAt(moment, timeZone) === -new Date(moment).getTimezoneOffset() * MINUTE;
+
 function partsOf(moment: Instant, timeZone: string) {
   const { weekdays, months } = names();
   // Read in UTC, since the phone's own zone may skip this hour for daylight saving.
-  const local = shift(moment, getTimezoneOffset(timeZone, toZonedTime(new Date(moment), timeZone)));
+  const local = shift(moment, offsetAt(moment, timeZone));
   return {
     day: `${weekdays[local.getUTCDay()]} ${local.getUTCDate()} ${months[local.getUTCMonth()]}`,
     year: local.getUTCFullYear(),

@@ -25,6 +25,7 @@ export const ticketTexts = defineTexts({
       seller: { delivered: "when you send it", completed: "when the buyer confirms" },
     },
     byOurTeam: "by our team",
+    timesOf: (city: string) => `All times are local to ${city}.`,
 
     confirm: "Confirm received",
     confirmQuestion: {
@@ -71,6 +72,7 @@ export const ticketTexts = defineTexts({
       seller: { delivered: "quando você enviar", completed: "quando o comprador confirmar" },
     },
     byOurTeam: "da nossa equipe",
+    timesOf: (city) => `Todos os horários são locais: ${city}.`,
 
     confirm: "Confirmar recebimento",
     confirmQuestion: {

@@ -4,7 +4,7 @@ import { STATUS_LOOKS } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
 import { colors, spacing, tones } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
-import { formatDayTime, formatTime } from "@/i18n/format";
+import { formatDayTime, formatTime, isPhonesTime } from "@/i18n/format";
 import { ticketTexts } from "@/i18n/ticket";
 import type { Order, OrderStatus, Role } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
@@ -41,37 +41,44 @@ export function OrderTimeline({ order, party }: { order: Order; party: Role }) {
   const current = taken.length - 1;
 
   return (
-    <View role="list" testID="timeline">
-      {steps.map(({ label, when, status }, index) => {
-        const isLast = index === steps.length - 1;
-        const look = status && index === current ? STATUS_LOOKS[status] : null;
-        const accent = look && { color: tones[look.tone].text };
-        const variant = look ? "label" : "body";
-        return (
-          <View key={label} role="listitem" accessible style={styles.step}>
-            <View style={styles.rail}>
-              {!status ? (
-                <View style={[styles.dot, styles.toCome]} />
-              ) : accent && !isLast ? (
-                <View style={[styles.dot, styles.current, { borderColor: accent.color }]} />
-              ) : (
-                <View style={[styles.dot, { backgroundColor: accent?.color ?? colors.green }]}>
-                  <Icon name={look?.icon ?? "check"} size={12} color={colors.white} />
-                </View>
-              )}
-              {!isLast && <View style={[styles.line, index < current && styles.lineTaken]} />}
+    <View style={styles.timeline}>
+      <View role="list" testID="timeline">
+        {steps.map(({ label, when, status }, index) => {
+          const isLast = index === steps.length - 1;
+          const look = status && index === current ? STATUS_LOOKS[status] : null;
+          const accent = look && { color: tones[look.tone].text };
+          const variant = look ? "label" : "body";
+          return (
+            <View key={label} role="listitem" accessible style={styles.step}>
+              <View style={styles.rail}>
+                {!status ? (
+                  <View style={[styles.dot, styles.toCome]} />
+                ) : accent && !isLast ? (
+                  <View style={[styles.dot, styles.current, { borderColor: accent.color }]} />
+                ) : (
+                  <View style={[styles.dot, { backgroundColor: accent?.color ?? colors.green }]}>
+                    <Icon name={look?.icon ?? "check"} size={12} color={colors.white} />
+                  </View>
+                )}
+                {!isLast && <View style={[styles.line, index < current && styles.lineTaken]} />}
+              </View>
+              <Spread style={[styles.words, !isLast && styles.spaced]}>
+                <Text variant={variant} color={status ? "ink" : "muted"} style={accent}>
+                  {label}
+                </Text>
+                <Text variant={variant} color="muted" style={accent}>
+                  {when}
+                </Text>
+              </Spread>
             </View>
-            <Spread style={[styles.words, !isLast && styles.spaced]}>
-              <Text variant={variant} color={status ? "ink" : "muted"} style={accent}>
-                {label}
-              </Text>
-              <Text variant={variant} color="muted" style={accent}>
-                {when}
-              </Text>
-            </Spread>
-          </View>
-        );
-      })}
+          );
+        })}
+      </View>
+      {!isPhonesTime(order.show.startsAt, order.show.timeZone) && (
+        <Text variant="caption" color="muted">
+          {ticketTexts().timesOf(order.show.city)}
+        </Text>
+      )}
     </View>
   );
 }
@@ -79,6 +86,7 @@ export function OrderTimeline({ order, party }: { order: Order; party: Role }) {
 const DOT = 20;
 
 const styles = StyleSheet.create({
+  timeline: { gap: spacing.sm },
   step: { flexDirection: "row", gap: spacing.md },
   rail: { alignItems: "center" },
   dot: {
