@@ -69,7 +69,6 @@ export const fonts = {
 } as const;
 
 export const typography = {
-  amount: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 36, letterSpacing: -0.6 },
   title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 28, letterSpacing: -0.4 },
   heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 24, letterSpacing: -0.3 },
   subheading: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 20, letterSpacing: -0.1 },

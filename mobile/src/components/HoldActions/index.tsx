@@ -26,8 +26,7 @@ export function HoldActions({ order }: { order: Order }) {
             t.timeIsUp
           ) : (
             <>
-              <Countdown until={order.reservedUntil} variant="heading" color="amber" />{" "}
-              {t.leftToPay}
+              <Countdown until={order.reservedUntil} /> {t.leftToPay}
             </>
           )}
         </Text>

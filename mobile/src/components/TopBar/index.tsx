@@ -14,7 +14,7 @@ export interface TopBarProps {
   leading?: "menu" | "back" | "close";
   onLeading?: () => void;
   /** What stands at the right: by default, the wallet and the account. */
-  shortcuts?: "help" | "none";
+  shortcuts?: "help";
 }
 
 export function TopBar({ dark, leading, onLeading, shortcuts }: TopBarProps) {
