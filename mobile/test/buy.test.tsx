@@ -155,6 +155,8 @@ describe("Event", () => {
     await see("Boxes · Full");
     await see(/São Paulo · 20:00/);
     expect(rows()).toHaveLength(1);
+    await press(/^Select Boxes/);
+    screen.getByRole("img", { name: /Chosen sector: Boxes\./ });
   });
 
   test("keeps the quantity within what is left, and lets go at zero", async () => {
@@ -453,6 +455,7 @@ describe("drawing", () => {
     expect(lines(horseshoe, 1)).toEqual(["Upper Grandstand", "R$150.00"]);
     expect(lines(pit, 1.4)).toEqual(["Upper", "Grandstand", "R$150.00"]);
     expect(lines(horseshoe, 0.2)).toEqual(["R$150.00"]);
+    expect(lines(pit, 0.8)).toEqual(["R$150"]);
     expect(lines(pit, 0.4)).toBeUndefined();
   });
 

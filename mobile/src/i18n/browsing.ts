@@ -45,6 +45,7 @@ export const eventTexts = defineTexts({
   en: {
     date: "Date",
     filters: "Sector and ticket type",
+    sectors: "Sectors",
     allSectors: "All sectors",
     sectorFilter: (current: string) => `Sector: ${current}`,
     chooseSector: "Choose a sector",
@@ -83,13 +84,14 @@ export const eventTexts = defineTexts({
   "pt-BR": {
     date: "Data",
     filters: "Setor e tipo de ingresso",
+    sectors: "Setores",
     allSectors: "Todos os setores",
     sectorFilter: (current) => `Setor: ${current}`,
     chooseSector: "Escolha um setor",
     sectorEmpty: "Sem ingressos",
     allTypes: "Todos os tipos",
     each: "cada",
-    left: (count) => (count === 1 ? "resta 1" : `restam ${count}`),
+    left: (count) => (count === 1 ? "resta\u00a01" : `restam\u00a0${count}`),
     select: "Escolher",
     selected: "Escolhido",
     quantity: "Quantidade",

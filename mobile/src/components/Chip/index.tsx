@@ -25,7 +25,6 @@ interface Props {
   /** Leave it out for a chip that is an action, not a choice. */
   selected?: boolean;
   icon?: IconName;
-  disabled?: boolean;
   onPress: () => void;
   accessibilityLabel?: string;
 }
@@ -38,7 +37,7 @@ export const chosenState = (selected: boolean | undefined) =>
 const Reveal = createContext<((chip: LayoutRectangle) => void) | null>(null);
 
 export function Chip({ label, selected, icon, ...props }: Props) {
-  const color = selected ? "white" : props.disabled ? "muted" : "purple";
+  const color = selected ? "white" : "purple";
   const reveal = use(Reveal);
   const [place, setPlace] = useState<LayoutRectangle>();
   useEffect(() => {
@@ -52,7 +51,7 @@ export function Chip({ label, selected, icon, ...props }: Props) {
       onLayout={({ nativeEvent }) => setPlace(nativeEvent.layout)}
       style={styles.target}
     >
-      <View style={[styles.chip, props.disabled && styles.disabled, selected && styles.selected]}>
+      <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={colors[color]} />}
         <Text variant="label" color={color} style={styles.label}>
           {label}
@@ -101,7 +100,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: 14,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
@@ -109,7 +108,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
   },
   selected: { borderColor: colors.blue, backgroundColor: colors.blue },
-  disabled: { borderColor: colors.inactive, backgroundColor: colors.inactive },
   label: { flexShrink: 1 },
   row: { flexDirection: "row", columnGap: spacing.sm },
   wrap: { flexWrap: "wrap" },

@@ -8,7 +8,7 @@ import {
   type ScrollViewProps,
 } from "react-native";
 
-const ROOM_FOR_AN_ERROR = 56;
+const ROOM_FOR_AN_ERROR = 72;
 
 /** Keeps the field that is being typed in within sight when the keyboard takes its room. */
 export function FormScrollView({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }) {

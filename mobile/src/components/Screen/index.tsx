@@ -11,7 +11,7 @@ import {
   type ScrollView,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { backdrop, colors, sizes, spacing } from "@/constants/theme";
+import { backdrop, colors, radii, sizes, spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
 import { queries } from "@/lib/cache/queries";
 import { useRead, type Read } from "@/lib/cache/useRead";
@@ -39,6 +39,9 @@ interface Props extends TopBarProps {
   children?: ReactNode;
 }
 
+/** The body scrolls this far under the footer, so that its edge is hidden behind the total bar. */
+export const UNDER_FOOTER = radii.float;
+
 const FootInset = createContext(0);
 
 /** The room that a body which scrolls by itself must leave under its last item. */
@@ -54,7 +57,7 @@ export function Screen({ scrollRef, children, ...props }: Props) {
   const offline = useOffline();
   const isStale = read?.error instanceof Refusal && read?.savedAt !== undefined;
   const foot = Math.max(insets.bottom, spacing.lg);
-  const bodyFoot = footer ? spacing.md : foot;
+  const bodyFoot = footer ? UNDER_FOOTER + spacing.md : foot;
 
   const body = (
     <>
@@ -135,5 +138,5 @@ const styles = StyleSheet.create({
   head: { gap: spacing.xs, paddingBottom: spacing.sm },
   status: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   body: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, marginTop: -UNDER_FOOTER },
 });

@@ -35,6 +35,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.float,
+    borderWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.white,
     ...shadows.float,
   },

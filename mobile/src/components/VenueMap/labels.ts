@@ -47,7 +47,8 @@ function measure(lines: LabelLine[], shrink: number, isTurned: boolean): FittedL
 
 /**
  * The fullest label that fits inside a sector: shrunk first, then wrapped, turned, cut down to its
- * last line, and at last dropped. `scale` is the screen's points for each of the map's units.
+ * last line (a price may lose its zero cents), and at last dropped. `scale` is the screen's points
+ * for each of the map's units.
  */
 export function fitLabel(
   polygon: Point[],
@@ -61,6 +62,7 @@ export function fitLabel(
     ...details,
   ];
   const [whole, wrapped, brief] = [named([name]), named(splitEvenly(name)), details.slice(-1)];
+  const terse = brief.map((line) => ({ ...line, text: line.text.replace(/[.,]00$/, "") }));
   const sizesOf = (wordings: LabelLine[][], isTurned: boolean) =>
     SHRINKS.flatMap((shrink) =>
       wordings.filter((lines) => lines.length).map((lines) => measure(lines, shrink, isTurned)),
@@ -69,7 +71,8 @@ export function fitLabel(
     ...sizesOf([whole, wrapped], false),
     ...sizesOf([whole], true),
     ...sizesOf([brief], false),
-    ...sizesOf([brief], true),
+    ...sizesOf([terse], false),
+    ...sizesOf([brief, terse], true),
   ].find(({ width, height, isTurned }) =>
     isTurned
       ? holdsBox(polygon, spot, height / scale, width / scale)

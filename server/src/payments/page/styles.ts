@@ -37,7 +37,7 @@ button:active,a:active{filter:brightness(.9)}
 #copy-failed{color:#C62828;font-weight:600}
 .divider{display:flex;align-items:center;gap:12px;font-size:.75rem;text-align:center}
 .divider::before,.divider::after{content:"";flex:1;border-top:1px solid #E3E3E5}
-.qr{width:min(100%,240px);margin:auto;padding:6px;border:1px solid #E3E3E5;border-radius:16px}
+.qr{width:min(100%,220px);margin:auto;padding:6px;border:1px solid #E3E3E5;border-radius:16px}
 .qr svg{display:block;fill:#0C0C1B;background:#fff;shape-rendering:crispEdges;forced-color-adjust:none}
 .demo{padding:8px 12px;border-radius:12px;background:#FFF3DC;text-align:center}
 .demo a{display:flex;justify-content:center;align-items:center;min-height:44px;margin-bottom:-8px;color:#005BB8;font-size:1rem;font-weight:600}

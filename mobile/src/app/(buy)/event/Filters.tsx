@@ -32,14 +32,14 @@ export function FilterChips({ event, choice: { filter, offers, narrow } }: Props
   const t = eventTexts();
   const [isChoosingSector, setChoosingSector] = useState(false);
   const { sectors } = event.venue;
-  const sectorName = sectors.find(({ id }) => id === filter.sectorId)?.name ?? t.allSectors;
+  const sectorName = sectors.find(({ id }) => id === filter.sectorId)?.name;
   return (
     <>
       <ChipRow label={t.filters}>
         <Chip
           icon="chevron-down"
-          label={sectorName}
-          accessibilityLabel={t.sectorFilter(sectorName)}
+          label={sectorName ?? t.sectors}
+          accessibilityLabel={t.sectorFilter(sectorName ?? t.allSectors)}
           onPress={() => setChoosingSector(true)}
         />
         {[undefined, ...event.ticketTypes].map((ticketType) => (

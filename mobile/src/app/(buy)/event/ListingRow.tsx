@@ -60,7 +60,7 @@ export function ListingRow({ listing, title, qty, isOwn, isLinked, onQuantity, o
         onPress={() => onQuantity(1)}
         style={[styles.card, isStacked ? styles.stackedBackwards : styles.lineBackwards]}
       >
-        <View style={[styles.control, styles.select]}>
+        <View style={styles.select}>
           <Text variant="label" color="link">
             {t.select}
           </Text>
@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1, gap: 1, marginLeft: spacing.xs },
   control: { minWidth: 124 },
   select: {
+    minWidth: "34%",
     minHeight: sizes.touch,
     alignItems: "center",
     justifyContent: "center",

@@ -62,7 +62,7 @@ export function Listings({ event, startsAt, choice, linkedId }: Props) {
         <VenueMap
           venue={venue}
           offers={offers}
-          selectedSectorId={filter.sectorId}
+          selectedSectorId={filter.sectorId ?? selection?.listing.sectorId}
           onSectorPress={(id) => narrow({ sectorId: id === filter.sectorId ? undefined : id })}
         />
       </Card>

@@ -1,5 +1,6 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useEffectEvent, useRef } from "react";
+import { UNDER_FOOTER } from "@/components/Screen";
 import { spacing } from "@/constants/theme";
 
 /** A chosen row grows and the total bar takes room from the list: both must be laid out first. */
@@ -15,7 +16,8 @@ export function useRowInView<Row extends { id: string }>(rows: Row[], rowId: str
     const row = list?.getLayout(index);
     if (!list || !row) return;
     const top = list.getFirstItemOffset() + row.y;
-    const offset = Math.min(top, top + row.height + spacing.xs - list.getWindowSize().height);
+    const bottom = top + row.height + spacing.sm + UNDER_FOOTER;
+    const offset = Math.min(top, bottom - list.getWindowSize().height);
     if (offset > list.getAbsoluteLastScrollOffset())
       list.scrollToOffset({ offset, animated: true });
   });
