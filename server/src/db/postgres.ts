@@ -3,7 +3,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { MIGRATIONS_DIR } from "../paths";
 import { DRIZZLE_OPTIONS, type Connection, type Database, type Db } from "./database";
-import { DatabaseUnavailable } from "./errors";
+import { DatabaseUnavailable, unwrap } from "./errors";
 import { ADVISORY_LOCKS } from "./locks";
 
 const CONNECT_TIMEOUT = 5_000;
@@ -61,10 +61,15 @@ function connect(url: string, limits: { max: number; silenceTimeout?: number; se
     const client = await pool.connect().catch((error: unknown) => {
       throw new DatabaseUnavailable(error);
     });
+    let isLost = false;
     try {
       return await work(client);
+    } catch (error) {
+      // PostgreSQL says goodbye before it hangs up, and in between the pool would lend it again.
+      isLost = unwrap(error) instanceof DatabaseUnavailable;
+      throw error;
     } finally {
-      client.release();
+      client.release(isLost);
     }
   }
 
