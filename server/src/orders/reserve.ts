@@ -3,6 +3,7 @@ import {
   holdDeadline,
   isSameReservation,
   priceOrder,
+  quantityAvailable,
   Refusal,
   reservationRefusal,
   type Order,
@@ -19,6 +20,7 @@ import { query, type Db } from "../db/database";
 import { violatedUniqueIndex } from "../db/errors";
 import { listingColumns, type ListingRow } from "../listings/views";
 import { newSecret } from "../secrets";
+import { holdsUnderWay, trackHold } from "./holds-under-way";
 import { readOrder, toOrder, type OrderRow } from "./views";
 
 type Wanted = z.output<typeof reservationSchema> & {
@@ -148,10 +150,16 @@ export async function reserve(context: Context, wanted: Wanted): Promise<Order> 
     const refusal = reservationRefusal({ ...listing, ...show }, wanted, buyer, now);
     if (refusal) throw new Refusal(refusal);
 
-    const order = draftOrder(wanted, listing, now);
-    if (await holdTickets(db, order, firstFreeSlot(usedSlots), wanted.idempotencyKey)) {
-      return toOrder(context, order);
+    // In a rush, those who will almost surely lose wait here, and not on a connection each.
+    const ahead = holdsUnderWay(listing.id);
+    if (look === 0 && ahead.qty + wanted.qty > quantityAvailable(listing)) {
+      await ahead.settled();
+      continue;
     }
+
+    const order = draftOrder(wanted, listing, now);
+    const outcome = holdTickets(db, order, firstFreeSlot(usedSlots), wanted.idempotencyKey);
+    if (await trackHold(listing.id, { qty: order.qty, outcome })) return toOrder(context, order);
   }
   throw new Refusal("quantity_gone");
 }

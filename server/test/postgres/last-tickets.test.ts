@@ -1,7 +1,7 @@
 import { cp, mkdtemp, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { afterAll, describe, expect, test } from "vitest";
-import { outcome, times } from "../support/client";
+import { ok, outcome, times } from "../support/client";
 import { countLockWaits, lockListings } from "../support/postgres";
 import { useTwoServers } from "../support/process";
 
@@ -9,15 +9,15 @@ const ROOT = join(import.meta.dirname, "../../..");
 const GUARD = "and quantity_reserved + quantity_sold + ${order.qty} <= quantity_total";
 
 /** The listing stays locked until more buyers than there are tickets have seen them on offer. */
-async function raceForTenTickets(api) {
-  const { listing, seller } = await api.market({ quantityTotal: 10 });
-  const buyers = await times(200, () => api.signUp());
+async function race(api, { tickets = 10, fans = 200, whileLocked = async () => {} } = {}) {
+  const { listing, seller } = await api.market({ quantityTotal: tickets });
+  const buyers = await times(fans, () => api.signUp());
   const unlock = await lockListings(api.cluster.database.url);
   const replies = Promise.all(buyers.map((buyer) => api.tryReserving(buyer, listing, { qty: 1 })));
   await expect
     .poll(() => countLockWaits(api.cluster.database.url), { timeout: 30_000 })
-    .toBeGreaterThan(10);
-  await unlock();
+    .toBeGreaterThan(tickets);
+  await whileLocked().finally(unlock);
   const outcomes = (await replies).map(outcome);
   return {
     outcomes,
@@ -30,11 +30,34 @@ describe("200 buyers race for 10 tickets", () => {
   const api = useTwoServers();
 
   test("exactly 10 are held", async () => {
-    const { outcomes, held, stock } = await raceForTenTickets(api);
+    const { outcomes, held, stock } = await race(api);
     expect(held).toBe(10);
     expect(new Set(outcomes)).toEqual(new Set([201, "quantity_gone"]));
     expect(stock).toMatchObject({ status: "sold_out", quantityReserved: 10 });
     expect(api.loggedErrors()).toEqual([]);
+    await api.expectBooksToBalance();
+  });
+});
+
+describe("60 buyers rush for one ticket", () => {
+  const api = useTwoServers();
+  const rush = (whileLocked) => race(api, { tickets: 1, fans: 60, whileLocked });
+
+  test("each process waits on one connection, and browsing goes on", async () => {
+    const { held } = await rush(async () => {
+      await times(10, () => ok(api.anyone.get("/events")));
+      expect(await countLockWaits(api.cluster.database.url)).toBe(2);
+    });
+    expect(held).toBe(1);
+  });
+
+  test("if those ahead fail, one of the rest gets it", async () => {
+    const { held, outcomes } = await rush(() =>
+      api.sql(`select pg_terminate_backend(pid, 10000) from pg_stat_activity
+        where datname = current_database() and wait_event_type = 'Lock'`),
+    );
+    expect(held).toBe(1);
+    expect(outcomes.filter((result) => result === "quantity_gone")).toHaveLength(57);
     await api.expectBooksToBalance();
   });
 });
@@ -57,6 +80,6 @@ describe("control: the same race, on a build without the guard", () => {
 
   test("sells more than 10, once the database's constraint is dropped too", async () => {
     await api.sql("alter table listings drop constraint listings_never_oversold");
-    expect((await raceForTenTickets(api)).held).toBeGreaterThan(10);
+    expect((await race(api)).held).toBeGreaterThan(10);
   });
 });
