@@ -1,10 +1,10 @@
-import { setImmediate } from "node:timers/promises";
 import { OPEN_STATUSES, SECOND } from "@repasse/domain";
 import { sql } from "drizzle-orm";
 import pMap from "p-map";
 import type { Context } from "../context";
 import { query } from "../db/database";
 import { literals } from "../db/fragments";
+import { givingWay } from "../sweeps/give-way";
 import { claimOrders, type Sweep } from "../sweeps/sweep";
 import { moveBy, MOVES_AT_ONCE, MOVES_PER_CLAIM } from "./deadlines";
 
@@ -28,7 +28,7 @@ export async function undoOrdersOf(context: Context, eventId: string): Promise<v
     context.database.db,
     sql`select o.id from orders o ${join} where e.id = ${eventId} and ${mustBeUndone}`,
   );
-  await pMap(open, ({ id }) => undo(context, id).then(() => setImmediate()), {
+  await pMap(open, ({ id }) => givingWay(() => undo(context, id)), {
     concurrency: MOVES_AT_ONCE,
   });
 }

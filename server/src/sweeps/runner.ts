@@ -1,5 +1,6 @@
-import { setImmediate, setTimeout } from "node:timers/promises";
+import { setTimeout } from "node:timers/promises";
 import type { Context } from "../context";
+import { givingWay } from "./give-way";
 import type { Sweep } from "./sweep";
 
 /** Runs one sweep in this process. A slow item keeps one slot, and the others go on. */
@@ -27,11 +28,9 @@ export function createRunner(context: Context, sweep: Sweep<unknown>, stopped: A
         if (stopped.aborted) return;
         void track(
           items,
-          sweep.handle(context, item).finally(() => handled++),
+          givingWay(() => sweep.handle(context, item)).finally(() => handled++),
           item,
         );
-        // The embedded database never waits for I/O, and would starve requests and timers.
-        await setImmediate();
       }
     }
   }
