@@ -134,7 +134,7 @@ const pageOfOrders = batchedByForm<
   OrderRow
 >(({ role, group, limit }) => ({
   asked: { userId: "uuid", since: "timestamptz", lastAt: "timestamptz", lastId: "uuid" },
-  most: 4,
+  most: 8,
   statement: sql`${ordersWithShow}
     where ${role === "buyer" ? sql`o.buyer_id` : sql`o.seller_id`} = asked."userId"
       and ${NARROWED[group ?? "all"]} ${limitFor(limit)}`,
