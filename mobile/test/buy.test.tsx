@@ -1,4 +1,5 @@
 import { paintCover } from "@/components/CoverArt/motifs";
+import { Cell } from "@/components/PagedList/Cell";
 import { holdsBox, labelSpot, sectorAt } from "@/components/VenueMap/geometry";
 import { fitLabel } from "@/components/VenueMap/labels";
 import { serverUrl } from "@/lib/server-url";
@@ -102,6 +103,21 @@ describe("Home", () => {
     await see("No show matches your search");
     await press("See all shows");
     await see("Band 0");
+  });
+
+  test("outlives sizes that rows report after a search has moved or removed them", async () => {
+    addShows(shows(8));
+    await launch();
+    const lateReports = screen
+      .UNSAFE_getAllByType(Cell)
+      .map((cell) => cell.children[0].props.onLayout);
+    expect(lateReports).toHaveLength(8);
+
+    await fill("Search by show or city", "band 7");
+    const event = { nativeEvent: { layout: { width: 390, height: 60 } } };
+    await act(async () => lateReports.forEach((report) => report(event)));
+    await see("Band 7");
+    absent("Band 0");
   });
 
   test("says when it can't load, and loads on a second try", async () => {

@@ -1,12 +1,9 @@
-import { useLayoutEffect, useRef } from "react";
+import { useFlashListContext } from "@shopify/flash-list";
 import { View, type ViewProps } from "react-native";
 
-/** A browser may report a cell's size after the list has shrunk past it, and FlashList then throws. */
-export function Cell({ onLayout, index: _index, ...props }: ViewProps & { index: number }) {
-  const isMounted = useRef(false);
-  useLayoutEffect(() => {
-    isMounted.current = true;
-    return () => void (isMounted.current = false);
-  }, []);
-  return <View {...props} onLayout={(event) => isMounted.current && onLayout?.(event)} />;
+/** A cell's size may be reported after the list has shrunk past its index, and FlashList then throws. */
+export function Cell({ onLayout, index, ...props }: ViewProps & { index: number }) {
+  const list = useFlashListContext();
+  const isInList = () => list?.getRef()?.getLayout(index) !== undefined;
+  return <View {...props} onLayout={(event) => isInList() && onLayout?.(event)} />;
 }
