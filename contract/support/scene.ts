@@ -5,7 +5,7 @@ import { expect } from "vitest";
 import { z } from "zod";
 import type { Api } from "../../mobile/src/lib/api/api";
 import type { Backend } from "./backends";
-import { newKey } from "../../mobile/src/lib/idempotency";
+import { newKey } from "../../mobile/src/lib/api/idempotency";
 
 const REPLIES: Record<keyof Api, z.ZodType> = {
   signUp: domain.sessionSchema,

@@ -1,4 +1,5 @@
-export * from "./errors";
+export * from "./errors/codes";
+export * from "./errors/refusal";
 export * from "./input/contact";
 export * from "./input/pix-key";
 export * from "./input/price";

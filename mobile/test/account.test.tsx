@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Refusal } from "@repasse/domain";
 import { act, fireEvent } from "@testing-library/react-native";
 import { Image } from "expo-image";
-import { shareImageFile } from "@/lib/share-image";
+import { shareImageFile } from "@/lib/device/share-image";
 import typedInput from "../../domain/test/fixtures/typed-input.json";
 import {
   backend,

@@ -2,7 +2,7 @@ import { paintCover } from "@/components/CoverArt/motifs";
 import { Cell } from "@/components/PagedList/Cell";
 import { holdsBox, labelSpot, sectorAt } from "@/components/VenueMap/geometry";
 import { fitLabel } from "@/components/VenueMap/labels";
-import { serverUrl } from "@/lib/server-url";
+import { serverUrl } from "@/lib/device/server-url";
 import { DAY, HOUR, MINUTE, Refusal, SECOND } from "@repasse/domain";
 import { act, fireEvent } from "@testing-library/react-native";
 import { Platform } from "react-native";

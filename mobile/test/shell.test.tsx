@@ -3,10 +3,10 @@ import NetInfo from "@react-native-community/netinfo";
 import { DAY, HOUR, Refusal, SECOND } from "@repasse/domain";
 import { act } from "@testing-library/react-native";
 import { z } from "zod";
-import { rootNavigation } from "@/app/navigation";
+import { rootNavigation } from "@/lib/navigation/screens";
 import { formatDayTime, formatFullDay, isPhonesTime } from "@/i18n/format";
 import { Unreachable } from "@/lib/api/api";
-import { queries } from "@/lib/cache/queries";
+import { queries } from "@/lib/reads/queries";
 import { MAX_CACHE_CHARACTERS, peek, put } from "@/lib/cache/store";
 import { now } from "@/stores/clock";
 import {

@@ -1,5 +1,5 @@
 import { PagedList } from "@/components/PagedList";
-import { shareImageFile } from "@/lib/share-image";
+import { shareImageFile } from "@/lib/device/share-image";
 import { DAY, HOUR, MINUTE, Refusal, SECOND, type OrderStatus } from "@repasse/domain";
 import { fireEvent } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";

@@ -1,9 +1,9 @@
 import type { Mode } from "@repasse/domain";
 import type { FastifyBaseLogger } from "fastify";
 import type { Bank } from "./bank/bank";
-import type { Clock } from "./clock";
+import type { Clock } from "./base/clock";
 import type { Database } from "./db/database";
-import type { Settings } from "./settings";
+import type { Settings } from "./base/settings";
 
 /** What a use case may touch. */
 export interface Context {

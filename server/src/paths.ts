@@ -6,6 +6,7 @@ const inPackage = (path: string) => fileURLToPath(new URL(`../../${path}`, impor
 
 export const MIGRATIONS_DIR = inPackage("server/migrations");
 export const SAMPLE_MEDIA_DIR = inPackage("server/sample-media");
+export const OFFICE_DIR = inPackage("office/dist/web");
 export const WEB_APP_DIR = inPackage("mobile/dist/web");
 
 export const { version: VERSION } = JSON.parse(readFileSync(inPackage("package.json"), "utf8")) as {

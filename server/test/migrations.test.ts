@@ -6,7 +6,7 @@ import { drizzle } from "drizzle-orm/pglite";
 import { migrate } from "drizzle-orm/pglite/migrator";
 import { expect, onTestFinished, test } from "vitest";
 import { readEvent } from "../src/catalogue/browse";
-import { systemClock } from "../src/clock";
+import { systemClock } from "../src/base/clock";
 import { migrateEmbedded } from "../src/db/embedded";
 import { MIGRATIONS_DIR } from "../src/paths";
 

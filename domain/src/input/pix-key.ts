@@ -1,5 +1,5 @@
 import { isValidCpf } from "@brazilian-utils/brazilian-utils/is-valid-cpf";
-import type { FieldCode } from "../errors";
+import type { FieldCode } from "../errors/codes";
 import { parseEmail, parseMobile } from "./contact";
 import { cleanCode } from "./text";
 

@@ -1,4 +1,4 @@
-import { invalid } from "../errors";
+import { invalid } from "../errors/refusal";
 import { salesAreOpen, type SalesWindow } from "./events";
 
 export const MAX_QUANTITY = 10;

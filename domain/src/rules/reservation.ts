@@ -1,4 +1,4 @@
-import type { ErrorCode } from "../errors";
+import type { ErrorCode } from "../errors/codes";
 import { salesAreOpen, type SalesWindow } from "./events";
 import { quantityAvailable, type ListingState, type Stock } from "./listings";
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { ERROR_CODES } from "../errors";
+import { ERROR_CODES } from "../errors/codes";
 import { blockerSchema } from "./accounts";
 import { problem, typedText } from "./fields";
 

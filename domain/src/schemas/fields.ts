@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { FieldCode } from "../errors";
+import type { FieldCode } from "../errors/codes";
 import { parseEmail, parseInstagram, parseMobile } from "../input/contact";
 import { parsePrice } from "../input/price";
 import { cleanLine, cleanText } from "../input/text";

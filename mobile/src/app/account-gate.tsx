@@ -1,7 +1,7 @@
 import { useEffect, type ComponentType } from "react";
 import { useEnding, useUserId } from "@/stores/session";
 import { SignInForm } from "./(account)/sign-in/page";
-import { rootNavigation, startOver } from "./navigation";
+import { rootNavigation, startOver } from "@/lib/navigation/screens";
 
 const OPEN_SCREENS = ["Home", "Event", "Help"];
 

@@ -2,8 +2,8 @@ import { getPathFromState, getStateFromPath, type LinkingOptions } from "@react-
 import { catalogueId, PAYMENT_RETURN_PATH, reservationSchema } from "@repasse/domain";
 import { getInitialURL } from "expo-linking";
 import { z } from "zod";
-import { serverUrl } from "@/lib/server-url";
-import type { StackRoutes } from "./navigation";
+import { serverUrl } from "@/lib/device/server-url";
+import type { StackRoutes } from "@/lib/navigation/screens";
 
 const resuming = { parse: { resume: (text: string) => text === "true" } };
 

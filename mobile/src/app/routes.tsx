@@ -28,7 +28,12 @@ import SalePage from "./(sell)/sale/page";
 import SalesPage from "./(sell)/sales/page";
 import { needsAccount, useSessionEnding } from "./account-gate";
 import { linking } from "./links";
-import { rootNavigation, type ScreenName, type Sections, type StackRoutes } from "./navigation";
+import {
+  rootNavigation,
+  type ScreenName,
+  type Sections,
+  type StackRoutes,
+} from "@/lib/navigation/screens";
 
 const Drawer = createDrawerNavigator<Sections>();
 const Stack = createNativeStackNavigator<StackRoutes>();

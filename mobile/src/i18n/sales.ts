@@ -1,4 +1,4 @@
-import type { TransferStage } from "@/lib/transfer-stage";
+import type { TransferStage } from "@/lib/orders/transfer-stage";
 import type { HistoryCause } from "@repasse/domain";
 import { defineTexts } from "./language";
 

@@ -3,7 +3,7 @@ import { hasPassed, SECOND, type Instant, type Mode } from "@repasse/domain";
 import { useEffect, useState, useSyncExternalStore } from "react";
 import { z } from "zod";
 import { create } from "zustand";
-import { parseStored, withoutStorage } from "@/lib/stored";
+import { parseStored, withoutStorage } from "@/lib/device/stored";
 
 const STORAGE_KEY = "repasse.server";
 const serverSchema = z.object({ offset: z.number(), isDemo: z.boolean() });

@@ -3,9 +3,9 @@ import { Image } from "expo-image";
 import { z } from "zod";
 import { create } from "zustand";
 import { handCacheTo, wipeCache } from "@/lib/cache/store";
-import { removeSecret, readSecret, writeSecret } from "@/lib/secrets";
-import { removeShareImage } from "@/lib/share-image";
-import { parseStored, withoutStorage } from "@/lib/stored";
+import { removeSecret, readSecret, writeSecret } from "@/lib/device/secrets";
+import { removeShareImage } from "@/lib/device/share-image";
+import { parseStored, withoutStorage } from "@/lib/device/stored";
 
 const STORAGE_KEY = "repasse.session";
 const credentialsSchema = z.object({ token: z.string(), userId: z.string() });

@@ -3,7 +3,7 @@ import type { MoveCause, NewListingInput, Order, OrderStatus, User } from "@repa
 import type { CatalogueInput } from "@repasse/domain/operator";
 import { randomUUID } from "node:crypto";
 import { backend } from "./world";
-import { newKey } from "@/lib/idempotency";
+import { newKey } from "@/lib/api/idempotency";
 
 const box = (left: number, top: number, right: number, bottom: number) => [
   { x: left, y: top },

@@ -7,14 +7,14 @@ import {
 } from "@repasse/domain";
 import { and, eq, ne, sql } from "drizzle-orm";
 import type { Context } from "../context";
-import { only, query, type Db } from "../db/database";
+import { only, query, type Db, type Tx } from "../db/database";
 import { literals } from "../db/fragments";
 import { takeTurnAtWideChange } from "../db/locks";
 import { listings, resetCodes, sessions, users } from "../db/schema";
 import { moveIfAllowed } from "../orders/move";
 import { selectOrders } from "../orders/views";
-import { lockUser } from "./sessions";
-import { eraseTries } from "./throttle";
+import { lockUser } from "../sign-in/sessions";
+import { eraseTries } from "../sign-in/throttle";
 
 // A union, so that each half walks its own index.
 const ordersOf = (userId: string) => sql`(
@@ -49,7 +49,7 @@ export async function previewDeletion(context: Context, userId: string): Promise
   return { ...only(counts), blockers };
 }
 
-async function erasePersonalData(tx: Db, user: { id: string; email: string | null }, now: Date) {
+async function erasePersonalData(tx: Tx, user: { id: string; email: string | null }, now: Date) {
   await tx.execute(sql`
     update orders o set delivery_note = null, report_reason = null,
       delivery_email = case when buyer_id <> ${user.id} then delivery_email end,

@@ -12,13 +12,13 @@ import type { ResetCode } from "@repasse/domain/operator";
 import { and, eq, gt } from "drizzle-orm";
 import type { z } from "zod";
 import type { Context } from "../context";
-import type { Db } from "../db/database";
+import type { Tx } from "../db/database";
 import { resetCodes, sessions, users } from "../db/schema";
-import { recordAction } from "../operator/actions";
-import { sha256 } from "../secrets";
-import { hashPassword } from "./passwords";
+import { recordAction } from "../journal/actions";
+import { sha256 } from "../base/secrets";
+import { hashPassword } from "../sign-in/passwords";
 import { admit } from "./sign-in";
-import { countTry, eraseTries } from "./throttle";
+import { countTry, eraseTries } from "../sign-in/throttle";
 
 const CODE_LIFETIME = HOUR;
 // No 0, O, 1, I or L, which are easily misread.
@@ -27,7 +27,7 @@ const ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 const newGroup = () =>
   Array.from({ length: 4 }, () => ALPHABET[randomInt(ALPHABET.length)]).join("");
 
-async function lockByEmail(tx: Db, email: string) {
+async function lockByEmail(tx: Tx, email: string) {
   const [user] = await tx
     .select({ id: users.id })
     .from(users)

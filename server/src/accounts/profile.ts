@@ -12,11 +12,11 @@ import type { z } from "zod";
 import type { Context } from "../context";
 import { violatedUniqueIndex } from "../db/errors";
 import { resetCodes, sessions, users } from "../db/schema";
-import { restartTransfers } from "../transfers/ledger";
+import { restartTransfers } from "../ledger/owed";
 import { readMe } from "./me";
-import { hashPassword, passwordMatches } from "./passwords";
-import { isLiveUser, lockUser } from "./sessions";
-import { countTry, eraseTries, forgiveTries, type Guesser } from "./throttle";
+import { hashPassword, passwordMatches } from "../sign-in/passwords";
+import { isLiveUser, lockUser } from "../sign-in/sessions";
+import { countTry, eraseTries, forgiveTries, type Guesser } from "../sign-in/throttle";
 
 const wrongPassword = () => invalid({ currentPassword: "password_wrong" });
 

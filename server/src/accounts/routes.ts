@@ -15,9 +15,9 @@ import { deleteAccount, previewDeletion } from "./deletion";
 import { readMe } from "./me";
 import { resetPassword } from "./password-reset";
 import { editProfile, savePayoutSettings } from "./profile";
-import { endSession } from "./sessions";
+import { endSession } from "../sign-in/sessions";
 import { signIn, signUp } from "./sign-in";
-import { countTry } from "./throttle";
+import { countTry } from "../sign-in/throttle";
 
 export const signInRoutes: Routes = async (app, { context }) => {
   app.post(

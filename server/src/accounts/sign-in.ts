@@ -9,14 +9,14 @@ import { eq } from "drizzle-orm";
 import { v7 as newId } from "uuid";
 import type { z } from "zod";
 import type { Context } from "../context";
-import type { Db } from "../db/database";
+import type { Db, Tx } from "../db/database";
 import { users } from "../db/schema";
 import { readMe } from "./me";
-import { hashPassword, passwordMatches } from "./passwords";
-import { startSession } from "./sessions";
-import { countTry, forgiveTries, type Guesser } from "./throttle";
+import { hashPassword, passwordMatches } from "../sign-in/passwords";
+import { startSession } from "../sign-in/sessions";
+import { countTry, forgiveTries, type Guesser } from "../sign-in/throttle";
 
-export async function admit(tx: Db, userId: string, now: Date): Promise<Session> {
+export async function admit(tx: Tx, userId: string, now: Date): Promise<Session> {
   return { token: await startSession(tx, userId, now), user: await readMe(tx, userId) };
 }
 

@@ -1,7 +1,7 @@
 import { generatePixPayload } from "@brazilian-utils/brazilian-utils/generate-pix-payload";
 import { hasPassed } from "@repasse/domain";
 import type { z } from "zod";
-import type { Clock } from "../clock";
+import type { Clock } from "../base/clock";
 import { writeAmount } from "./amounts";
 import type { Bank, Charge } from "./bank";
 import type { SendToBank } from "./http";

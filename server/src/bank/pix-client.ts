@@ -1,4 +1,4 @@
-import type { Clock } from "../clock";
+import type { Clock } from "../base/clock";
 import type { Bank } from "./bank";
 import { chargeCalls } from "./charges";
 import { receivedPixCalls } from "./received";

@@ -1,6 +1,6 @@
 import { SECOND } from "@repasse/domain";
 import { z } from "zod";
-import type { Clock } from "../clock";
+import type { Clock } from "../base/clock";
 import { ErrorReply, openHttp, type BankRequest, type SendToBank } from "./http";
 import type { BankSettings } from "./settings";
 

@@ -61,8 +61,8 @@ export async function listEvents(
 }
 
 const eventById = batched<{ id: string; now: Date }, EventDetail>({
-  asked: { id: "text", now: "timestamptz" },
-  most: 4,
+  params: { id: "text", now: "timestamptz" },
+  maxBatchSize: 4,
   statement: sql`
     select e.id, e.name, e.venue_id as "venueId", e.image_url as "imageUrl",
       e.ticket_types as "ticketTypes", e.status,
@@ -84,10 +84,10 @@ const eventById = batched<{ id: string; now: Date }, EventDetail>({
               order by unit_price_cents limit 1) as "lowestPriceCents"
           from offer_counts c where c.event_id = d.event_id and c.date_id = d.id
           group by c.sector_id having sum(c.tickets) > 0) offer
-        where d.event_id = e.id and d.starts_at > asked."now" and e.status = 'on_sale')
+        where d.event_id = e.id and d.starts_at > params."now" and e.status = 'on_sale')
         as offers
     from events e join venues v on v.id = e.venue_id
-    where e.id = asked."id"`,
+    where e.id = params."id"`,
 });
 
 export async function readEvent(context: Context, id: string): Promise<EventDetail> {

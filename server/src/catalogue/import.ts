@@ -5,18 +5,18 @@ import { getTableColumns, sql, type InferInsertModel } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Context } from "../context";
-import type { Db } from "../db/database";
+import type { Tx } from "../db/database";
 import { array } from "../db/fragments";
 import { takeTurnAtWideChange } from "../db/locks";
 import { eventDates, events, faqItems, sectors, venues } from "../db/schema";
-import { recordAction } from "../operator/actions";
+import { recordAction } from "../journal/actions";
 import { refuseIfInUse, type PlacedEvent } from "./in-use";
 
 const ROWS_PER_INSERT = 1000;
 
 /** Updates only the columns that the rows name. */
 async function upsert<Table extends PgTable>(
-  tx: Db,
+  tx: Tx,
   table: Table,
   key: PgColumn[],
   rows: InferInsertModel<Table>[],
@@ -34,7 +34,7 @@ async function upsert<Table extends PgTable>(
 }
 
 /** Deletes the children of these parents that the catalogue no longer lists. */
-async function dropUnlisted(tx: Db, parent: PgColumn, child: PgColumn, kept: [string, string][]) {
+async function dropUnlisted(tx: Tx, parent: PgColumn, child: PgColumn, kept: [string, string][]) {
   const parents = array(
     kept.map(([parentId]) => parentId),
     "text",
@@ -49,7 +49,7 @@ async function dropUnlisted(tx: Db, parent: PgColumn, child: PgColumn, kept: [st
       where kept.parent = ${parent} and kept.child = ${child})`);
 }
 
-async function saveVenues(tx: Db, given: Catalogue["venues"]) {
+async function saveVenues(tx: Tx, given: Catalogue["venues"]) {
   const rows = given.flatMap((venue) =>
     venue.sectors.map((sector, position) => ({ ...sector, venueId: venue.id, position })),
   );
@@ -97,7 +97,7 @@ export async function importCatalogue(
       items.map(({ id }) => id),
       "text",
     );
-  await database.patient.transaction(async (tx) => {
+  await database.bulk.transaction(async (tx) => {
     await takeTurnAtWideChange(tx);
     const touched = await tx
       .select()

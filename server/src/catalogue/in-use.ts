@@ -1,7 +1,7 @@
 import { OPEN_STATUSES, Refusal } from "@repasse/domain";
 import type { Catalogue } from "@repasse/domain/operator";
 import { sql } from "drizzle-orm";
-import { query, type Db } from "../db/database";
+import { query, type Tx } from "../db/database";
 import { array, iso, literals } from "../db/fragments";
 
 export interface PlacedEvent {
@@ -24,7 +24,7 @@ interface Use {
   hasOpenOrders: boolean;
 }
 
-const findUses = (tx: Db, eventIds: string[]) =>
+const findUses = (tx: Tx, eventIds: string[]) =>
   query<Use>(
     tx,
     sql`
@@ -66,7 +66,7 @@ const withPlaces = <Item extends { id: string }>(items: Item[], name: string) =>
 
 /** Refuses a catalogue that takes away something that a listing or an order depends on. */
 export async function refuseIfInUse(
-  tx: Db,
+  tx: Tx,
   given: { venues: Catalogue["venues"]; events: PlacedEvent[] },
   touched: { id: string }[],
   now: Date,

@@ -9,7 +9,7 @@ import { transferSchema } from "../bank/replies";
 import { openSession, TokenRefused, type BankSession } from "../bank/session";
 import { readBankSettings, type BankSettings } from "../bank/settings";
 import { clientCertificate } from "../bank/tls";
-import { systemClock } from "../clock";
+import { systemClock } from "../base/clock";
 
 const RENEWAL_NOTICE = 30 * DAY;
 const CERTIFICATE = "PIX_CERT_FILE or PIX_P12_FILE";

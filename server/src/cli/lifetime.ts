@@ -1,7 +1,7 @@
 import type { Database } from "../db/database";
 import { unwrap } from "../db/errors";
 import { openPostgres } from "../db/postgres";
-import { StartupError } from "../startup-error";
+import { StartupError } from "../base/startup-error";
 
 export async function connectToPostgres(url: string, poolSize: number): Promise<Database> {
   try {

@@ -2,8 +2,8 @@
 import { setFlagsFromString } from "node:v8";
 import { Command, InvalidArgumentError } from "commander";
 import { VERSION } from "../paths";
-import { portSchema } from "../settings";
-import { StartupError } from "../startup-error";
+import { portSchema } from "../base/settings";
+import { StartupError } from "../base/startup-error";
 import type { DemoOptions } from "./demo";
 import { operatorCommand } from "./operator";
 

@@ -1,10 +1,10 @@
 import { createPixBank } from "../bank/pix-client";
 import { readBankSettings } from "../bank/settings";
-import { systemClock } from "../clock";
+import { systemClock } from "../base/clock";
 import { listen } from "../http/listener";
-import { createLog } from "../log";
-import { startServer } from "../server";
-import { liveSettingsSchema, readSettings, settingsError } from "../settings";
+import { createLog } from "../app/log";
+import { startServer } from "../app/server";
+import { liveSettingsSchema, readSettings, settingsError } from "../base/settings";
 import { closeOnSignal, connectToPostgres } from "./lifetime";
 
 export async function serve(env: NodeJS.ProcessEnv) {

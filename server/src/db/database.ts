@@ -4,15 +4,19 @@ import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 /** The pool, or one open transaction. */
 export type Db = PgDatabase<PgQueryResultHKT>;
 
+declare const isTransaction: unique symbol;
+/** One open transaction. Code that relies on its locks takes this, and so can't be given the pool. */
+export type Tx = Db & { readonly [isTransaction]: true };
+
 export interface Connection {
   db: Db;
   /** Inside `work`, use only `tx`: the embedded database has one connection, and would hang. */
-  transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
+  transaction<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
 }
 
 export interface Database extends Connection {
   /** For the few jobs that read or write whole tables, and so get no time limit. */
-  patient: Connection;
+  bulk: Connection;
   /** Set on PostgreSQL, where other processes may share the database. */
   url: string | null;
   close(): Promise<void>;

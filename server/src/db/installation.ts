@@ -1,6 +1,6 @@
 import type { Mode } from "@repasse/domain";
-import { newSecret } from "../secrets";
-import { StartupError } from "../startup-error";
+import { newSecret } from "../base/secrets";
+import { StartupError } from "../base/startup-error";
 import { only, type Db } from "./database";
 import { installation } from "./schema";
 

@@ -4,3 +4,4 @@ export * from "./tables/installation";
 export * from "./tables/market";
 export * from "./tables/money";
 export * from "./tables/operator";
+export * from "./tables/payments";

@@ -1,4 +1,4 @@
-import { FIELD_MESSAGES, Refusal, refusalFrom, type ErrorBody } from "@repasse/domain";
+import { fieldMessage, Refusal, refusalFrom, type ErrorBody } from "@repasse/domain";
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaCompiler } from "fastify";
 import type { z } from "zod";
 import { DatabaseUnavailable, unwrap } from "../db/errors";
@@ -27,10 +27,10 @@ function asRefusal(error: FastifyError): Refusal {
 export function errorBody({ code, message, details }: Refusal): ErrorBody {
   const { fieldCodes, blockers } = details;
   const worded = Object.entries(fieldCodes ?? {}).map(
-    ([field, fieldCode]) => [field, FIELD_MESSAGES[fieldCode]] as const,
+    ([field, fieldCode]) => [field, fieldMessage(fieldCode)] as const,
   );
   const fields = fieldCodes ? { ...Object.fromEntries(worded), ...details.fields } : details.fields;
-  return { code, message, fields, fieldCodes, blockers };
+  return { code, message, fields, fieldCodes, blockers: blockers as ErrorBody["blockers"] };
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {

@@ -2,7 +2,7 @@ import rateLimit, { normalizeIP } from "@fastify/rate-limit";
 import { MINUTE, Refusal } from "@repasse/domain";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import helmet from "helmet";
-import type { Settings } from "../settings";
+import type { Settings } from "../base/settings";
 
 // Generous, because a mobile carrier puts many fans behind one address.
 const REQUESTS_PER_MINUTE = 1200;

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
 import { Refusal, SECOND } from "@repasse/domain";
-import { StartupError } from "../startup-error";
+import { StartupError } from "../base/startup-error";
 import { errorBody } from "./errors";
 
 const CLOSE_DEADLINE = 15 * SECOND;

@@ -15,6 +15,8 @@ declare module "fastify" {
   interface FastifyRequest {
     /** Set on the routes that need an account. */
     session: { userId: string; tokenHash: string };
+    /** Set on the operator's routes. The command line's token has no id. */
+    operator: { id: string | null };
   }
 }
 

@@ -12,14 +12,14 @@ import {
 import { and, eq, inArray, ne } from "drizzle-orm";
 import { v5 as idFrom, v7 as newId } from "uuid";
 import type { z } from "zod";
-import { lockUser } from "../accounts/sessions";
+import { lockUser } from "../sign-in/sessions";
 import type { Context } from "../context";
-import type { Db } from "../db/database";
+import type { Tx } from "../db/database";
 import { eventDates, events, listings, orders, sectors } from "../db/schema";
 import { readOwnListing } from "./views";
 
 /** The lock keeps an import from dropping the date or sector that is about to be used. */
-async function lockEvent(tx: Db, eventId: string) {
+async function lockEvent(tx: Tx, eventId: string) {
   const [event] = await tx.select().from(events).where(eq(events.id, eventId)).for("share");
   if (!event) return undefined;
   const dates = await tx.select().from(eventDates).where(eq(eventDates.eventId, eventId));
@@ -55,7 +55,7 @@ export function createListing(
   });
 }
 
-async function lockOwnListing(tx: Db, sellerId: string, listingId: string) {
+async function lockOwnListing(tx: Tx, sellerId: string, listingId: string) {
   const [listing] = await tx
     .select()
     .from(listings)

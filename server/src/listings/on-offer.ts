@@ -9,7 +9,7 @@ import { eq, sql } from "drizzle-orm";
 import { NIL } from "uuid";
 import { z } from "zod";
 import type { Context } from "../context";
-import { batched, batchedByForm } from "../db/batched";
+import { batched, batchedVariants } from "../db/batched";
 import { events } from "../db/schema";
 import { limitFor, readCursor, toPage } from "../http/paging";
 import { listingColumns, toListing, type ListingRow } from "./views";
@@ -19,15 +19,15 @@ type Filters = Omit<Listed, "cursor" | "limit">;
 
 const openDates = sql`
   event_dates d join events e
-    on e.id = d.event_id and e.status = 'on_sale' and d.starts_at > asked."now"`;
+    on e.id = d.event_id and e.status = 'on_sale' and d.starts_at > params."now"`;
 
 // Each date's cheapest come off an index in order, so only a few pages' worth are ever sorted.
-const cheapestFirst = batchedByForm<
+const cheapestFirst = batchedVariants<
   { bySector: boolean; limit: number },
   Filters & { eventId: string; now: Date; lastPrice: number; lastId: string },
   ListingRow
 >(({ bySector, limit }) => ({
-  asked: {
+  params: {
     eventId: "text",
     dateId: "text",
     sectorId: "text",
@@ -36,17 +36,17 @@ const cheapestFirst = batchedByForm<
     lastPrice: "integer",
     lastId: "uuid",
   },
-  most: 4,
+  maxBatchSize: 4,
   statement: sql`
     select ${listingColumns} from ${openDates},
     lateral (
       select * from listings
       where event_id = d.event_id and date_id = d.id and on_offer
-        ${bySector ? sql`and sector_id = asked."sectorId"` : undefined}
-        and (ticket_type = asked."ticketType") is not false
-        and (unit_price_cents, id) > (asked."lastPrice", asked."lastId")
+        ${bySector ? sql`and sector_id = params."sectorId"` : undefined}
+        and (ticket_type = params."ticketType") is not false
+        and (unit_price_cents, id) > (params."lastPrice", params."lastId")
       order by unit_price_cents, id ${limitFor(limit)}) l
-    where d.event_id = asked."eventId" and (d.id = asked."dateId") is not false
+    where d.event_id = params."eventId" and (d.id = params."dateId") is not false
     order by l.unit_price_cents, l.id ${limitFor(limit)}`,
 }));
 
@@ -68,12 +68,12 @@ export async function listEventListings(
 }
 
 const byId = batched<{ id: string; now: Date }, ListingRow>({
-  asked: { id: "uuid", now: "timestamptz" },
-  most: 16,
+  params: { id: "uuid", now: "timestamptz" },
+  maxBatchSize: 16,
   statement: sql`
     select ${listingColumns} from ${openDates}
     join listings l on l.event_id = d.event_id and l.date_id = d.id
-    where l.id = asked."id" and l.on_offer`,
+    where l.id = params."id" and l.on_offer`,
 });
 
 export async function readListingOnOffer(

@@ -18,7 +18,7 @@ export async function listAttention(
   const now = clock.now();
   const after = readCursor(cursor, itemKey);
   const rows = await query<AttentionItem>(
-    database.patient.db,
+    database.bulk.db,
     sql`
       with item (kind, order_id, since, transfer_id, amount_cents, claim_reference) as (
         select 'dispute', o.id, (select max(at) from order_history where order_id = o.id),

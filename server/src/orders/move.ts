@@ -9,10 +9,10 @@ import {
   type MoveCause,
 } from "@repasse/domain";
 import { sql } from "drizzle-orm";
-import { only, query, type Db } from "../db/database";
+import { only, query, type Tx } from "../db/database";
 import { iso } from "../db/fragments";
-import { raiseFlag } from "../operator/flags";
-import { oweForOrder } from "../transfers/ledger";
+import { raiseFlag } from "../journal/flags";
+import { oweForOrder } from "../ledger/owed";
 
 export interface LockedOrder extends Movable {
   id: string;
@@ -24,7 +24,7 @@ export interface LockedOrder extends Movable {
 }
 
 /** Takes, in the one agreed order, every lock that a move may need. Each step waits on the last. */
-export async function lockOrder(tx: Db, orderId: string): Promise<LockedOrder | undefined> {
+export async function lockOrder(tx: Tx, orderId: string): Promise<LockedOrder | undefined> {
   const [order] = await query<LockedOrder>(
     tx,
     sql`
@@ -63,7 +63,7 @@ export interface MoveTexts {
 
 /** The only place where an order's status changes. The caller holds `lockOrder`'s locks. */
 export async function applyMove(
-  tx: Db,
+  tx: Tx,
   order: LockedOrder,
   cause: MoveCause,
   now: Date,
@@ -114,7 +114,7 @@ export async function applyMove(
 
 /** For deadlines: the order may have moved on since it was found due. */
 export async function moveIfAllowed(
-  tx: Db,
+  tx: Tx,
   orderId: string,
   causes: MoveCause | MoveCause[],
   now: Date,

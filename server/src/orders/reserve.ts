@@ -19,7 +19,7 @@ import { batched } from "../db/batched";
 import { query, type Db } from "../db/database";
 import { violatedUniqueIndex } from "../db/errors";
 import { listingColumns, type ListingRow } from "../listings/views";
-import { newSecret } from "../secrets";
+import { newSecret } from "../base/secrets";
 import { holdsUnderWay, trackHold } from "./holds-under-way";
 import { readOrder, toOrder, type OrderRow } from "./views";
 
@@ -41,17 +41,17 @@ interface Situation extends ListingRow {
 const MAX_LOOKS = 10;
 
 const readSituation = batched<Pick<Wanted, "buyerId" | "listingId" | "idempotencyKey">, Situation>({
-  asked: { buyerId: "uuid", listingId: "uuid", idempotencyKey: "text" },
-  most: 16,
+  params: { buyerId: "uuid", listingId: "uuid", idempotencyKey: "text" },
+  maxBatchSize: 16,
   statement: sql`
     select ${listingColumns}, ${showColumn},
-      (select deleted_at is null from users where id = asked."buyerId") as "buyerIsLive",
+      (select deleted_at is null from users where id = params."buyerId") as "buyerIsLive",
       (select id from orders
-        where buyer_id = asked."buyerId" and idempotency_key = asked."idempotencyKey")
+        where buyer_id = params."buyerId" and idempotency_key = params."idempotencyKey")
         as "earlierOrderId",
-      array(select hold_slot from orders where buyer_id = asked."buyerId" and status = 'reserved')
+      array(select hold_slot from orders where buyer_id = params."buyerId" and status = 'reserved')
         as "usedSlots"
-    from listings l ${joinShow} where l.id = asked."listingId"`,
+    from listings l ${joinShow} where l.id = params."listingId"`,
 });
 
 function draftOrder(wanted: Wanted, listing: Situation, now: Date): OrderRow {

@@ -16,7 +16,7 @@ import { NIL } from "uuid";
 import { z } from "zod";
 import { joinShow, showColumn, withAbsoluteImage } from "../catalogue/show";
 import type { Context } from "../context";
-import { batched, batchedByForm } from "../db/batched";
+import { batched, batchedVariants } from "../db/batched";
 import { query, type Db } from "../db/database";
 import { iso, literals } from "../db/fragments";
 import { cursorTime, limitFor, readCursor, toPage } from "../http/paging";
@@ -25,7 +25,7 @@ import {
   transfersColumn,
   type TransferSummary,
   type TransferFacts,
-} from "../transfers/summary";
+} from "../ledger/summary";
 
 export type OrderRow = Omit<Order, "paymentUrl" | keyof TransferSummary> & {
   paymentToken: string;
@@ -96,9 +96,9 @@ function seenBy(role: Role, order: Order): Order {
 }
 
 const orderById = batched<{ id: string }, OrderRow>({
-  asked: { id: "uuid" },
-  most: 16,
-  statement: sql`${ordersWithShow} where o.id = asked."id"`,
+  params: { id: "uuid" },
+  maxBatchSize: 16,
+  statement: sql`${ordersWithShow} where o.id = params."id"`,
 });
 
 export const readWholeOrder = async (context: Context, db: Db, id: string) =>
@@ -117,26 +117,26 @@ export async function readOrder(
 const orderKey = z.tuple([cursorTime, recordId]);
 type Listed = z.output<typeof ordersQuerySchema>;
 
-const isUpcoming = sql`(o.status not in ${literals(UNDONE_STATUSES)} and d.starts_at > asked."since")`;
-const newestFirst = sql`(o.created_at, o.id) < (coalesce(asked."lastAt", 'infinity'), asked."lastId")
+const isUpcoming = sql`(o.status not in ${literals(UNDONE_STATUSES)} and d.starts_at > params."since")`;
+const newestFirst = sql`(o.created_at, o.id) < (coalesce(params."lastAt", 'infinity'), params."lastId")
   order by o.created_at desc, o.id desc`;
 const NARROWED = {
   all: newestFirst,
   past: sql`not ${isUpcoming} and ${newestFirst}`,
   upcoming: sql`${isUpcoming}
-    and (d.starts_at, o.id) > (coalesce(asked."lastAt", '-infinity'), asked."lastId")
+    and (d.starts_at, o.id) > (coalesce(params."lastAt", '-infinity'), params."lastId")
     order by d.starts_at, o.id`,
 };
 
-const pageOfOrders = batchedByForm<
+const pageOfOrders = batchedVariants<
   Omit<Listed, "cursor">,
   { userId: string; since: Date; lastAt?: string; lastId: string },
   OrderRow
 >(({ role, group, limit }) => ({
-  asked: { userId: "uuid", since: "timestamptz", lastAt: "timestamptz", lastId: "uuid" },
-  most: 8,
+  params: { userId: "uuid", since: "timestamptz", lastAt: "timestamptz", lastId: "uuid" },
+  maxBatchSize: 8,
   statement: sql`${ordersWithShow}
-    where ${role === "buyer" ? sql`o.buyer_id` : sql`o.seller_id`} = asked."userId"
+    where ${role === "buyer" ? sql`o.buyer_id` : sql`o.seller_id`} = params."userId"
       and ${NARROWED[group ?? "all"]} ${limitFor(limit)}`,
 }));
 

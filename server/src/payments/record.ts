@@ -6,7 +6,7 @@ import type { Context } from "../context";
 import { query } from "../db/database";
 import { array } from "../db/fragments";
 import { applyMove, lockOrder } from "../orders/move";
-import { oweForStrayPix } from "../transfers/ledger";
+import { oweForStrayPix } from "../ledger/owed";
 import { recordReturns } from "./returns";
 import { orderIdOf } from "./txid";
 

@@ -2,9 +2,9 @@ import { and, eq, inArray, lt, sql } from "drizzle-orm";
 import type { PixReturn, ReceivedPix } from "../bank/bank";
 import type { Context } from "../context";
 import { payments, transferAttempts } from "../db/schema";
-import { raiseFlag } from "../operator/flags";
+import { raiseFlag } from "../journal/flags";
 import { lockOrder } from "../orders/move";
-import { holdPayouts, trimRefund } from "../transfers/ledger";
+import { holdPayouts, trimRefund } from "../ledger/owed";
 
 async function returnsNotOurs({ database }: Context, pix: ReceivedPix): Promise<PixReturn[]> {
   const live = pix.returns.filter(({ state }) => state !== "failed");

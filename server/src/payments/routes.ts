@@ -6,7 +6,7 @@ import { txidsInCallback } from "../bank/callback";
 import { limitRate } from "../http/guards";
 import { type Routes } from "../http/routes";
 import { selectOrders } from "../orders/views";
-import { secretsMatch } from "../secrets";
+import { secretsMatch } from "../base/secrets";
 import { isPayable, millisecondsLeft, obtainPixCode, openBill } from "./charge";
 import { PAYMENT_SCRIPT, renderPaymentPage } from "./page";
 import { checkCharges } from "./record";

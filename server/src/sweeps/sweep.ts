@@ -9,6 +9,8 @@ export interface Sweep<Item = string> {
   /** How long to rest once nothing is due. */
   pause: number;
   concurrency: number;
+  /** The server reports itself ready only after this sweep's first pass. */
+  runsBeforeReady?: boolean;
   /** Takes some due work, for this process alone. */
   claim(context: Context): Promise<Item[]>;
   handle(context: Context, item: Item): Promise<void>;

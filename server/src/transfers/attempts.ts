@@ -3,9 +3,9 @@ import { hasPassed, HOUR, MINUTE, nextTryAt, SECOND, shift } from "@repasse/doma
 import { and, eq, sql } from "drizzle-orm";
 import type { SendResult } from "../bank/bank";
 import type { Context } from "../context";
-import { only, type Db } from "../db/database";
+import { only, type Db, type Tx } from "../db/database";
 import { payments, transferAttempts, transfers, users } from "../db/schema";
-import { trimRefund } from "./ledger";
+import { trimRefund } from "../ledger/owed";
 
 export type TransferRow = typeof transfers.$inferSelect;
 export type Attempt = typeof transferAttempts.$inferSelect;
@@ -15,7 +15,7 @@ const PROCESSING_PAUSE = 30 * SECOND;
 /** How long a request that got no answer is assumed to be able to reach the bank still. */
 const IN_FLIGHT_LIMIT = HOUR;
 
-export const lockTransfer = async (tx: Db, id: string): Promise<TransferRow | undefined> =>
+export const lockTransfer = async (tx: Tx, id: string): Promise<TransferRow | undefined> =>
   (await tx.select().from(transfers).where(eq(transfers.id, id)).for("no key update"))[0];
 
 export const changeTransfer = (db: Db, id: string, changes: Partial<TransferRow>) =>
@@ -31,7 +31,7 @@ export const canBeSent = ({ bank }: Context, transfer: TransferRow, pixKey: stri
   (transfer.route === "return" || (bank.sendsPayouts && pixKey !== null));
 
 /** Not random, so that the bank knows a repeat made by a database restored from a backup. */
-async function nextAttemptId(tx: Db, { id, paymentId, kind, route }: TransferRow) {
+async function nextAttemptId(tx: Tx, { id, paymentId, kind, route }: TransferRow) {
   const earlier = await tx.$count(transferAttempts, eq(transferAttempts.transferId, id));
   return hash("sha256", [paymentId, kind, route, earlier].join(" ")).slice(0, 32);
 }

@@ -3,14 +3,14 @@ import type { Transfer } from "@repasse/domain/operator";
 import { eq, sql, type SQL } from "drizzle-orm";
 import { nullIfUnavailable } from "../bank/bank";
 import type { Context } from "../context";
-import { only, type Db } from "../db/database";
+import { only, type Db, type Tx } from "../db/database";
 import { violatedUniqueIndex } from "../db/errors";
 import { transferAttempts, transfers, users } from "../db/schema";
-import { recordAction } from "../operator/actions";
-import { lowerFlag } from "../operator/flags";
+import { recordAction } from "../journal/actions";
+import { lowerFlag } from "../journal/flags";
 import { checkReturns } from "../payments/returns";
 import { changeTransfer, isOpenAttemptOf, lockTransfer, type TransferRow } from "./attempts";
-import { trimRefund } from "./ledger";
+import { trimRefund } from "../ledger/owed";
 
 export async function selectTransfers(db: Db, where: SQL): Promise<Transfer[]> {
   const rows = await db
@@ -35,14 +35,14 @@ export async function selectTransfers(db: Db, where: SQL): Promise<Transfer[]> {
 
 const isUnfinished = ({ status }: TransferRow) => status === "pending" || status === "failed";
 
-export const isBeingSent = async (tx: Db, transferId: string) =>
+export const isBeingSent = async (tx: Tx, transferId: string) =>
   (await tx.$count(transferAttempts, isOpenAttemptOf(transferId))) > 0;
 
 function actOnTransfer(
   { database, clock }: Context,
   action: string,
   transferId: string,
-  act: (tx: Db, transfer: TransferRow, now: Date) => Promise<unknown>,
+  act: (tx: Tx, transfer: TransferRow, now: Date) => Promise<unknown>,
 ): Promise<Transfer> {
   return database.transaction(async (tx) => {
     const now = clock.now();

@@ -7,7 +7,7 @@ import { BankUnavailable } from "../../src/bank/bank";
 import { createPixBank } from "../../src/bank/pix-client";
 import { readBankSettings } from "../../src/bank/settings";
 import { checkBank } from "../../src/cli/check-bank";
-import { systemClock as clock } from "../../src/clock";
+import { systemClock as clock } from "../../src/base/clock";
 import { openTestDatabase } from "../support/database";
 import { newAuthority } from "./support/certificates";
 import { mockBank, settingsFrom } from "./support/mock-bank";

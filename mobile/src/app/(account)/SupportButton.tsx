@@ -1,9 +1,9 @@
 import { Button } from "@/components/Button";
 import { accountTexts } from "@/i18n/account";
 import { errorText } from "@/i18n/errors";
-import { queries } from "@/lib/cache/queries";
-import { useRead } from "@/lib/cache/useRead";
-import { openOutside } from "@/lib/open-outside";
+import { queries } from "@/lib/reads/queries";
+import { useRead } from "@/lib/reads/useRead";
+import { openOutside } from "@/lib/device/open-outside";
 import { showToast } from "@/stores/toast";
 
 export function SupportButton() {

@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { Session } from "@repasse/domain";
-import { queries } from "@/lib/cache/queries";
+import { queries } from "@/lib/reads/queries";
 import { put } from "@/lib/cache/store";
 import { beginSession } from "@/stores/session";
-import { openSection } from "../navigation";
+import { openSection } from "@/lib/navigation/screens";
 
 export function enter(session: Session) {
   beginSession(session);

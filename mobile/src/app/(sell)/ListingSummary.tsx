@@ -6,7 +6,7 @@ import { Strong, Text } from "@/components/Text";
 import { spacing, type Tone } from "@/constants/theme";
 import { money } from "@/i18n/format";
 import { sellTexts } from "@/i18n/sell";
-import { useSalesAreOpen } from "@/lib/useSalesAreOpen";
+import { useSalesAreOpen } from "@/lib/reads/useSalesAreOpen";
 import type { ListingStatus, OwnListing } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
 

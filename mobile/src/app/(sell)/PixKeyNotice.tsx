@@ -1,6 +1,6 @@
 import { TransferNotice } from "@/components/TransferNotice";
 import { sellTexts } from "@/i18n/sell";
-import { useMe } from "@/lib/cache/useMe";
+import { useMe } from "@/lib/reads/useMe";
 
 /** Leads to Payout Settings while there is no key, or a payment to it has failed. */
 export function PixKeyNotice() {

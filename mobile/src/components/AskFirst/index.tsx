@@ -1,6 +1,6 @@
 import { Button, type ButtonProps } from "@/components/Button";
 import { Dialog } from "@/components/Dialog";
-import type { Write } from "@/lib/useWrite";
+import type { Write } from "@/lib/forms/useWrite";
 import { useState, type ReactNode } from "react";
 
 interface Props extends Omit<ButtonProps, "onPress"> {

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, shadows, spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
-import type { Write } from "@/lib/useWrite";
+import type { Write } from "@/lib/forms/useWrite";
 import { Button, type ButtonProps } from "../Button";
 import { FormScrollView } from "../FormScrollView";
 import { Text } from "../Text";

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { colors, spacing } from "@/constants/theme";
-import { useAnnouncement } from "@/lib/useAnnouncement";
+import { useAnnouncement } from "@/lib/device/useAnnouncement";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import type { Read } from "@/lib/cache/useRead";
-import { isRefusal } from "@/lib/failures";
+import type { Read } from "@/lib/reads/useRead";
+import { isRefusal } from "@/lib/api/failures";
 import { ErrorState, LoadingState } from "../States";
 
 interface Props<Data> {

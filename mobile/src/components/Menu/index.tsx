@@ -6,12 +6,12 @@ import {
 import { useEffect, type ReactNode } from "react";
 import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import type { ScreenName } from "@/app/navigation";
+import type { ScreenName } from "@/lib/navigation/screens";
 import { sizes, spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
-import { queries } from "@/lib/cache/queries";
+import { queries } from "@/lib/reads/queries";
 import { prefetch } from "@/lib/cache/store";
-import { useMe } from "@/lib/cache/useMe";
+import { useMe } from "@/lib/reads/useMe";
 import { signOut } from "@/lib/client";
 import { useUserId } from "@/stores/session";
 import { Divider } from "../Divider";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, sizes, spacing, tones, type Tone } from "@/constants/theme";
-import { useAnnouncement } from "@/lib/useAnnouncement";
+import { useAnnouncement } from "@/lib/device/useAnnouncement";
 import { Icon, type IconName } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";

@@ -1,4 +1,4 @@
-import { openSection } from "@/app/navigation";
+import { openSection } from "@/lib/navigation/screens";
 import { EmptyState } from "@/components/States";
 import { ticketTexts } from "@/i18n/ticket";
 

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { useCallback, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/constants/theme";
-import type { PagedRead } from "@/lib/cache/usePagedRead";
+import type { PagedRead } from "@/lib/reads/usePagedRead";
 import { Loaded } from "../Loaded";
 import { useFootInset } from "../Screen";
 import { ErrorState, LoadingState } from "../States";

@@ -13,8 +13,8 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { backdrop, colors, radii, sizes, spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
-import { queries } from "@/lib/cache/queries";
-import { useRead, type Read } from "@/lib/cache/useRead";
+import { queries } from "@/lib/reads/queries";
+import { useRead, type Read } from "@/lib/reads/useRead";
 import { useIsDemo } from "@/stores/clock";
 import { useOffline } from "@/stores/connection";
 import { FormScrollView } from "../FormScrollView";

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, shadows, sizes, spacing } from "@/constants/theme";
-import { useAnnouncement } from "@/lib/useAnnouncement";
+import { useAnnouncement } from "@/lib/device/useAnnouncement";
 import { hideToast, useToast } from "@/stores/toast";
 import { Text } from "../Text";
 

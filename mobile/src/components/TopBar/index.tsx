@@ -1,6 +1,6 @@
 import { DrawerActions, useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { openSection } from "@/app/navigation";
+import { openSection } from "@/lib/navigation/screens";
 import { colors, radii, sizes, spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
 import { useUserId } from "@/stores/session";

@@ -1,6 +1,6 @@
 import { Notice } from "@/components/Notice";
 import { sellTexts } from "@/i18n/sell";
-import { needsPixKey, TRANSFER_LOOKS, type TransferStage } from "@/lib/transfer-stage";
+import { needsPixKey, TRANSFER_LOOKS, type TransferStage } from "@/lib/orders/transfer-stage";
 import { useNavigation } from "@react-navigation/native";
 import type { ComponentProps } from "react";
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
-import type { Write } from "@/lib/useWrite";
+import type { Write } from "@/lib/forms/useWrite";
 import { Button, type ButtonProps } from "../Button";
 import { Notice } from "../Notice";
 

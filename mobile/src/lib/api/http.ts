@@ -1,6 +1,5 @@
 import {
   ERROR_CODES,
-  IDEMPOTENCY_HEADER,
   MODE_HEADER,
   Refusal,
   SECOND,
@@ -9,13 +8,12 @@ import {
   type FieldCodes,
 } from "@repasse/domain";
 import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
+import { accountRequests } from "./accounts";
 import { Unreachable, type Api, type ApiHost } from "./api";
+import { marketRequests } from "./market";
+import { noticeRequests } from "./notices";
 
 const TIMEOUT = 15 * SECOND;
-
-/** A path whose inserted ids can't add segments or a query to it. */
-const path = (parts: TemplateStringsArray, ...ids: string[]) =>
-  String.raw(parts, ...ids.map(encodeURIComponent));
 
 function refusalIn({ data, headers }: AxiosResponse<Partial<ErrorBody> | null>): Refusal {
   // A newer server may have codes that this version of the app can't word.
@@ -58,39 +56,5 @@ export function createHttpApi(baseUrl: string, host: ApiHost): Api {
     return response.data as Reply;
   }
 
-  return {
-    signUp: (data) => send("POST", "/auth/signup", { data }),
-    signIn: (data) => send("POST", "/auth/login", { data }),
-    resetPassword: (data) => send("POST", "/auth/reset", { data }),
-    signOut: () => send("POST", "/auth/logout"),
-
-    getMe: () => send("GET", "/me"),
-    editProfile: (data) => send("PATCH", "/me", { data }),
-    previewDeletion: () => send("GET", "/me/deletion"),
-    deleteAccount: () => send("DELETE", "/me"),
-    getPayoutSettings: () => send("GET", "/payout-settings"),
-    savePayoutSettings: (data) => send("PUT", "/payout-settings", { data }),
-
-    listEvents: (params) => send("GET", "/events", { params }),
-    getEvent: (id) => send("GET", path`/events/${id}`),
-    listEventListings: (id, params) => send("GET", path`/events/${id}/listings`, { params }),
-    getListing: (id) => send("GET", path`/listings/${id}`),
-    listFaq: (language, query) => send("GET", "/faq", { params: { ...query, language } }),
-    getSupport: () => send("GET", "/support"),
-
-    listOwnListings: (params) => send("GET", "/listings", { params }),
-    createListing: (data, key) =>
-      send("POST", "/listings", { data, headers: { [IDEMPOTENCY_HEADER]: key } }),
-    editListing: (id, data) => send("PATCH", path`/listings/${id}`, { data }),
-    deleteListing: (id) => send("DELETE", path`/listings/${id}`),
-
-    reserve: (data, key) =>
-      send("POST", "/orders", { data, headers: { [IDEMPOTENCY_HEADER]: key } }),
-    listOrders: (params) => send("GET", "/orders", { params }),
-    getOrder: (id) => send("GET", path`/orders/${id}`),
-    deliverOrder: (id, data) => send("POST", path`/orders/${id}/deliver`, { data }),
-    confirmOrder: (id) => send("POST", path`/orders/${id}/confirm`),
-    reportOrder: (id, data) => send("POST", path`/orders/${id}/report`, { data }),
-    cancelOrder: (id) => send("POST", path`/orders/${id}/cancel`),
-  };
+  return { ...accountRequests(send), ...marketRequests(send), ...noticeRequests(send) };
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
-import { parseStored, withoutStorage } from "../stored";
+import { parseStored, withoutStorage } from "@/lib/device/stored";
 
 const PREFIX = "repasse.cache:";
 

@@ -1,7 +1,7 @@
 import type { ZodType } from "zod";
 import { create } from "zustand";
 import { now } from "@/stores/clock";
-import { isRefusal } from "../failures";
+import { isRefusal } from "@/lib/api/failures";
 import { readEntries, removeEntries, removeEntriesExcept, writeEntry, type Entry } from "./disk";
 
 export interface Query<Data> {

@@ -6,8 +6,8 @@ import {
   type ErrorBody,
 } from "@repasse/domain";
 import type { z } from "zod";
-import { liveSettingsSchema } from "../../settings";
-import { StartupError } from "../../startup-error";
+import { liveSettingsSchema } from "../../base/settings";
+import { StartupError } from "../../base/startup-error";
 import { printable } from "./output";
 
 /** A reason that a command failed, as lines to print. */

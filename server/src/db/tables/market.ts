@@ -15,7 +15,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { userId } from "./accounts";
 import { eventDates } from "./catalogue";
-import { keyedBy, moment, rowNumber } from "./columns";
+import { moment, rowNumber } from "./columns";
 
 export const listings = pgTable(
   "listings",
@@ -55,7 +55,7 @@ export const listings = pgTable(
       .where(sql`on_offer`),
     index("listings_on_offer_by_sector")
       .on(table.eventId, table.dateId, table.sectorId, table.unitPriceCents, table.id)
-      .where(keyedBy("sector_id", "on_offer")),
+      .where(sql`on_offer`),
     index("listings_by_seller").on(table.sellerId, table.createdAt, table.id),
   ],
 );
@@ -114,23 +114,25 @@ export const orders = pgTable(
     check("orders_total", sql`qty > 0 and total_cents = qty * unit_price_cents + fee_cents`),
     uniqueIndex("orders_hold_slot")
       .on(table.buyerId, table.holdSlot)
-      .where(keyedBy("buyer_id", "status = 'reserved'")),
+      .where(sql`status = 'reserved'`),
     uniqueIndex("orders_idempotency")
       .on(table.buyerId, table.idempotencyKey)
       .where(sql`idempotency_key is not null`),
     index("orders_by_buyer").on(table.buyerId, table.createdAt, table.id),
     index("orders_by_seller").on(table.sellerId, table.createdAt, table.id),
     index("orders_by_listing").on(table.listingId),
-    index("orders_to_send").on(table.sellerId).where(keyedBy("seller_id", "status = 'paid'")),
+    index("orders_to_send")
+      .on(table.sellerId)
+      .where(sql`status = 'paid'`),
     index("orders_holds")
       .on(table.reservedUntil)
-      .where(keyedBy("reserved_until", "status = 'reserved'")),
+      .where(sql`status = 'reserved'`),
     index("orders_delivered")
       .on(table.deliveredAt)
-      .where(keyedBy("delivered_at", "status = 'delivered'")),
+      .where(sql`status = 'delivered'`),
     index("orders_open")
       .on(table.eventId, table.status, table.dateId)
-      .where(keyedBy("event_id", "status in ('reserved', 'paid', 'delivered', 'disputed')")),
+      .where(sql`status in ('reserved', 'paid', 'delivered', 'disputed')`),
     index("orders_charges_to_remove")
       .on(table.reservedUntil)
       .where(sql`charge_to_remove`),

@@ -12,27 +12,9 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { userId } from "./accounts";
-import { keyedBy, moment } from "./columns";
+import { moment } from "./columns";
 import { orderId } from "./market";
-
-/** One row for each Pix that arrived for one of our charges. */
-export const payments = pgTable(
-  "payments",
-  {
-    endToEndId: text().primaryKey(),
-    orderId: orderId(),
-    amountCents: bigint({ mode: "number" }).notNull(),
-    /** Sent back by the bank or by hand, not by one of our refunds. */
-    returnedCents: bigint({ mode: "number" }).notNull().default(0),
-    /** Whether this is the Pix that paid the order. Any other is refunded. */
-    accepted: boolean().notNull(),
-    settledAt: moment().notNull(),
-  },
-  (table) => [
-    index().on(table.orderId),
-    uniqueIndex("payments_one_accepted").on(table.orderId).where(keyedBy("order_id", "accepted")),
-  ],
-);
+import { payments } from "./payments";
 
 /** `return` sends money back along the Pix that brought it; `key` sends it to a Pix key. */
 export type TransferRoute = "return" | "key";
@@ -66,18 +48,18 @@ export const transfers = pgTable(
   (table) => [
     uniqueIndex("transfers_one_payout")
       .on(table.orderId)
-      .where(keyedBy("order_id", "kind = 'payout'")),
+      .where(sql`kind = 'payout'`),
     // A Pix is paid out or refunded, never both and never twice.
     uniqueIndex("transfers_one_per_payment")
       .on(table.paymentId)
-      .where(keyedBy("payment_id", "status <> 'void'")),
+      .where(sql`status <> 'void'`),
     index().on(table.orderId),
     index("transfers_due")
       .on(table.dueAt)
       .where(sql`due_at is not null`),
     index("transfers_unfinished")
       .on(table.recipientId)
-      .where(keyedBy("recipient_id", "status in ('pending', 'failed')")),
+      .where(sql`status in ('pending', 'failed')`),
   ],
 );
 
@@ -105,6 +87,6 @@ export const transferAttempts = pgTable(
     index().on(table.transferId),
     uniqueIndex("transfer_attempts_one_live")
       .on(table.transferId)
-      .where(keyedBy("transfer_id", "state <> 'failed'")),
+      .where(sql`state <> 'failed'`),
   ],
 );

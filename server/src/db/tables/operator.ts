@@ -18,6 +18,8 @@ export const operatorActions = pgTable(
   "operator_actions",
   {
     position: rowNumber().primaryKey(),
+    /** Null for the command line's token. */
+    operatorId: uuid(),
     action: text().notNull(),
     subject: text(),
     orderId: uuid().references(() => orders.id),

@@ -1,6 +1,6 @@
 import { setStringAsync } from "expo-clipboard";
 import { StyleSheet } from "react-native";
-import { openSection, type Farewell, type ScreenProps } from "@/app/navigation";
+import { openSection, type Farewell, type ScreenProps } from "@/lib/navigation/screens";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Screen } from "@/components/Screen";

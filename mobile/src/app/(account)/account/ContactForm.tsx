@@ -9,10 +9,10 @@ import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { WriteButton } from "@/components/WriteButton";
 import { accountTexts } from "@/i18n/account";
-import { queries } from "@/lib/cache/queries";
+import { queries } from "@/lib/reads/queries";
 import { put } from "@/lib/cache/store";
 import { api } from "@/lib/client";
-import { useForm } from "@/lib/useForm";
+import { useForm } from "@/lib/forms/useForm";
 import { showToast } from "@/stores/toast";
 import { ContactFields } from "../ContactFields";
 

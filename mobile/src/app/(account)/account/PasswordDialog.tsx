@@ -4,7 +4,7 @@ import { TextField } from "@/components/TextField";
 import { accountTexts } from "@/i18n/account";
 import { commonTexts } from "@/i18n/common";
 import { api } from "@/lib/client";
-import { useForm } from "@/lib/useForm";
+import { useForm } from "@/lib/forms/useForm";
 import { showToast } from "@/stores/toast";
 
 export function PasswordDialog({ onClose }: { onClose: () => void }) {

@@ -8,7 +8,7 @@ import { Screen } from "@/components/Screen";
 import { Sheet } from "@/components/Sheet";
 import { accountTexts } from "@/i18n/account";
 import { commonTexts } from "@/i18n/common";
-import { useMe } from "@/lib/cache/useMe";
+import { useMe } from "@/lib/reads/useMe";
 import { signOut } from "@/lib/client";
 import { ContactForm } from "./ContactForm";
 import { PasswordDialog } from "./PasswordDialog";

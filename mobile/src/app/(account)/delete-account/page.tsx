@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import type { ScreenProps } from "@/app/navigation";
+import type { ScreenProps } from "@/lib/navigation/screens";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Loaded } from "@/components/Loaded";
@@ -10,8 +10,8 @@ import { WriteButton } from "@/components/WriteButton";
 import { colors, spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
 import { deletionTexts } from "@/i18n/deletion";
-import { useMe } from "@/lib/cache/useMe";
-import { useAnnouncement } from "@/lib/useAnnouncement";
+import { useMe } from "@/lib/reads/useMe";
+import { useAnnouncement } from "@/lib/device/useAnnouncement";
 import { Verdict } from "../Verdict";
 import { BlockerCard } from "./BlockerCard";
 import { Consequences } from "./Consequences";

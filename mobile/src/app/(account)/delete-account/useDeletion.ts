@@ -1,13 +1,13 @@
-import { BLOCKER_CODES, cleanCode, SECOND } from "@repasse/domain";
+import { BLOCKER_CODES, blockerSchema, cleanCode, SECOND } from "@repasse/domain";
 import { useState } from "react";
-import { startOver } from "@/app/navigation";
+import { startOver } from "@/lib/navigation/screens";
 import { deletionTexts } from "@/i18n/deletion";
-import { queries } from "@/lib/cache/queries";
+import { queries } from "@/lib/reads/queries";
 import { put } from "@/lib/cache/store";
-import { useRead } from "@/lib/cache/useRead";
+import { useRead } from "@/lib/reads/useRead";
 import { api } from "@/lib/client";
-import { isOutcomeUnknown, isRefusal, SessionEnded } from "@/lib/failures";
-import { useWrite } from "@/lib/useWrite";
+import { isOutcomeUnknown, isRefusal, SessionEnded } from "@/lib/api/failures";
+import { useWrite } from "@/lib/forms/useWrite";
 import { endSession } from "@/stores/session";
 
 const isSignedOut = (error: unknown) =>
@@ -38,7 +38,9 @@ export function useDeletion() {
       startOver({ isConfirmed, unpaidCents, claimReference });
     },
     onFail(error) {
-      const blockers = isRefusal(error, ...BLOCKER_CODES) ? error.details.blockers : undefined;
+      const blockers = isRefusal(error, ...BLOCKER_CODES)
+        ? error.details.blockers?.map((blocker) => blockerSchema.parse(blocker))
+        : undefined;
       if (!blockers?.length || !preview.data) return false;
       put(queries.deletion(), { ...preview.data, blockers });
       setTyped("");

@@ -10,8 +10,8 @@ import { Text } from "@/components/Text";
 import { accountTexts } from "@/i18n/account";
 import { commonTexts } from "@/i18n/common";
 import { currentLanguage } from "@/i18n/language";
-import { queries } from "@/lib/cache/queries";
-import { usePagedRead } from "@/lib/cache/usePagedRead";
+import { queries } from "@/lib/reads/queries";
+import { usePagedRead } from "@/lib/reads/usePagedRead";
 import { SupportButton } from "../SupportButton";
 
 export default function HelpPage() {

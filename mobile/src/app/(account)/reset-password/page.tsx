@@ -1,5 +1,5 @@
 import { passwordResetSchema } from "@repasse/domain";
-import type { ScreenProps } from "@/app/navigation";
+import type { ScreenProps } from "@/lib/navigation/screens";
 import { Divider } from "@/components/Divider";
 import { Screen } from "@/components/Screen";
 import { Sheet } from "@/components/Sheet";
@@ -9,7 +9,7 @@ import { WriteButton } from "@/components/WriteButton";
 import { accountTexts } from "@/i18n/account";
 import { commonTexts } from "@/i18n/common";
 import { api } from "@/lib/client";
-import { useForm } from "@/lib/useForm";
+import { useForm } from "@/lib/forms/useForm";
 import { showToast } from "@/stores/toast";
 import { SupportButton } from "../SupportButton";
 import { useSignedIn } from "../useSignedIn";

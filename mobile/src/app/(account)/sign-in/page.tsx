@@ -13,7 +13,7 @@ import { spacing } from "@/constants/theme";
 import { accountTexts } from "@/i18n/account";
 import { commonTexts } from "@/i18n/common";
 import { api } from "@/lib/client";
-import { useForm } from "@/lib/useForm";
+import { useForm } from "@/lib/forms/useForm";
 import { useEnding } from "@/stores/session";
 import { enter, useSignedIn } from "../useSignedIn";
 import { TicketFan } from "./TicketFan";

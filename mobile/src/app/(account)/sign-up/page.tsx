@@ -1,5 +1,5 @@
 import { signUpSchema } from "@repasse/domain";
-import type { ScreenProps } from "@/app/navigation";
+import type { ScreenProps } from "@/lib/navigation/screens";
 import { Button } from "@/components/Button";
 import { Divider } from "@/components/Divider";
 import { Screen } from "@/components/Screen";
@@ -9,7 +9,7 @@ import { WriteButton } from "@/components/WriteButton";
 import { accountTexts } from "@/i18n/account";
 import { commonTexts } from "@/i18n/common";
 import { api } from "@/lib/client";
-import { useForm } from "@/lib/useForm";
+import { useForm } from "@/lib/forms/useForm";
 import { ContactFields } from "../ContactFields";
 import { useSignedIn } from "../useSignedIn";
 

@@ -1,5 +1,5 @@
 import type { Order } from "@repasse/domain";
-import { openSection } from "@/app/navigation";
+import { openSection } from "@/lib/navigation/screens";
 import { Notice } from "@/components/Notice";
 import { WriteNotice } from "@/components/WriteButton";
 import { checkoutTexts } from "@/i18n/checkout";

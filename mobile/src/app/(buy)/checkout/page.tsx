@@ -1,7 +1,7 @@
 import { Refusal, reservationSchema, type Order } from "@repasse/domain";
 import { useEffect, useRef } from "react";
 import { StyleSheet, View, type ScrollView } from "react-native";
-import { openSection, type ScreenProps } from "@/app/navigation";
+import { openSection, type ScreenProps } from "@/lib/navigation/screens";
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Loaded } from "@/components/Loaded";

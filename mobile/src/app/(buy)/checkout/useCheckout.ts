@@ -6,16 +6,16 @@ import {
   type Order,
 } from "@repasse/domain";
 import { useState } from "react";
-import type { StackRoutes } from "@/app/navigation";
-import { queries } from "@/lib/cache/queries";
+import type { StackRoutes } from "@/lib/navigation/screens";
+import { queries } from "@/lib/reads/queries";
 import { put } from "@/lib/cache/store";
-import { useMe } from "@/lib/cache/useMe";
-import { usePagedRead } from "@/lib/cache/usePagedRead";
-import { useRead } from "@/lib/cache/useRead";
+import { useMe } from "@/lib/reads/useMe";
+import { usePagedRead } from "@/lib/reads/usePagedRead";
+import { useRead } from "@/lib/reads/useRead";
 import { api } from "@/lib/client";
-import { isOutcomeUnknown, isRefusal } from "@/lib/failures";
-import { newKey } from "@/lib/idempotency";
-import { useForm } from "@/lib/useForm";
+import { isOutcomeUnknown, isRefusal } from "@/lib/api/failures";
+import { newKey } from "@/lib/api/idempotency";
+import { useForm } from "@/lib/forms/useForm";
 import { now } from "@/stores/clock";
 import { useUserId } from "@/stores/session";
 import type { Terms } from "../OrderTotal";

@@ -9,7 +9,7 @@ import { VenueMap } from "@/components/VenueMap";
 import { spacing } from "@/constants/theme";
 import { eventTexts } from "@/i18n/browsing";
 import { formatTime } from "@/i18n/format";
-import { serverUrl } from "@/lib/server-url";
+import { serverUrl } from "@/lib/device/server-url";
 import { useUserId } from "@/stores/session";
 import { showToast } from "@/stores/toast";
 import { EventHeading } from "../EventHeading";

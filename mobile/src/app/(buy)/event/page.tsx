@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { openSection, type ScreenProps, type StackRoutes } from "@/app/navigation";
+import { openSection, type ScreenProps, type StackRoutes } from "@/lib/navigation/screens";
 import { Loaded } from "@/components/Loaded";
 import { Screen } from "@/components/Screen";
 import { EmptyState } from "@/components/States";

@@ -1,12 +1,12 @@
 import { MINUTE, Refusal, salesAreOpen, type Listing } from "@repasse/domain";
 import { useEffect, useEffectEvent, useState } from "react";
-import type { StackRoutes } from "@/app/navigation";
+import type { StackRoutes } from "@/lib/navigation/screens";
 import { errorText } from "@/i18n/errors";
-import { queries } from "@/lib/cache/queries";
+import { queries } from "@/lib/reads/queries";
 import { invalidate, peek, prefetch, put } from "@/lib/cache/store";
-import { useFilteredRead } from "@/lib/cache/useFilteredRead";
-import { useCached, useRead } from "@/lib/cache/useRead";
-import { isRefusal } from "@/lib/failures";
+import { useFilteredRead } from "@/lib/reads/useFilteredRead";
+import { useCached, useRead } from "@/lib/reads/useRead";
+import { isRefusal } from "@/lib/api/failures";
 import { useNow } from "@/stores/clock";
 import { useUserId } from "@/stores/session";
 import { showToast } from "@/stores/toast";

@@ -6,7 +6,7 @@ import { ScreenTitle } from "@/components/ScreenTitle";
 import { EmptyState } from "@/components/States";
 import { TextField } from "@/components/TextField";
 import { homeTexts } from "@/i18n/browsing";
-import { useMe } from "@/lib/cache/useMe";
+import { useMe } from "@/lib/reads/useMe";
 import { DeliveredBanner } from "./DeliveredBanner";
 import { EventCard } from "./EventCard";
 import { useEventSearch } from "./useEventSearch";

@@ -1,7 +1,7 @@
 import { matchesSearch, searchWords } from "@repasse/domain";
 import { useEffect, useState } from "react";
-import { queries } from "@/lib/cache/queries";
-import { useFilteredRead } from "@/lib/cache/useFilteredRead";
+import { queries } from "@/lib/reads/queries";
+import { useFilteredRead } from "@/lib/reads/useFilteredRead";
 
 const TYPING_PAUSE = 250;
 

@@ -1,9 +1,9 @@
 import { AskFirst } from "@/components/AskFirst";
 import { OfflineNotice } from "@/components/OfflineNotice";
 import { walletTexts } from "@/i18n/wallet";
-import { afterMove } from "@/lib/cache/useOrder";
+import { afterMove } from "@/lib/orders/useOrder";
 import { api } from "@/lib/client";
-import { useWrite } from "@/lib/useWrite";
+import { useWrite } from "@/lib/forms/useWrite";
 
 export function GiveUp({ orderId }: { orderId: string }) {
   const t = walletTexts();

@@ -1,4 +1,4 @@
-import type { ScreenProps } from "@/app/navigation";
+import type { ScreenProps } from "@/lib/navigation/screens";
 import { Chip } from "@/components/Chip";
 import { Loaded } from "@/components/Loaded";
 import { OrderNotFound } from "@/components/OrderNotFound";

@@ -1,5 +1,5 @@
-import { useOrder } from "@/lib/cache/useOrder";
-import { useRead } from "@/lib/cache/useRead";
+import { useOrder } from "@/lib/orders/useOrder";
+import { useRead } from "@/lib/reads/useRead";
 import { useEffect } from "react";
 import { isStoredAs, storeWallet, ticketEvent } from "../wallet/offline";
 

@@ -1,6 +1,6 @@
 import { PAYMENT_RETURN_PATH } from "@repasse/domain";
 import { currentLanguage } from "@/i18n/language";
-import { serverUrl } from "@/lib/server-url";
+import { serverUrl } from "@/lib/device/server-url";
 
 /** The page as this app reaches its server, so that no reply can point the frame elsewhere. */
 export const pageAddress = (paymentUrl: string) =>

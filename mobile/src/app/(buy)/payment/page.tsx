@@ -1,13 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { SECOND } from "@repasse/domain";
 import { useEffect, useState } from "react";
-import type { ScreenProps } from "@/app/navigation";
+import type { ScreenProps } from "@/lib/navigation/screens";
 import { Loaded } from "@/components/Loaded";
 import { OrderNotFound } from "@/components/OrderNotFound";
 import { Screen } from "@/components/Screen";
 import { commonTexts } from "@/i18n/common";
-import { queries } from "@/lib/cache/queries";
-import { useRead } from "@/lib/cache/useRead";
+import { queries } from "@/lib/reads/queries";
+import { useRead } from "@/lib/reads/useRead";
 import { PaymentCard } from "./PaymentCard";
 
 const POLL_INTERVAL = 3 * SECOND;

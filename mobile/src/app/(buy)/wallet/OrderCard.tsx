@@ -8,7 +8,7 @@ import { Touchable } from "@/components/Touchable";
 import { spacing, tones, type Tone } from "@/constants/theme";
 import { formatDayTime, money } from "@/i18n/format";
 import { walletTexts } from "@/i18n/wallet";
-import { needsPixKey, transferStage } from "@/lib/transfer-stage";
+import { needsPixKey, transferStage } from "@/lib/orders/transfer-stage";
 import { useNavigation } from "@react-navigation/native";
 import { reportDeadline, type Order } from "@repasse/domain";
 import { memo } from "react";

@@ -1,4 +1,4 @@
-import { queries } from "@/lib/cache/queries";
+import { queries } from "@/lib/reads/queries";
 import { entryFor, peek, prefetch } from "@/lib/cache/store";
 import { isOffline } from "@/stores/connection";
 import { ORDER_GROUPS, type Order } from "@repasse/domain";

@@ -1,4 +1,4 @@
-import { openSection } from "@/app/navigation";
+import { openSection } from "@/lib/navigation/screens";
 import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
 import { ScreenTitle } from "@/components/ScreenTitle";

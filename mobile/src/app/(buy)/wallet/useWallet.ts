@@ -1,7 +1,7 @@
-import { queries } from "@/lib/cache/queries";
-import { pollingFor } from "@/lib/cache/useOrder";
-import { usePagedRead, type PagedRead } from "@/lib/cache/usePagedRead";
-import { useCached } from "@/lib/cache/useRead";
+import { queries } from "@/lib/reads/queries";
+import { pollingFor } from "@/lib/orders/useOrder";
+import { usePagedRead, type PagedRead } from "@/lib/reads/usePagedRead";
+import { useCached } from "@/lib/reads/useRead";
 import { useNow } from "@/stores/clock";
 import { MINUTE, type Order } from "@repasse/domain";
 import { useEffect } from "react";

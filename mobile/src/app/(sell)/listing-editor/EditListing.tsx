@@ -1,4 +1,4 @@
-import { openSection } from "@/app/navigation";
+import { openSection } from "@/lib/navigation/screens";
 import { AskFirst } from "@/components/AskFirst";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";

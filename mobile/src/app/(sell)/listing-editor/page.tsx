@@ -1,4 +1,4 @@
-import type { ScreenProps } from "@/app/navigation";
+import type { ScreenProps } from "@/lib/navigation/screens";
 import { EditListing } from "./EditListing";
 import { NewListing } from "./NewListing";
 import { ShowPicker } from "./ShowPicker";

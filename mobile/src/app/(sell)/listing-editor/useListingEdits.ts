@@ -1,11 +1,11 @@
-import { openSection } from "@/app/navigation";
+import { openSection } from "@/lib/navigation/screens";
 import { currentLanguage } from "@/i18n/language";
 import { sellTexts } from "@/i18n/sell";
-import { queries } from "@/lib/cache/queries";
+import { queries } from "@/lib/reads/queries";
 import { peek, put } from "@/lib/cache/store";
 import { api } from "@/lib/client";
-import { useForm } from "@/lib/useForm";
-import { useWrite } from "@/lib/useWrite";
+import { useForm } from "@/lib/forms/useForm";
+import { useWrite } from "@/lib/forms/useWrite";
 import { showToast } from "@/stores/toast";
 import {
   formatPlainAmount,

@@ -1,7 +1,7 @@
 import { sellTexts } from "@/i18n/sell";
 import { api } from "@/lib/client";
-import { newKey } from "@/lib/idempotency";
-import { useForm } from "@/lib/useForm";
+import { newKey } from "@/lib/api/idempotency";
+import { useForm } from "@/lib/forms/useForm";
 import { newListingSchema, typedPriceField, type NewListingInput } from "@repasse/domain";
 import { useState } from "react";
 import { returnToListings } from "./useListingEdits";

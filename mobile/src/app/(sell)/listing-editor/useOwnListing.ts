@@ -1,5 +1,5 @@
-import { queries } from "@/lib/cache/queries";
-import { usePagedRead } from "@/lib/cache/usePagedRead";
+import { queries } from "@/lib/reads/queries";
+import { usePagedRead } from "@/lib/reads/usePagedRead";
 import { useEffect, useEffectEvent } from "react";
 
 /** Only the seller's list has a listing's counts, so this reads on through it until it's found. */

@@ -3,10 +3,10 @@ import { Deadline } from "@/components/Deadline";
 import { OfflineNotice } from "@/components/OfflineNotice";
 import { TextField } from "@/components/TextField";
 import { salesTexts } from "@/i18n/sales";
-import { afterMove } from "@/lib/cache/useOrder";
+import { afterMove } from "@/lib/orders/useOrder";
 import { api } from "@/lib/client";
-import { useForm } from "@/lib/useForm";
-import { useWrite } from "@/lib/useWrite";
+import { useForm } from "@/lib/forms/useForm";
+import { useWrite } from "@/lib/forms/useWrite";
 import { useHasPassed } from "@/stores/clock";
 import { deliverySchema, undeliveredDeadline, type Order } from "@repasse/domain";
 

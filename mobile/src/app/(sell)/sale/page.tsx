@@ -1,4 +1,4 @@
-import type { ScreenProps } from "@/app/navigation";
+import type { ScreenProps } from "@/lib/navigation/screens";
 import { Card } from "@/components/Card";
 import { Deadline } from "@/components/Deadline";
 import { Divider } from "@/components/Divider";
@@ -14,8 +14,8 @@ import { spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
 import { salesTexts } from "@/i18n/sales";
 import { ticketTexts } from "@/i18n/ticket";
-import { useOrder } from "@/lib/cache/useOrder";
-import { transferStage } from "@/lib/transfer-stage";
+import { useOrder } from "@/lib/orders/useOrder";
+import { transferStage } from "@/lib/orders/transfer-stage";
 import { reportDeadline, type Order } from "@repasse/domain";
 import { StyleSheet } from "react-native";
 import { SaleAmount, SaleHeading } from "../SaleSummary";

@@ -4,7 +4,7 @@ import { Tag } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
 import { spacing } from "@/constants/theme";
 import { salesTexts } from "@/i18n/sales";
-import { TRANSFER_LOOKS, transferStage } from "@/lib/transfer-stage";
+import { TRANSFER_LOOKS, transferStage } from "@/lib/orders/transfer-stage";
 import { useNavigation } from "@react-navigation/native";
 import type { Order } from "@repasse/domain";
 import { StyleSheet } from "react-native";

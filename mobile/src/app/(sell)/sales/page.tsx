@@ -1,4 +1,4 @@
-import { openSection } from "@/app/navigation";
+import { openSection } from "@/lib/navigation/screens";
 import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
 import { ScreenTitle } from "@/components/ScreenTitle";
@@ -6,8 +6,8 @@ import { EmptyState } from "@/components/States";
 import { spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
 import { salesTexts } from "@/i18n/sales";
-import { queries } from "@/lib/cache/queries";
-import { usePagedRead } from "@/lib/cache/usePagedRead";
+import { queries } from "@/lib/reads/queries";
+import { usePagedRead } from "@/lib/reads/usePagedRead";
 import { SECOND } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
 import { PixKeyNotice } from "../PixKeyNotice";

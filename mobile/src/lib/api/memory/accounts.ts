@@ -14,7 +14,8 @@ import {
 import type { Caller, Calls } from "./calls";
 import { deleteAccount, previewDeletion } from "./deletion";
 import { restartTransfers } from "./lifecycle";
-import { parse, type Records, type UserRecord } from "./records";
+import { parse, type Records } from "./records";
+import type { UserRecord } from "./users";
 
 function profileOf(records: Records, { password, resetCode, ...user }: UserRecord): User {
   const sales = records.orders.filter(({ sellerId }) => sellerId === user.id);

@@ -1,5 +1,5 @@
 import type { Api } from "../api";
-import type { UserRecord } from "./records";
+import type { UserRecord } from "./users";
 
 /** The calls of an `Api`, answered at once. */
 export type Calls = {

@@ -8,7 +8,8 @@ import {
 } from "@repasse/domain";
 import { move } from "./lifecycle";
 import { orderAs } from "./orders";
-import type { OrderRecord, Records, UserRecord } from "./records";
+import type { OrderRecord, Records } from "./records";
+import type { UserRecord } from "./users";
 
 const payoutCents = (order: OrderRecord) =>
   priceOrder(order.qty, order.unitPriceCents).subtotalCents;

@@ -12,14 +12,9 @@ import {
   type Page,
   type Show,
   type Stock,
-  type User,
 } from "@repasse/domain";
 import type { z } from "zod";
-
-export type UserRecord = Omit<
-  User,
-  "salesToSend" | "ordersToConfirm" | "nextToConfirm" | "hasFailedTransfer"
-> & { password: string; resetCode?: string };
+import type { UserRecord } from "./users";
 
 export type EventRecord = Omit<EventDetail, "offers">;
 

@@ -1,4 +1,4 @@
-import { shareImageFile } from "@/lib/share-image";
+import { shareImageFile } from "@/lib/device/share-image";
 import { shareAsync } from "expo-sharing";
 import { PixelRatio, Platform, type View } from "react-native";
 import { captureRef } from "react-native-view-shot";

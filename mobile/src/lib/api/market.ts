@@ -1,0 +1,56 @@
+import {
+  IDEMPOTENCY_HEADER,
+  type DeliveryInput,
+  type EventDetail,
+  type EventsQuery,
+  type EventSummary,
+  type Listing,
+  type ListingEditInput,
+  type ListingsQuery,
+  type NewListingInput,
+  type Order,
+  type OrdersQuery,
+  type OwnListing,
+  type Page,
+  type PageQuery,
+  type ReportInput,
+  type ReservationInput,
+} from "@repasse/domain";
+import { path, type Send } from "./send";
+
+export interface MarketApi {
+  listEvents(query?: EventsQuery): Promise<Page<EventSummary>>;
+  getEvent(eventId: string): Promise<EventDetail>;
+  listEventListings(eventId: string, query?: ListingsQuery): Promise<Page<Listing>>;
+  getListing(listingId: string): Promise<Listing>;
+  listOwnListings(query?: PageQuery): Promise<Page<OwnListing>>;
+  createListing(input: NewListingInput, idempotencyKey: string): Promise<OwnListing>;
+  editListing(listingId: string, input: ListingEditInput): Promise<OwnListing>;
+  deleteListing(listingId: string): Promise<void>;
+  reserve(input: ReservationInput, idempotencyKey: string): Promise<Order>;
+  listOrders(query?: OrdersQuery): Promise<Page<Order>>;
+  getOrder(orderId: string): Promise<Order>;
+  deliverOrder(orderId: string, input: DeliveryInput): Promise<Order>;
+  confirmOrder(orderId: string): Promise<Order>;
+  reportOrder(orderId: string, input: ReportInput): Promise<Order>;
+  cancelOrder(orderId: string): Promise<Order>;
+}
+
+export const marketRequests = (send: Send): MarketApi => ({
+  listEvents: (params) => send("GET", "/events", { params }),
+  getEvent: (id) => send("GET", path`/events/${id}`),
+  listEventListings: (id, params) => send("GET", path`/events/${id}/listings`, { params }),
+  getListing: (id) => send("GET", path`/listings/${id}`),
+  listOwnListings: (params) => send("GET", "/listings", { params }),
+  createListing: (data, key) =>
+    send("POST", "/listings", { data, headers: { [IDEMPOTENCY_HEADER]: key } }),
+  editListing: (id, data) => send("PATCH", path`/listings/${id}`, { data }),
+  deleteListing: (id) => send("DELETE", path`/listings/${id}`),
+  reserve: (data, key) => send("POST", "/orders", { data, headers: { [IDEMPOTENCY_HEADER]: key } }),
+  listOrders: (params) => send("GET", "/orders", { params }),
+  getOrder: (id) => send("GET", path`/orders/${id}`),
+  deliverOrder: (id, data) => send("POST", path`/orders/${id}/deliver`, { data }),
+  confirmOrder: (id) => send("POST", path`/orders/${id}/confirm`),
+  reportOrder: (id, data) => send("POST", path`/orders/${id}/report`, { data }),
+  cancelOrder: (id) => send("POST", path`/orders/${id}/cancel`),
+});

@@ -1,0 +1,46 @@
+import { noteReply } from "@/stores/clock";
+import { setOffline } from "@/stores/connection";
+import { currentToken, endSession } from "@/stores/session";
+import { Unreachable, type Api, type ApiHost } from "@/lib/api/api";
+import { isRefusal, SessionEnded } from "@/lib/api/failures";
+
+export type CreateApi = (host: ApiHost) => Api;
+
+let server: Api;
+
+export function connect(createApi: CreateApi) {
+  server = createApi({
+    token: currentToken,
+    onReply(reply) {
+      noteReply(reply);
+      setOffline(false);
+    },
+  });
+}
+
+async function watch<Reply>(call: () => Promise<Reply>): Promise<Reply> {
+  const token = currentToken();
+  const callerHasLeft = () => token !== null && token !== currentToken();
+  const reply = await call().catch((error: unknown) => {
+    if (error instanceof Unreachable) setOffline(true);
+    if (callerHasLeft()) throw new SessionEnded();
+    if (token !== null && isRefusal(error, "unauthorized")) endSession("expired");
+    throw error;
+  });
+  if (callerHasLeft()) throw new SessionEnded();
+  return reply;
+}
+
+/** The server, with each call's outcome also told to the connection and session stores. */
+export const api = new Proxy({} as Api, {
+  get:
+    (_, name: keyof Api) =>
+    (...parameters: unknown[]) =>
+      watch(() => Reflect.apply(server[name], server, parameters)),
+});
+
+/** Works offline too: the device forgets the user whether or not the server hears of it. */
+export function signOut() {
+  api.signOut().catch(() => {});
+  endSession("signed_out");
+}

@@ -1,0 +1,4 @@
+import type { Subject } from "../subject";
+import { operatorRoutes } from "./routes";
+
+export const operatorSubject: Subject = { operator: [operatorRoutes] };
