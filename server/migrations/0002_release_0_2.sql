@@ -1,3 +1,70 @@
+CREATE TABLE "alerts" (
+	"user_id" uuid NOT NULL,
+	"event_id" text NOT NULL,
+	"date_id" text,
+	"max_price_cents" integer,
+	"stop_token" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"told_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "alerts_user_id_event_id_pk" PRIMARY KEY("user_id","event_id"),
+	CONSTRAINT "alerts_stopToken_unique" UNIQUE("stop_token")
+);
+--> statement-breakpoint
+CREATE TABLE "code_requests" (
+	"asker_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "fresh_offers" (
+	"listing_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "mailed_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"mail_id" bigint NOT NULL,
+	"address_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "notices_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"order_id" uuid,
+	"event_id" text,
+	"date_id" text,
+	"amount_cents" bigint,
+	"read" boolean DEFAULT false NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "operator_mailings" (
+	"kind" text PRIMARY KEY NOT NULL,
+	"queued_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "outgoing_mail" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "outgoing_mail_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"priority" smallint NOT NULL,
+	"user_id" uuid,
+	"operator_id" uuid,
+	"notice_id" bigint,
+	"address" text,
+	"count" integer,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 DROP INDEX "listings_on_offer_by_sector";--> statement-breakpoint
 DROP INDEX "orders_hold_slot";--> statement-breakpoint
 DROP INDEX "orders_to_send";--> statement-breakpoint
@@ -10,6 +77,19 @@ DROP INDEX "transfers_one_payout";--> statement-breakpoint
 DROP INDEX "transfers_one_per_payment";--> statement-breakpoint
 DROP INDEX "transfers_unfinished";--> statement-breakpoint
 ALTER TABLE "operator_actions" ADD COLUMN "operator_id" uuid;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mailed_codes" ADD CONSTRAINT "mailed_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alerts_event_id_index" ON "alerts" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "alerts_due" ON "alerts" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "code_requests_asker_hash_expires_at_index" ON "code_requests" USING btree ("asker_hash","expires_at");--> statement-breakpoint
+CREATE INDEX "code_requests_expires_at_index" ON "code_requests" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "mailed_codes_user_id_index" ON "mailed_codes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "mailed_codes_expires_at_index" ON "mailed_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "notices_by_user" ON "notices" USING btree ("user_id","read","at","id");--> statement-breakpoint
+CREATE INDEX "outgoing_mail_due" ON "outgoing_mail" USING btree ("priority","due_at","id");--> statement-breakpoint
+CREATE INDEX "outgoing_mail_user_id_index" ON "outgoing_mail" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reminders_due_at_index" ON "reminders" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "listings_on_offer_by_sector" ON "listings" USING btree ("event_id","date_id","sector_id","unit_price_cents","id") WHERE on_offer;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_hold_slot" ON "orders" USING btree ("buyer_id","hold_slot") WHERE status = 'reserved';--> statement-breakpoint
 CREATE INDEX "orders_to_send" ON "orders" USING btree ("seller_id") WHERE status = 'paid';--> statement-breakpoint
