@@ -65,6 +65,34 @@ CREATE TABLE "reminders" (
 	"due_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "operator_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "operators" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"language" text DEFAULT 'pt-BR' NOT NULL,
+	"password_hash" text,
+	"code_secret" text,
+	"last_code_step" integer DEFAULT 0 NOT NULL,
+	"invitation_hash" text,
+	"invited_at" timestamp (3) with time zone NOT NULL,
+	"joined_at" timestamp (3) with time zone,
+	"removed_at" timestamp (3) with time zone,
+	CONSTRAINT "operators_invitationHash_unique" UNIQUE("invitation_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" text PRIMARY KEY NOT NULL,
+	"content" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 DROP INDEX "listings_on_offer_by_sector";--> statement-breakpoint
 DROP INDEX "orders_hold_slot";--> statement-breakpoint
 DROP INDEX "orders_to_send";--> statement-breakpoint
@@ -76,10 +104,19 @@ DROP INDEX "transfer_attempts_one_live";--> statement-breakpoint
 DROP INDEX "transfers_one_payout";--> statement-breakpoint
 DROP INDEX "transfers_one_per_payment";--> statement-breakpoint
 DROP INDEX "transfers_unfinished";--> statement-breakpoint
+ALTER TABLE "flags" DROP CONSTRAINT "flags_order_id_kind_pk";--> statement-breakpoint
+ALTER TABLE "flags" ALTER COLUMN "order_id" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "flags" ADD COLUMN "user_id" uuid;--> statement-breakpoint
+ALTER TABLE "flags" ADD COLUMN "event_id" text;--> statement-breakpoint
+ALTER TABLE "flags" ADD COLUMN "pix_id" text;--> statement-breakpoint
+ALTER TABLE "flags" ADD COLUMN "subject" text GENERATED ALWAYS AS (coalesce(order_id::text, user_id::text, event_id, pix_id)) STORED NOT NULL;--> statement-breakpoint
+ALTER TABLE "flags" ADD COLUMN "amount_cents" bigint;--> statement-breakpoint
+ALTER TABLE "flags" ADD COLUMN "details" jsonb;--> statement-breakpoint
 ALTER TABLE "operator_actions" ADD COLUMN "operator_id" uuid;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mailed_codes" ADD CONSTRAINT "mailed_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_sessions" ADD CONSTRAINT "operator_sessions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_event_id_index" ON "alerts" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "alerts_due" ON "alerts" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "code_requests_asker_hash_expires_at_index" ON "code_requests" USING btree ("asker_hash","expires_at");--> statement-breakpoint
@@ -90,6 +127,14 @@ CREATE INDEX "notices_by_user" ON "notices" USING btree ("user_id","read","at","
 CREATE INDEX "outgoing_mail_due" ON "outgoing_mail" USING btree ("priority","due_at","id");--> statement-breakpoint
 CREATE INDEX "outgoing_mail_user_id_index" ON "outgoing_mail" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reminders_due_at_index" ON "reminders" USING btree ("due_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "operators_email" ON "operators" USING btree ("email") WHERE removed_at is null;--> statement-breakpoint
+ALTER TABLE "flags" ADD CONSTRAINT "flags_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "flags_one_per_subject" ON "flags" USING btree ("subject","kind");--> statement-breakpoint
+CREATE UNIQUE INDEX "flags_by_order" ON "flags" USING btree ("order_id","kind");--> statement-breakpoint
+CREATE INDEX "flags_open" ON "flags" USING btree ("kind","raised_at") WHERE closed_at is null;--> statement-breakpoint
+CREATE INDEX "operator_actions_subject_position_index" ON "operator_actions" USING btree ("subject","position");--> statement-breakpoint
+CREATE INDEX "operator_actions_operator_id_position_index" ON "operator_actions" USING btree ("operator_id","position");--> statement-breakpoint
 CREATE INDEX "listings_on_offer_by_sector" ON "listings" USING btree ("event_id","date_id","sector_id","unit_price_cents","id") WHERE on_offer;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_hold_slot" ON "orders" USING btree ("buyer_id","hold_slot") WHERE status = 'reserved';--> statement-breakpoint
 CREATE INDEX "orders_to_send" ON "orders" USING btree ("seller_id") WHERE status = 'paid';--> statement-breakpoint

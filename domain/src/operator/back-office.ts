@@ -1,52 +1,9 @@
 import { z } from "zod";
 import { cleanCode } from "../input/text";
 import { EVENT_STATUSES } from "../rules/events";
-import {
-  cents,
-  emailField,
-  optionalText,
-  problem,
-  requiredText,
-  timestamp,
-  typedText,
-} from "../schemas/fields";
+import { cents, emailField, optionalText, problem, timestamp, typedText } from "../schemas/fields";
 import { MAX_NOTE_LENGTH, orderSchema } from "../schemas/orders";
-
-/** Things that happened, which stay on the list until the operator closes them with a note. */
-export const FLAG_KINDS = [
-  "seller_cancelled",
-  "delivered_late",
-  "completed_on_cancelled_event",
-  "forced_return",
-] as const;
-export type FlagKind = (typeof FLAG_KINDS)[number];
-
-/** The others leave the list by themselves, when the order is resolved or the money moves. */
-export const ATTENTION_KINDS = [
-  "dispute",
-  "undelivered",
-  "payout_held",
-  "payout_failed",
-  "refund_failed",
-  "refund_needs_key",
-  "transfer_by_hand",
-  "transfer_taken",
-  "transfer_stalled",
-  ...FLAG_KINDS,
-] as const;
-export type AttentionKind = (typeof ATTENTION_KINDS)[number];
-
-export const attentionItemSchema = z.object({
-  kind: z.enum(ATTENTION_KINDS),
-  orderId: z.string(),
-  eventName: z.string(),
-  amountCents: cents,
-  since: timestamp,
-  transferId: z.string().nullable(),
-  /** For money owed to a deleted account: the reference that its owner was given. */
-  claimReference: z.string().nullable(),
-});
-export type AttentionItem = z.infer<typeof attentionItemSchema>;
+import { operatorActionSchema } from "./team";
 
 export const transferSchema = z.object({
   id: z.string(),
@@ -64,15 +21,6 @@ export const transferSchema = z.object({
   takenAt: timestamp.nullable(),
 });
 export type Transfer = z.infer<typeof transferSchema>;
-
-export const operatorActionSchema = z.object({
-  action: z.string(),
-  /** The id of the event, order, transfer or user acted on. */
-  subject: z.string().nullable(),
-  note: z.string().nullable(),
-  at: timestamp,
-});
-export type OperatorAction = z.infer<typeof operatorActionSchema>;
 
 const partySchema = z.object({
   name: z.string().nullable(),
@@ -115,11 +63,6 @@ export type EventImpact = z.infer<typeof eventImpactSchema>;
 export const resolutionSchema = z.object({
   outcome: z.enum(["completed", "refunded"], problem("unknown_choice")),
   note: optionalText(MAX_NOTE_LENGTH),
-});
-
-export const closureSchema = z.object({
-  kind: z.enum(FLAG_KINDS, problem("unknown_choice")),
-  note: requiredText(MAX_NOTE_LENGTH),
 });
 
 export const settlementSchema = z.object({

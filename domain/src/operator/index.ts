@@ -1,3 +1,5 @@
 // A separate entry, so that the app's bundle carries none of the back office.
+export * from "./attention";
 export * from "./back-office";
 export * from "./catalogue";
+export * from "./team";

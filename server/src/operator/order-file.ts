@@ -5,7 +5,7 @@ import { only } from "../db/database";
 import { operatorActions, payments, transfers, users } from "../db/schema";
 import { readWholeOrder } from "../orders/views";
 import { selectTransfers } from "../transfers/by-hand";
-import { selectActions } from "../journal/actions";
+import { selectActions } from "./actions";
 
 /** All that the operator needs to judge one order. */
 export async function readOrderFile(context: Context, orderId: string): Promise<OrderFile> {

@@ -9,9 +9,9 @@ import {
 } from "@repasse/domain/operator";
 import { issueResetCode } from "../accounts/password-reset";
 import { noContent, recordParams, replies, type Routes } from "../http/routes";
-import { listActions } from "../journal/actions";
+import { listActions } from "./actions";
 import { listAttention } from "./attention";
-import { closeFlag } from "../journal/flags";
+import { closeOrderItem } from "./closing";
 import { readOrderFile } from "./order-file";
 
 export const operatorRoutes: Routes = async (app, { context }) => {
@@ -30,8 +30,8 @@ export const operatorRoutes: Routes = async (app, { context }) => {
   app.post(
     "/operator/orders/:id/close",
     { schema: { params: recordParams, body: closureSchema, response: noContent } },
-    async ({ params, body }, reply) => {
-      await closeFlag(context, params.id, body);
+    async ({ params, body, operator }, reply) => {
+      await closeOrderItem(context, params.id, body, operator.id);
       return reply.code(204).send();
     },
   );

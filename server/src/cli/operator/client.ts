@@ -25,6 +25,8 @@ export class Refused extends CommandError {
   }
 }
 
+type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+
 function readAccess(address: string, givenToken = "") {
   // The token moves money, so it never travels in the clear beyond this machine.
   const origin = liveSettingsSchema.shape.PUBLIC_URL.safeParse(address.trim());
@@ -52,17 +54,13 @@ export function connect(address: string, env: NodeJS.ProcessEnv) {
   const { origin, token } = readAccess(address, env.OPERATOR_TOKEN);
   let serverTime = new Date();
 
-  async function call<Reply>(
-    method: "GET" | "POST" | "PUT",
-    path: string,
-    schema: z.ZodType<Reply>,
-    body: unknown = {},
-  ): Promise<Reply> {
+  async function send(method: Method, path: string, body?: string | Blob) {
+    const type = body instanceof Blob ? "application/octet-stream" : "application/json";
     const reply = await fetch(`${origin}/api/operator${path}`, {
       method,
       redirect: "manual",
-      headers: { authorization: `Bearer ${token}`, "content-type": "application/json" },
-      body: method === "GET" ? undefined : JSON.stringify(body),
+      headers: { authorization: `Bearer ${token}`, "content-type": type },
+      body,
     }).catch(({ cause }: { cause?: NodeJS.ErrnoException }) => {
       throw new CommandError(
         `No answer from ${origin}: ${cause?.message || cause?.code}.`,
@@ -70,16 +68,14 @@ export function connect(address: string, env: NodeJS.ProcessEnv) {
       );
     });
     serverTime = new Date(reply.headers.get(SERVER_TIME_HEADER) ?? serverTime);
-    const content: unknown = await reply.json().catch(() => undefined);
-    const success = schema.safeParse(content);
-    if (reply.ok && success.success) return success.data;
+    if (reply.ok) return reply;
 
+    const refusal = errorSchema.safeParse(await reply.json().catch(() => undefined)).data;
     // The proxy may be the one to say so.
-    if (reply.status === 413) throw new CommandError("The file is too large. Import it in parts.");
-    const refusal = errorSchema.safeParse(content).data;
-    if (!refusal) {
-      throw new CommandError(`${origin} did not answer as Repasse does (HTTP ${reply.status}).`);
+    if (reply.status === 413 && !(body instanceof Blob && refusal)) {
+      throw new CommandError("The file is too large. Import it in parts.");
     }
+    if (!refusal) throw notRepasse(reply);
     if (refusal.code === "unauthorized") {
       throw new CommandError(`${origin} runs with a different OPERATOR_TOKEN.`);
     }
@@ -87,9 +83,32 @@ export function connect(address: string, env: NodeJS.ProcessEnv) {
     throw new Refused(refusal);
   }
 
-  async function list<Item>(path: string, item: z.ZodType<Item>, most = Infinity) {
+  const notRepasse = ({ status }: Response) =>
+    new CommandError(`${origin} did not answer as Repasse does (HTTP ${status}).`);
+
+  /** A `Blob` is sent as it is, and any other body as JSON. */
+  async function call<Reply>(
+    method: Method,
+    path: string,
+    schema: z.ZodType<Reply>,
+    body: unknown = {},
+  ): Promise<Reply> {
+    const content = body instanceof Blob ? body : JSON.stringify(body);
+    const reply = await send(method, path, method === "GET" ? undefined : content);
+    const read = schema.safeParse(await reply.json().catch(() => undefined));
+    if (!read.success) throw notRepasse(reply);
+    return read.data;
+  }
+
+  /** Keeps a byte-order mark, which `Response.text` drops and a spreadsheet needs. */
+  const text = async (path: string) =>
+    Buffer.from(await (await send("GET", path)).arrayBuffer()).toString();
+
+  async function list<Item>(address: string, item: z.ZodType<Item>, most = Infinity) {
     const items: Item[] = [];
-    const query = new URLSearchParams({ limit: String(MAX_PAGE_SIZE) });
+    const [path, filters] = address.split("?");
+    const query = new URLSearchParams(filters);
+    query.set("limit", String(MAX_PAGE_SIZE));
     while (items.length < most) {
       const page = await call("GET", `${path}?${query}`, pageOf(item));
       items.push(...page.items);
@@ -99,7 +118,7 @@ export function connect(address: string, env: NodeJS.ProcessEnv) {
     return items.slice(0, most);
   }
 
-  return { call, list, now: () => serverTime };
+  return { call, text, list, now: () => serverTime };
 }
 
 export type Client = ReturnType<typeof connect>;

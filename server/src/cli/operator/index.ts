@@ -1,14 +1,16 @@
-import { FLAG_KINDS, resetCodeSchema, resolutionSchema } from "@repasse/domain/operator";
+import { resetCodeSchema, resolutionSchema } from "@repasse/domain/operator";
 import { Argument, Command, InvalidArgumentError, Option } from "commander";
 import { importCatalogueFile } from "./catalogue-file";
 import { connect, type Client } from "./client";
+import { attentionCommands } from "./attention";
+import { YES, type Commands } from "./commands";
 import { closeEvent } from "./events";
-import { closeItem, resolveOrder, showOrder } from "./orders";
+import { resolveOrder, showOrder } from "./orders";
 import { printDetails, say, time } from "./output";
-import { showActions, showAttention, showAudit } from "./reports";
+import { showActions, showAudit } from "./reports";
 import { handBackTransfer, settleTransfer, takeTransfer } from "./transfers";
 
-const YES = ["-y, --yes", "don't ask first; for scripts"] as const;
+const SUBJECTS: Commands[] = [attentionCommands];
 
 const EXAMPLES = `
 The token comes from OPERATOR_TOKEN, which must match the server's.
@@ -59,7 +61,6 @@ export function operatorCommand(): Command {
     .option(...YES)
     .action((event, options) => closeEvent(client(), "cancel", event, options));
 
-  command("attention", "list what waits for you").action(() => showAttention(client()));
   command("order <order>", "show an order with its people, history and money").action((order) =>
     showOrder(client(), order),
   );
@@ -72,10 +73,6 @@ export function operatorCommand(): Command {
     .option("--note <text>", "why, for the record")
     .option(...YES)
     .action((order, outcome, options) => resolveOrder(client(), order, outcome, options));
-  command("close <order>", "take an item that needs no money moved off the list")
-    .addArgument(new Argument("<kind>", "as `attention` names it").choices(FLAG_KINDS))
-    .requiredOption("--note <text>", "what you found, for the record")
-    .action((order, kind, { note }) => closeItem(client(), order, kind, note));
 
   command("take <transfer>", "stop a payout's or refund's tries, to pay it by hand").action(
     (transfer) => takeTransfer(client(), transfer),
@@ -95,5 +92,6 @@ export function operatorCommand(): Command {
     .option("--last <count>", "how many", parseCount, 50)
     .action(({ last }) => showActions(client(), last));
 
+  for (const addCommands of SUBJECTS) addCommands({ command, client });
   return operator;
 }
