@@ -1,9 +1,17 @@
 import { paintCover } from "@/components/CoverArt/motifs";
 import { Cell } from "@/components/PagedList/Cell";
-import { holdsBox, labelSpot, sectorAt } from "@/components/VenueMap/geometry";
-import { fitLabel } from "@/components/VenueMap/labels";
 import { serverUrl } from "@/lib/device/server-url";
-import { DAY, HOUR, MINUTE, Refusal, SECOND } from "@repasse/domain";
+import {
+  DAY,
+  fitLabel,
+  holdsBox,
+  HOUR,
+  labelSpot,
+  MINUTE,
+  Refusal,
+  SECOND,
+  sectorAt,
+} from "@repasse/domain";
 import { act, fireEvent } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import {

@@ -1,40 +1,33 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { hasPassed, SECOND, type Instant, type Mode } from "@repasse/domain";
+import { hasPassed, SECOND, type Instant } from "@repasse/domain";
 import { useEffect, useState, useSyncExternalStore } from "react";
 import { z } from "zod";
 import { create } from "zustand";
-import { parseStored, withoutStorage } from "@/lib/device/stored";
+import { readStored, writeStored } from "@/lib/device/stored";
 
 const STORAGE_KEY = "repasse.server";
-const serverSchema = z.object({ offset: z.number(), isDemo: z.boolean() });
-const UNHEARD: { offset: number; isDemo?: boolean } = { offset: 0 };
+const clockSchema = z.object({ offset: z.number() });
 
-/** What every reply says of the server: how far ahead its clock is, and if its money is real. */
-const useServer = create(() => UNHEARD);
+/** How far the server's clock is ahead of the phone's, in milliseconds. */
+const useClock = create(() => ({ offset: 0 }));
 
 export async function restoreClock() {
-  const stored = await AsyncStorage.getItem(STORAGE_KEY).catch(withoutStorage);
-  useServer.setState(parseStored(serverSchema, stored) ?? UNHEARD, true);
+  useClock.setState((await readStored(STORAGE_KEY, clockSchema)) ?? { offset: 0 });
 }
 
-export function noteReply({ serverTime, mode }: { serverTime: Date; mode: Mode }) {
-  const heard = { offset: serverTime.getTime() - Date.now(), isDemo: mode === "demo" };
-  const known = useServer.getState();
+export function noteServerTime(serverTime: Date) {
+  const offset = serverTime.getTime() - Date.now();
   // Less than a second is the network's jitter, and would make countdowns stutter.
-  if (Math.abs(heard.offset - known.offset) < SECOND && heard.isDemo === known.isDemo) return;
-  useServer.setState(heard);
-  AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(heard)).catch(withoutStorage);
+  if (Math.abs(offset - useClock.getState().offset) < SECOND) return;
+  useClock.setState({ offset });
+  writeStored(STORAGE_KEY, { offset });
 }
-
-/** Undefined until the server has first answered. */
-export const useIsDemo = () => useServer((server) => server.isDemo);
 
 /** The server's time, whatever the phone's clock says. */
-export const now = () => new Date(Date.now() + useServer.getState().offset);
+export const now = () => new Date(Date.now() + useClock.getState().offset);
 
 const onEveryTick = (everyMs: number) => (tick: () => void) => {
   const timer = setInterval(tick, everyMs);
-  const unsubscribe = useServer.subscribe(tick);
+  const unsubscribe = useClock.subscribe(tick);
   return () => {
     clearInterval(timer);
     unsubscribe();

@@ -4,7 +4,8 @@ import type { Write } from "@/lib/forms/useWrite";
 import { useState, type ReactNode } from "react";
 
 interface Props extends Omit<ButtonProps, "onPress"> {
-  write: Write;
+  /** A form is emptied when the question is dismissed. */
+  write: Write & { reset?: () => void };
   question: { title: string; message: string; yes: string; no?: string };
   destructive?: boolean;
   /** The dialog's fields. */
@@ -23,7 +24,10 @@ export function AskFirst({ write, question, destructive, children, ...button }: 
         message={question.message}
         confirm={{ label: question.yes, variant: destructive ? "danger" : "primary", write }}
         cancelLabel={question.no}
-        onClose={() => setAsking(false)}
+        onClose={() => {
+          write.reset?.();
+          setAsking(false);
+        }}
       >
         {children}
       </Dialog>

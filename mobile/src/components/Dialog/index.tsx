@@ -6,6 +6,7 @@ import { commonTexts } from "@/i18n/common";
 import type { Write } from "@/lib/forms/useWrite";
 import { Button, type ButtonProps } from "../Button";
 import { FormScrollView } from "../FormScrollView";
+import { TapShield } from "../TapShield";
 import { Text } from "../Text";
 import { WriteButton } from "../WriteButton";
 
@@ -72,6 +73,7 @@ export function Dialog({
           </View>
         </FormScrollView>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -39,7 +39,7 @@ export function PagedList<Item, Row extends { id: string } = Item & { id: string
         ListFooterComponent={
           read.moreError ? (
             <View style={{ marginTop: gap }}>
-              <ErrorState error={read.moreError} onRetry={read.loadMore} />
+              <ErrorState error={read.moreError} onRetry={read.retryMore} />
             </View>
           ) : read.loadingMore ? (
             <LoadingState />

@@ -15,7 +15,7 @@ import { backdrop, colors, radii, sizes, spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
 import { queries } from "@/lib/reads/queries";
 import { useRead, type Read } from "@/lib/reads/useRead";
-import { useIsDemo } from "@/stores/clock";
+import { useIsDemo } from "@/stores/mode";
 import { useOffline } from "@/stores/connection";
 import { FormScrollView } from "../FormScrollView";
 import { ScreenTitle } from "../ScreenTitle";
@@ -29,6 +29,8 @@ interface Props extends TopBarProps {
   subtitle?: string;
   titleAside?: ReactNode;
   step?: 1 | 2 | 3;
+  /** Stands in the steps' place, where it does not scroll away. */
+  pinned?: ReactNode;
   /** What the screen shows: gives the offline banner its age, and pull to refresh. */
   read?: Pick<Read<unknown>, "savedAt" | "error" | "refreshing" | "refresh">;
   /** Stays at the foot, above the keyboard. */
@@ -94,7 +96,7 @@ export function Screen({ scrollRef, children, ...props }: Props) {
           {(offline || isStale || step) && (
             <View style={[styles.column, styles.status]}>
               {(offline || isStale) && <OfflineBanner offline={offline} savedAt={read?.savedAt} />}
-              {step && <Steps current={step} />}
+              {props.pinned ?? (step && <Steps current={step} />)}
             </View>
           )}
           {scroll ? (

@@ -21,6 +21,8 @@ export function Stepper({ label, value, min, max, onChange }: Props) {
       size={20}
       label={name}
       disabled={disabled}
+      // Stepping down to nothing may put another control in this one's place.
+      repeatable={next > 0}
       color={disabled ? colors.muted : colors.white}
       onPress={() => onChange(next)}
       style={{ backgroundColor: disabled ? colors.inactive : colors.blue }}

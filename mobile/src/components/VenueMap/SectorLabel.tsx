@@ -1,12 +1,15 @@
-import type { Point, Sector } from "@repasse/domain";
-import { memo } from "react";
+import {
+  holdsBox,
+  LABEL_LINE_HEIGHT,
+  labelSpot,
+  type Point,
+  type Sector,
+  type SectorLabel,
+} from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
 import { colors, fonts } from "@/constants/theme";
-import { venueMapTexts } from "@/i18n/venue-map";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
-import { holdsBox, labelSpot } from "./geometry";
-import { fitLabel, LINE_HEIGHT, type LabelLine } from "./labels";
 
 interface Placed {
   sector: Sector;
@@ -24,21 +27,11 @@ const centredOn = (spot: Point, scale: number, width: number, height: number) =>
 /** Spare room on both sides, so that a line wider than its estimate is never wrapped. */
 const OVERHANG = 40;
 
-export const SectorLabel = memo(function SectorLabel({
-  sector: { name, polygon },
-  scale,
-  price,
-  isSelected,
-  isOwn,
-}: Placed & { price?: string; isSelected: boolean; isOwn: boolean }) {
-  const details: LabelLine[] = [];
-  if (price) details.push({ kind: "price", text: price });
-  if (isOwn) details.push({ kind: "own", text: venueMapTexts().yourSector });
-  const spot = labelSpot(polygon, 1 / scale);
-  const label = fitLabel(polygon, spot, scale, name, details);
+export function SectorName(props: SectorLabel & { scale: number; isSelected: boolean }) {
+  const { spot, label, scale, isSelected } = props;
   if (!label) return null;
 
-  const plainColor = price ? "ink" : "muted";
+  const plainColor = label.lines.some(({ kind }) => kind === "price") ? "ink" : "muted";
   return (
     <View
       style={[
@@ -52,14 +45,17 @@ export const SectorLabel = memo(function SectorLabel({
           key={index}
           allowFontScaling={false}
           color={isSelected ? "white" : kind === "own" ? "purple" : plainColor}
-          style={[{ fontSize, lineHeight: fontSize * LINE_HEIGHT }, kind !== "name" && styles.bold]}
+          style={[
+            { fontSize, lineHeight: fontSize * LABEL_LINE_HEIGHT },
+            kind !== "name" && styles.bold,
+          ]}
         >
           {text}
         </Text>
       ))}
     </View>
   );
-});
+}
 
 const TICK_SIZES = [24, 18, 12];
 

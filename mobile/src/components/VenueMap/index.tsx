@@ -1,13 +1,21 @@
-import type { Offer, Sector, Venue } from "@repasse/domain";
+import {
+  labelSectors,
+  sectorAt,
+  type LabelLine,
+  type Offer,
+  type Sector,
+  type Venue,
+} from "@repasse/domain";
 import { Image } from "expo-image";
-import { useRef, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import Svg, { Polygon } from "react-native-svg";
 import { colors, pressedLook } from "@/constants/theme";
 import { money } from "@/i18n/format";
 import { venueMapTexts } from "@/i18n/venue-map";
-import { sectorAt } from "./geometry";
-import { SectorLabel, SectorTick } from "./SectorLabel";
+import { shieldTap } from "../TapShield";
+import { SectorKey } from "./SectorKey";
+import { SectorName, SectorTick } from "./SectorLabel";
 
 interface Props {
   venue: Venue;
@@ -28,7 +36,7 @@ const pointsOf = ({ polygon }: Sector) => polygon.map(({ x, y }) => `${x},${y}`)
 
 /** The operator's image, with the sectors drawn over it in the map's own units. */
 export function VenueMap(props: Props) {
-  const { venue, offers = [], selectedSectorId, ownSectorId, onSectorPress, bare } = props;
+  const { venue, offers, selectedSectorId, ownSectorId, onSectorPress, bare } = props;
   const [width, setWidth] = useState(0);
   const [pressedId, setPressedId] = useState<string>();
   // On a busy phone, a tap's start and end arrive with no render between them.
@@ -37,8 +45,22 @@ export function VenueMap(props: Props) {
   const aspectRatio = mapWidth / mapHeight;
   const scale = width / mapWidth;
   const lineWidth = (points: number) => (scale ? points / scale : 0);
-  const prices = new Map(offers.map((offer) => [offer.sectorId, money(offer.lowestPriceCents)]));
+  const prices = useMemo(
+    () => new Map(offers?.map((offer) => [offer.sectorId, money(offer.lowestPriceCents)])),
+    [offers],
+  );
+  const selected = sectors.find(({ id }) => id === selectedSectorId);
   const own = sectors.find(({ id }) => id === ownSectorId);
+
+  const labels = useMemo(() => {
+    if (bare || scale === 0) return [];
+    return labelSectors(sectors, scale, ({ id }) => {
+      const price = prices.get(id);
+      const lines: LabelLine[] = price ? [{ kind: "price", text: price }] : [];
+      if (id === ownSectorId) lines.push({ kind: "own", text: venueMapTexts().yourSector });
+      return lines;
+    });
+  }, [bare, sectors, scale, prices, ownSectorId]);
 
   const fillOf = (id: string) => {
     if (id === selectedSectorId) return colors.blue;
@@ -58,8 +80,10 @@ export function VenueMap(props: Props) {
     onResponderTerminate: () => setPressedId(undefined),
     onResponderRelease(event: GestureResponderEvent) {
       const sectorId = sectorUnder(event);
-      if (sectorId && sectorId === touchedId.current) onSectorPress(sectorId);
       setPressedId(undefined);
+      if (!sectorId || sectorId !== touchedId.current) return;
+      shieldTap(event);
+      onSectorPress(sectorId);
     },
   };
 
@@ -105,22 +129,18 @@ export function VenueMap(props: Props) {
               )}
             </Svg>
           </View>
-          {scale > 0 &&
-            sectors.map((sector) => {
-              const isSelected = sector.id === selectedSectorId;
-              return bare ? (
-                isSelected && <SectorTick key={sector.id} sector={sector} scale={scale} />
-              ) : (
-                <SectorLabel
-                  key={sector.id}
-                  {...{ sector, scale, isSelected }}
-                  price={prices.get(sector.id)}
-                  isOwn={sector === own}
-                />
-              );
-            })}
+          {bare && selected && scale > 0 && <SectorTick sector={selected} scale={scale} />}
+          {labels.map((label) => (
+            <SectorName
+              key={label.sector.id}
+              {...label}
+              scale={scale}
+              isSelected={label.sector === selected}
+            />
+          ))}
         </View>
       </View>
+      <SectorKey {...{ labels, prices }} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
-import { parseStored, withoutStorage } from "@/lib/device/stored";
+import { parseStored, withoutStorage, writeStored } from "@/lib/device/stored";
 
 const PREFIX = "repasse.cache:";
 
@@ -9,14 +9,13 @@ const entrySchema = z.object({
   owner: z.string().nullable(),
   savedAt: z.number(),
   keep: z.boolean(),
+  essential: z.boolean().default(false),
   size: z.number(),
   data: z.unknown(),
 });
 export type Entry = z.infer<typeof entrySchema>;
 
-export function writeEntry(key: string, entry: Entry) {
-  AsyncStorage.setItem(PREFIX + key, JSON.stringify(entry)).catch(withoutStorage);
-}
+export const writeEntry = (key: string, entry: Entry) => writeStored(PREFIX + key, entry);
 
 export function removeEntries(keys: string[]) {
   if (keys.length === 0) return;

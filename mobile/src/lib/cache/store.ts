@@ -3,18 +3,25 @@ import { create } from "zustand";
 import { now } from "@/stores/clock";
 import { isRefusal } from "@/lib/api/failures";
 import { readEntries, removeEntries, removeEntriesExcept, writeEntry, type Entry } from "./disk";
+import { lenient } from "./lenient";
 
 export interface Query<Data> {
   key: string;
-  /** Checks what comes from storage, which an older version of the app may have written. */
+  /** Reads what comes from storage, which another version of the app may have written. */
   schema: ZodType<Data>;
   load(): Promise<Data>;
-  /** Wallet data: evicted only after all browsing data. */
+  /** The user's own data: evicted only after all browsing data. */
   keep?: boolean;
+  /** The Wallet's tickets: never evicted. */
+  essential?: boolean;
 }
 
-// Well inside Android's 6 MB for AsyncStorage and 2 MB a row, and a browser's 5 MB.
-export const MAX_CACHE_CHARACTERS = 1_500_000;
+export type EntryOf<Data> = Entry & { data: Data };
+
+// Inside Android's 6 MB for AsyncStorage, and a browser's 5 MB at two bytes a character.
+export const MAX_CACHE_CHARACTERS = 2_400_000;
+// Android can't read back a row of more than 2 MB.
+const MAX_ENTRY_CHARACTERS = 1_900_000;
 const ENTRY_OVERHEAD = 200;
 
 interface Load {
@@ -25,8 +32,8 @@ interface Load {
 const emptyCache = () => ({
   owner: null as string | null,
   entries: {} as Record<string, Entry>,
-  /** Whether an entry's data has the shape that its query expects. */
-  readable: new WeakMap<Entry, boolean>(),
+  /** Each entry as its query's schema reads it, or null if it can't be read. */
+  readable: new WeakMap<Entry, Entry | null>(),
   /** The one load for each key whose reply still counts. */
   loads: new Map<string, Load>(),
 });
@@ -56,12 +63,21 @@ export function handCacheTo(owner: string) {
   useCache.setState({ owner });
 }
 
-export function entryFor<Data>(query: Query<Data>, { entries, readable } = useCache.getState()) {
+type Place<Data> = Pick<Query<Data>, "key" | "schema">;
+
+export function entryFor<Data>(query: Place<Data>, { entries, readable } = useCache.getState()) {
   const entry = entries[query.key];
   if (!entry) return undefined;
-  if (!readable.has(entry)) readable.set(entry, query.schema.safeParse(entry.data).success);
-  return readable.get(entry) ? (entry as Entry & { data: Data }) : undefined;
+  if (!readable.has(entry)) {
+    const { success, data } = lenient(query.schema).safeParse(entry.data);
+    readable.set(entry, success ? { ...entry, data } : null);
+  }
+  return (readable.get(entry) ?? undefined) as EntryOf<Data> | undefined;
 }
+
+/** The keys that begin with this one, such as every filter of one list. */
+export const keysUnder = (prefix: string, { entries } = useCache.getState()) =>
+  Object.keys(entries).filter((key) => key.startsWith(prefix));
 
 export const peek = <Data>(query: Query<Data>): Data | undefined => entryFor(query)?.data;
 
@@ -73,33 +89,49 @@ function remove(keys: string[]) {
   removeEntries(keys);
 }
 
-/** The keys that don't fit: browsing data before the wallet's, and the oldest first. */
+const worthOf = ({ keep, essential }: Entry) => Number(keep) + Number(essential);
+
+/** The keys that don't fit: browsing data before the user's own, and the oldest first. */
 function overflow(entries: Record<string, Entry>, newest: string): string[] {
   let total = 0;
   return Object.entries(entries)
-    .sort(([, a], [, b]) => Number(b.keep) - Number(a.keep) || b.savedAt - a.savedAt)
-    .filter(([key, { size }]) => (total += size) > MAX_CACHE_CHARACTERS && key !== newest)
+    .sort(([, a], [, b]) => worthOf(b) - worthOf(a) || b.savedAt - a.savedAt)
+    .filter(([, { size }]) => (total += size) > MAX_CACHE_CHARACTERS)
+    .filter(([key, { essential }]) => key !== newest && !essential)
     .map(([key]) => key);
+}
+
+function store(key: string, entry: Entry) {
+  const { entries, readable } = useCache.getState();
+  readable.set(entry, entry);
+  useCache.setState({ entries: { ...entries, [key]: entry } });
+  remove(overflow(useCache.getState().entries, key));
+  if (entry.size <= MAX_ENTRY_CHARACTERS) writeEntry(key, entry);
+}
+
+/** Corrects stored data by what another reply has shown. Its age stays as it was. */
+export function amend<Data>(place: Place<Data>, correct: (data: Data) => Data) {
+  const entry = entryFor(place);
+  if (!entry) return;
+  const data = correct(entry.data);
+  if (JSON.stringify(data) !== JSON.stringify(entry.data)) store(place.key, { ...entry, data });
 }
 
 /** Stores data that is known to be current, in place of any reply still on its way. */
 export function put<Data>(query: Query<Data>, data: Data) {
-  const { owner, entries, readable, loads } = useCache.getState();
+  const { owner, loads } = useCache.getState();
   const previous = entryFor(query);
   const text = JSON.stringify(data);
-  const entry = {
+  loads.delete(query.key);
+  store(query.key, {
     owner,
     savedAt: now().getTime(),
     keep: Boolean(query.keep || previous?.keep),
+    essential: Boolean(query.essential),
     size: text.length + ENTRY_OVERHEAD,
     // An unchanged reply keeps its identity, so that a poll redraws no rows.
     data: previous && JSON.stringify(previous.data) === text ? previous.data : data,
-  };
-  loads.delete(query.key);
-  readable.set(entry, true);
-  useCache.setState({ entries: { ...entries, [query.key]: entry } });
-  remove(overflow(useCache.getState().entries, query.key));
-  if (entry.size <= MAX_CACHE_CHARACTERS) writeEntry(query.key, entry);
+  });
 }
 
 /** Loads the query into the cache. Callers at the same time share one request. */

@@ -1,5 +1,6 @@
-import { noteReply } from "@/stores/clock";
+import { noteServerTime } from "@/stores/clock";
 import { setOffline } from "@/stores/connection";
+import { noteMode } from "@/stores/mode";
 import { currentToken, endSession } from "@/stores/session";
 import { Unreachable, type Api, type ApiHost } from "@/lib/api/api";
 import { isRefusal, SessionEnded } from "@/lib/api/failures";
@@ -12,7 +13,8 @@ export function connect(createApi: CreateApi) {
   server = createApi({
     token: currentToken,
     onReply(reply) {
-      noteReply(reply);
+      noteServerTime(reply.serverTime);
+      noteMode(reply.mode);
       setOffline(false);
     },
   });

@@ -3,25 +3,22 @@ import {
   eventDetailSchema,
   eventSummarySchema,
   faqItemSchema,
-  listingSchema,
+  MAX_PAGE_SIZE,
   orderSchema,
   ownListingSchema,
-  pageOf,
   payoutSettingsSchema,
   supportSchema,
   userSchema,
   type Language,
-  type ListingsQuery,
   type OrdersQuery,
-  type Page,
 } from "@repasse/domain";
-import { z, type ZodType } from "zod";
+import type { ZodType } from "zod";
 import { api } from "@/lib/client";
 import type { Query } from "@/lib/cache/store";
+import { eventListings, listing } from "./listing-queries";
+import { paged } from "./pages";
 
-export interface PagedQuery<Item> extends Query<Page<Item>> {
-  load(cursor?: string): Promise<Page<Item>>;
-}
+export { paged, type PagedQuery } from "./pages";
 
 export const single = <Data>(
   key: unknown[],
@@ -29,15 +26,21 @@ export const single = <Data>(
   load: () => Promise<Data>,
 ): Query<Data> => ({ key: key.join("/"), schema, load });
 
-export const paged = <Item>(
-  key: unknown[],
-  item: ZodType<Item>,
-  load: (cursor?: string) => Promise<Page<Item>>,
-): PagedQuery<Item> => ({ key: key.join("/"), schema: z.lazy(() => pageOf(item)), load });
-
 export const kept = <Kept>(query: Kept) => ({ ...query, keep: true });
 
-/** Everything that screens read. */
+/** How many orders of each group the Wallet always loads, so that they are there offline. */
+const WALLET_LENGTHS: Partial<Record<string, number>> = { upcoming: Infinity, past: 200 };
+
+function orders(filter: OrdersQuery = {}) {
+  const { role = "buyer", group, ...others } = filter;
+  const key = ["orders", role, group, ...Object.values(others).filter(Boolean)];
+  const atLeast = role === "buyer" && group ? WALLET_LENGTHS[group] : undefined;
+  const limit = atLeast && MAX_PAGE_SIZE;
+  const loadPage = (cursor?: string) => api.listOrders({ limit, ...filter, cursor });
+  return { ...kept(paged(key, orderSchema, loadPage, atLeast)), essential: atLeast !== undefined };
+}
+
+/** What the screens read. */
 export const queries = {
   me: () => kept(single(["me"], userSchema, api.getMe)),
   deletion: () => single(["deletion"], deletionPreviewSchema, api.previewDeletion),
@@ -51,21 +54,11 @@ export const queries = {
       api.listEvents({ q: q || undefined, cursor }),
     ),
   event: (id: string) => single(["event", id], eventDetailSchema, () => api.getEvent(id)),
-  eventListings: (id: string, filter: ListingsQuery = {}) =>
-    paged(
-      ["event-listings", id, filter.dateId, filter.sectorId, filter.ticketType],
-      listingSchema,
-      (cursor) => api.listEventListings(id, { ...filter, cursor }),
-    ),
-  listing: (id: string) => single(["listing", id], listingSchema, () => api.getListing(id)),
+  eventListings,
+  listing,
 
   ownListings: () =>
     paged(["own-listings"], ownListingSchema, (cursor) => api.listOwnListings({ cursor })),
-  orders: (filter: OrdersQuery = {}) =>
-    kept(
-      paged(["orders", filter.role ?? "buyer", filter.group], orderSchema, (cursor) =>
-        api.listOrders({ ...filter, cursor }),
-      ),
-    ),
+  orders,
   order: (id: string) => kept(single(["order", id], orderSchema, () => api.getOrder(id))),
 };

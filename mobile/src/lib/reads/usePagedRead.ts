@@ -1,8 +1,8 @@
-import type { Page } from "@repasse/domain";
+import { MAX_PAGE_SIZE, type Page } from "@repasse/domain";
 import { useRef, useState } from "react";
-import type { PagedQuery } from "./queries";
 import { fetchQuery, peek, useCache } from "@/lib/cache/store";
-import { useRead, type Read, type ReadOptions } from "./useRead";
+import type { PagedQuery, Row } from "./pages";
+import { useCached, useRead, type Read, type ReadOptions } from "./useRead";
 
 export interface PagedRead<Item> extends Read<Page<Item>> {
   items: Item[];
@@ -10,66 +10,60 @@ export interface PagedRead<Item> extends Read<Page<Item>> {
   loadingMore: boolean;
   /** Why the next page did not come. */
   moreError: Error | null;
+  /** Safe to call at any rate: each page is asked for once, whether it comes or fails. */
   loadMore(): Promise<void>;
+  /** Asks again for a page that failed. */
+  retryMore(): Promise<void>;
 }
 
 const NO_ITEMS: never[] = [];
 
-/** Loads pages after `start` until the list has `length` items, or ends. */
-async function extend<Item extends { id: string }>(
-  query: PagedQuery<Item>,
-  start: Page<Item>,
-  length: number,
-): Promise<Page<Item>> {
-  if (start.nextCursor === null || start.items.length >= length) return start;
-  const { items, nextCursor } = await query.load(start.nextCursor);
-  // A row that moved between two requests comes twice.
-  const known = new Set(start.items.map(({ id }) => id));
-  const added = items.filter(({ id }) => !known.has(id));
-  return extend(query, { items: [...start.items, ...added], nextCursor }, length);
-}
-
 /** `useRead` for a list. A refetch reads as far as the user has scrolled, so no row jumps. */
-export function usePagedRead<Item extends { id: string }>(
+export function usePagedRead<Item extends Row>(
   query: PagedQuery<Item> | null,
-  options?: ReadOptions,
+  { pollMs, ...options }: ReadOptions = {},
 ): PagedRead<Item> {
   const reached = useRef<Record<string, number>>({});
-  const [more, setMore] = useState<{ key: string; error?: Error }>();
-  const read = useRead(
-    query && {
-      ...query,
-      load: async () => extend(query, await query.load(), reached.current[query.key] ?? 0),
-    },
-    options,
-  );
+  const list = useCached(query)?.data;
+  // A longer list takes more requests, so it is polled that much less often.
+  const pages = Math.ceil((list?.items.length || 1) / MAX_PAGE_SIZE);
+  const read = useRead(query && { ...query, load: () => query.load(reached.current[query.key]) }, {
+    ...options,
+    pollMs: pollMs && pollMs * pages,
+  });
 
-  async function loadMore() {
-    if (!query || !read.data?.nextCursor) return;
-    const { key } = query;
-    const length = read.data.items.length + 1;
-    reached.current[key] = length;
-    setMore({ key });
+  const nextPage = list?.nextCursor ? `${query?.key} ${list.nextCursor}` : undefined;
+  const requestedPage = useRef<string>(undefined);
+  const [request, setRequest] = useState<{ page: string; error?: Error }>();
+
+  async function retryMore() {
+    if (!query || !list || !nextPage) return;
+    const length = list.items.length + 1;
+    reached.current[query.key] = length;
+    requestedPage.current = nextPage;
+    setRequest({ page: nextPage });
     try {
-      await useCache.getState().loads.get(key)?.done;
+      await useCache.getState().loads.get(query.key)?.done;
       const start = peek(query);
       if (start && start.items.length < length) {
-        await fetchQuery({ ...query, load: () => extend(query, start, length) });
+        await fetchQuery({ ...query, load: () => query.extend(start) });
       }
-      setMore(undefined);
+      if (requestedPage.current !== nextPage) return;
+      requestedPage.current = undefined;
+      setRequest(undefined);
     } catch (error) {
-      setMore({ key, error: error as Error });
+      if (requestedPage.current === nextPage) setRequest({ page: nextPage, error: error as Error });
     }
   }
 
-  const hasMore = Boolean(read.data?.nextCursor);
-  const pending = hasMore && more?.key === query?.key ? more : undefined;
+  const pending = request?.page === nextPage ? request : undefined;
   return {
     ...read,
-    items: read.data?.items ?? NO_ITEMS,
-    hasMore,
+    items: list?.items ?? NO_ITEMS,
+    hasMore: nextPage !== undefined,
     loadingMore: pending !== undefined && !pending.error,
     moreError: pending?.error ?? null,
-    loadMore,
+    loadMore: async () => (requestedPage.current === nextPage ? undefined : retryMore()),
+    retryMore,
   };
 }

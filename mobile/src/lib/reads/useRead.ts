@@ -1,7 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
+import { Refusal, SECOND } from "@repasse/domain";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import type { ZodType } from "zod";
+import { useShallow } from "zustand/react/shallow";
 import { isOffline, useInForeground } from "@/stores/connection";
-import { entryFor, fetchQuery, useCache, type Query } from "@/lib/cache/store";
+import { entryFor, fetchQuery, keysUnder, useCache, type Query } from "@/lib/cache/store";
 
 export interface Read<Data> {
   data: Data | undefined;
@@ -19,23 +22,44 @@ export interface Read<Data> {
 
 export interface ReadOptions {
   pollMs?: number;
+  /** Fetches again whenever this changes, to keep in step with another read on the screen. */
+  along?: string;
+}
+
+const FIRST_RETRY = 2 * SECOND;
+const LONGEST_RETRY = 30 * SECOND;
+
+/** When to ask again after a refusal that may pass. With no reply at all, reconnecting asks. */
+function retryPause(error: Error | null, failures: number) {
+  if (!(error instanceof Refusal) || (error.status < 500 && error.status !== 429)) return undefined;
+  const backedOff = Math.min(FIRST_RETRY * 2 ** (failures - 1), LONGEST_RETRY);
+  return Math.max(backedOff, (error.details.retryAfterSeconds ?? 0) * SECOND);
 }
 
 /** The cache's data for a query, with no fetching. */
 export const useCached = <Data>(query: Query<Data> | null) =>
   useCache((cache) => (query ? entryFor(query, cache) : undefined));
 
+/** Every stored entry whose key begins with this prefix, with no fetching. */
+export const useCachedUnder = <Data>(prefix: string, schema: ZodType<Data>) =>
+  useCache(
+    useShallow((cache) =>
+      keysUnder(prefix, cache).flatMap((key) => entryFor({ key, schema }, cache) ?? []),
+    ),
+  );
+
 /**
  * Draws from the cache at once, and fetches whenever the screen comes to the front, the
  * connection returns or something is saved. A null query reads nothing.
  */
-export function useRead<Data>(query: Query<Data> | null, { pollMs }: ReadOptions = {}): Read<Data> {
+export function useRead<Data>(query: Query<Data> | null, options: ReadOptions = {}): Read<Data> {
+  const { pollMs, along } = options;
   const key = query?.key;
   const entry = useCached(query);
   const revision = useCache((cache) => cache.revision);
   const isFocused = useIsFocused();
   const isWatched = useInForeground() && isFocused;
-  const [outcome, setOutcome] = useState<{ key: string; error: Error | null }>();
+  const [outcome, setOutcome] = useState<{ key: string; error: Error | null; failures: number }>();
   const [refreshing, setRefreshing] = useState(false);
   const current = outcome?.key === key ? outcome : undefined;
 
@@ -48,19 +72,27 @@ export function useRead<Data>(query: Query<Data> | null, { pollMs }: ReadOptions
       () => null,
       (failure: Error) => failure,
     );
-    if (turn === fetches.current) setOutcome({ key: query.key, error });
+    if (turn !== fetches.current) return;
+    setOutcome((last) => {
+      const earlier = last?.key === query.key ? last.failures : 0;
+      return { key: query.key, error, failures: error ? earlier + 1 : 0 };
+    });
   }
   const fetchInEffect = useEffectEvent(fetchNow);
 
   useEffect(() => {
-    if (key === undefined || !isWatched) return;
-    void fetchInEffect();
-    if (!pollMs) return;
-    const timer = setInterval(() => isOffline() || void fetchInEffect(), pollMs);
-    return () => clearInterval(timer);
-  }, [key, isWatched, revision, pollMs]);
+    if (key !== undefined && isWatched) void fetchInEffect();
+  }, [key, isWatched, revision, along]);
 
   const error = current?.error ?? null;
+  const pause = current && (retryPause(error, current.failures) ?? pollMs);
+  // Counted from each reply, so that a slow or failing server is asked less often.
+  useEffect(() => {
+    if (!pause || !isWatched) return;
+    const timer = setInterval(() => isOffline() || void fetchInEffect(), pause);
+    return () => clearInterval(timer);
+  }, [current, pause, isWatched]);
+
   return {
     data: entry?.data,
     error,

@@ -1,5 +1,5 @@
-import type { Point, Sector } from "@repasse/domain";
 import polylabel from "polylabel";
+import type { Point, Sector } from "../schemas/catalogue";
 
 const edgesOf = (polygon: Point[]) =>
   polygon.map((from, index) => ({ from, to: polygon[index + 1] ?? polygon[0] ?? from }));

@@ -1,0 +1,22 @@
+import type { Mode } from "@repasse/domain";
+import { z } from "zod";
+import { create } from "zustand";
+import { readStored, writeStored } from "@/lib/device/stored";
+
+const STORAGE_KEY = "repasse.demo";
+
+const useMode = create<{ isDemo?: boolean }>(() => ({}));
+
+/** Whether the server's money is unreal. Undefined until it has first answered. */
+export const useIsDemo = () => useMode((mode) => mode.isDemo);
+
+export async function restoreMode() {
+  useMode.setState({ isDemo: await readStored(STORAGE_KEY, z.boolean()) });
+}
+
+export function noteMode(mode: Mode) {
+  const isDemo = mode === "demo";
+  if (isDemo === useMode.getState().isDemo) return;
+  useMode.setState({ isDemo });
+  writeStored(STORAGE_KEY, isDemo);
+}
