@@ -26,6 +26,7 @@ export * from "./schemas/accounts";
 export * from "./schemas/catalogue";
 export * from "./schemas/envelopes";
 export * from "./schemas/fields";
+export * from "./schemas/legal";
 export * from "./schemas/listings";
 export * from "./schemas/notices";
 export * from "./schemas/orders";

@@ -1,3 +1,22 @@
+CREATE TABLE "company" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"name" text NOT NULL,
+	"tax_id" text NOT NULL,
+	"address" text NOT NULL,
+	"email" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "legal_pages" (
+	"id" text NOT NULL,
+	"language" text NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "legal_pages_id_language_pk" PRIMARY KEY("id","language")
+);
+--> statement-breakpoint
+CREATE TABLE "starter_content" (
+	"id" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "alerts" (
 	"user_id" uuid NOT NULL,
 	"event_id" text NOT NULL,
@@ -106,6 +125,13 @@ DROP INDEX "transfers_one_per_payment";--> statement-breakpoint
 DROP INDEX "transfers_unfinished";--> statement-breakpoint
 ALTER TABLE "flags" DROP CONSTRAINT "flags_order_id_kind_pk";--> statement-breakpoint
 ALTER TABLE "flags" ALTER COLUMN "order_id" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "pix_key_held_until" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "password_reset_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "language" text DEFAULT 'pt-BR' NOT NULL;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "email_confirmed_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "email_refused_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "suspended_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "trusted_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "flags" ADD COLUMN "user_id" uuid;--> statement-breakpoint
 ALTER TABLE "flags" ADD COLUMN "event_id" text;--> statement-breakpoint
 ALTER TABLE "flags" ADD COLUMN "pix_id" text;--> statement-breakpoint

@@ -39,6 +39,10 @@ export const fields = {
     "Use até 30 letras, números, pontos ou sublinhados, ou o link do perfil.",
   ],
   password_length: ["Use 8 to 128 characters.", "Use de 8 a 128 caracteres."],
+  password_common: [
+    "That password is one of the commonest. Choose one that is harder to guess.",
+    "Essa senha é uma das mais comuns. Escolha uma mais difícil de adivinhar.",
+  ],
   password_wrong: ["That isn't your current password.", "Essa não é a sua senha atual."],
   reset_code_wrong: ["That code is wrong or has expired.", "Esse código está errado ou expirou."],
   cpf_invalid: [

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { PIX_KEY_RULES, PIX_KEY_TYPES } from "../input/pix-key";
 import { cleanCode } from "../input/text";
+import { LANGUAGES } from "../language";
 import { BLOCKER_CODES } from "../rules/deletion";
 import { ROLES } from "../rules/orders";
 import { TRANSFER_WAITS } from "../rules/transfers";
@@ -18,31 +19,51 @@ import {
   typedText,
 } from "./fields";
 
-export const payoutSettingsSchema = z.object({
+const savedKeySchema = z.object({
   pixKeyType: z.enum(PIX_KEY_TYPES).nullable(),
   pixKey: z.string().nullable(),
+  /** A key saved soon after a password reset gets no money before this time. */
+  pixKeyHeldUntil: timestamp.nullable(),
+});
+
+export const payoutSettingsSchema = savedKeySchema.extend({
+  /** The most that is paid while buyers can still claim. Null for a trusted seller. */
+  earlyLimitCents: cents.nullable(),
+  earlyPaidCents: cents.default(0),
+  /** The bank has refused an unfinished payout or refund to this key at least once. */
+  hasRefusedTransfer: z.boolean(),
 });
 export type PayoutSettings = z.infer<typeof payoutSettingsSchema>;
 
-export const userSchema = payoutSettingsSchema.extend({
+const waitingOrderSchema = z.object({
+  orderId: z.string(),
+  eventName: z.string(),
+  timeZone: z.string(),
+});
+
+export const userSchema = savedKeySchema.extend({
   id: z.string(),
   name: z.string(),
   email: z.string(),
   phone: z.string(),
   instagram: z.string().nullable(),
+  language: z.enum(LANGUAGES).default("pt-BR"),
+  emailConfirmed: z.boolean(),
+  /** The mail server has refused the address for good. */
+  emailRefused: z.boolean(),
+  /** False where the operator runs no mail server. */
+  mailEnabled: z.boolean(),
+  suspended: z.boolean(),
+  trusted: z.boolean(),
+  unreadNotices: z.int().default(0),
   createdAt: timestamp,
   deletedAt: timestamp.nullable(),
   salesToSend: z.int(),
+  /** The paid sale that must be sent first. */
+  nextToSend: waitingOrderSchema.extend({ qty: z.int(), deliverBy: timestamp }).nullable(),
   ordersToConfirm: z.int(),
   /** The delivered purchase whose time to report ends first. */
-  nextToConfirm: z
-    .object({
-      orderId: z.string(),
-      eventName: z.string(),
-      timeZone: z.string(),
-      reportBy: timestamp,
-    })
-    .nullable(),
+  nextToConfirm: waitingOrderSchema.extend({ reportBy: timestamp }).nullable(),
   /** A payout or refund to the user's Pix key has used up its tries. */
   hasFailedTransfer: z.boolean(),
 });
@@ -51,12 +72,16 @@ export type User = z.infer<typeof userSchema>;
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
+const nameField = requiredLine(100);
+const languageField = z.enum(LANGUAGES, problem("unknown_choice"));
+
 export const signUpSchema = z.object({
-  name: requiredLine(100),
+  name: nameField,
   email: emailField,
   password: newPasswordField,
   phone: phoneField,
   instagram: instagramField.optional(),
+  language: languageField.optional(),
 });
 export type SignUpInput = z.input<typeof signUpSchema>;
 
@@ -75,6 +100,8 @@ export const passwordResetSchema = z.object({
 export type PasswordResetInput = z.input<typeof passwordResetSchema>;
 
 export const profileEditSchema = z.object({
+  name: nameField.optional(),
+  language: languageField.optional(),
   email: emailField.optional(),
   phone: phoneField.optional(),
   instagram: instagramField.optional(),

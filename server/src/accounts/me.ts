@@ -1,9 +1,10 @@
 import { Refusal, reportDeadline, type User } from "@repasse/domain";
 import { sql } from "drizzle-orm";
+import type { Context } from "../context";
 import { query, type Db } from "../db/database";
 import { iso } from "../db/fragments";
 
-type Row = Omit<User, "nextToConfirm"> & {
+type Row = Omit<User, "nextToConfirm" | "mailEnabled"> & {
   nextToConfirm: {
     orderId: string;
     eventName: string;
@@ -12,12 +13,18 @@ type Row = Omit<User, "nextToConfirm"> & {
   } | null;
 };
 
-export async function readMe(db: Db, userId: string): Promise<User> {
+export async function readMe(context: Context, db: Db, userId: string): Promise<User> {
   const [row] = await query<Row>(
     db,
     sql`
       select u.id, u.name, u.email, u.phone, u.instagram,
         u.pix_key_type as "pixKeyType", u.pix_key as "pixKey",
+        case when u.pix_key_held_until > ${context.clock.now()}
+          then ${iso("u.pix_key_held_until")} end as "pixKeyHeldUntil",
+        u.language, u.email_confirmed_at is not null as "emailConfirmed",
+        u.email_refused_at is not null as "emailRefused",
+        u.suspended_at is not null as suspended, u.trusted_at is not null as trusted,
+        0 as "unreadNotices", null as "nextToSend",
         ${iso("u.created_at")} as "createdAt", null as "deletedAt",
         (select count(*)::int from orders where seller_id = u.id and status = 'paid')
           as "salesToSend",
@@ -35,10 +42,12 @@ export async function readMe(db: Db, userId: string): Promise<User> {
       from users u where u.id = ${userId} and u.deleted_at is null`,
   );
   if (!row) throw new Refusal("unauthorized");
-  if (!row.nextToConfirm) return { ...row, nextToConfirm: null };
+  const mailEnabled = context.settings.MAIL_URL !== "none";
+  if (!row.nextToConfirm) return { ...row, mailEnabled, nextToConfirm: null };
   const { deliveredAt, ...next } = row.nextToConfirm;
   return {
     ...row,
+    mailEnabled,
     nextToConfirm: { ...next, reportBy: reportDeadline(deliveredAt).toISOString() },
   };
 }

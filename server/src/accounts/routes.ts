@@ -14,7 +14,7 @@ import { noContent, replies, type Routes } from "../http/routes";
 import { deleteAccount, previewDeletion } from "./deletion";
 import { readMe } from "./me";
 import { resetPassword } from "./password-reset";
-import { editProfile, savePayoutSettings } from "./profile";
+import { editProfile, readPayoutSettings, savePayoutSettings } from "./profile";
 import { endSession } from "../sign-in/sessions";
 import { signIn, signUp } from "./sign-in";
 import { countTry } from "../sign-in/throttle";
@@ -51,7 +51,7 @@ export const accountRoutes: Routes = async (app, { context }) => {
   });
 
   app.get("/me", { schema: { response: replies(userSchema) } }, ({ session }) =>
-    readMe(db, session.userId),
+    readMe(context, db, session.userId),
   );
 
   app.patch(
@@ -72,10 +72,7 @@ export const accountRoutes: Routes = async (app, { context }) => {
   app.get(
     "/payout-settings",
     { schema: { response: replies(payoutSettingsSchema) } },
-    async ({ session }) => {
-      const { pixKeyType, pixKey } = await readMe(db, session.userId);
-      return { pixKeyType, pixKey };
-    },
+    ({ session }) => readPayoutSettings(context, session.userId),
   );
 
   app.put(

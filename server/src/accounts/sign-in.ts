@@ -12,28 +12,33 @@ import type { Context } from "../context";
 import type { Db, Tx } from "../db/database";
 import { users } from "../db/schema";
 import { readMe } from "./me";
-import { hashPassword, passwordMatches } from "../sign-in/passwords";
+import { hashNewPassword, passwordMatches } from "../sign-in/passwords";
 import { startSession } from "../sign-in/sessions";
 import { countTry, forgiveTries, type Guesser } from "../sign-in/throttle";
 
-export async function admit(tx: Tx, userId: string, now: Date): Promise<Session> {
-  return { token: await startSession(tx, userId, now), user: await readMe(tx, userId) };
+export async function openSession(context: Context, tx: Tx, userId: string): Promise<Session> {
+  const token = await startSession(tx, userId, context.clock.now());
+  return { token, user: await readMe(context, tx, userId) };
 }
 
+/** The former name of `openSession`. */
+export const admit = (tx: Tx, userId: string, now: Date) =>
+  openSession({ clock: { now: () => now }, settings: {} } as Context, tx, userId);
+
 export async function signUp(
-  { database, clock }: Context,
+  context: Context,
   { password, ...profile }: z.output<typeof signUpSchema>,
 ): Promise<Session> {
-  const passwordHash = await hashPassword(password);
-  const now = clock.now();
-  return database.transaction(async (tx) => {
+  const passwordHash = await hashNewPassword(password);
+  const now = context.clock.now();
+  return context.database.transaction(async (tx) => {
     const [user] = await tx
       .insert(users)
       .values({ ...profile, id: newId(), passwordHash, createdAt: now })
       .onConflictDoNothing({ target: users.email })
       .returning({ id: users.id });
     if (!user) throw invalid({ email: "email_taken" });
-    return admit(tx, user.id, now);
+    return openSession(context, tx, user.id);
   });
 }
 
@@ -42,7 +47,7 @@ export async function signIn(
   { email, password }: z.output<typeof signInSchema>,
   address: string,
 ): Promise<Session> {
-  const { database, clock } = context;
+  const { database } = context;
   const guesser: Guesser = { kind: "sign_in", subject: email, address };
   await countTry(context, { kind: "sign_in_from_address", address });
   await countTry(context, guesser);
@@ -57,6 +62,6 @@ export async function signIn(
     const [user] = await byEmail(tx).for("share");
     if (!user || user.hash !== checked?.hash) throw new Refusal("wrong_credentials");
     await forgiveTries(tx, guesser);
-    return admit(tx, user.id, clock.now());
+    return openSession(context, tx, user.id);
   });
 }

@@ -1,4 +1,5 @@
 import type { Subject } from "../subject";
 import { appLinkRoutes } from "./app-links";
+import { contentRoutes } from "./routes";
 
-export const pagesSubject: Subject = { pages: [appLinkRoutes] };
+export const pagesSubject: Subject = { open: [contentRoutes], pages: [appLinkRoutes] };

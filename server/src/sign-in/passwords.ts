@@ -19,6 +19,9 @@ function inTurn<Result>(work: () => Promise<Result>) {
 /** The library's defaults are OWASP's: argon2id, 19 MiB, two passes. */
 export const hashPassword = (password: string) => inTurn(() => hash(password));
 
+/** For a password that someone is choosing. */
+export const hashNewPassword = hashPassword;
+
 const decoyHash = hash(newSecret());
 
 /** With no hash to check, it takes as long and fails, so that timing reveals no account. */

@@ -1,4 +1,4 @@
-import { MINUTE, Refusal, SECOND, shift } from "@repasse/domain";
+import { HOUR, MINUTE, Refusal, SECOND, shift } from "@repasse/domain";
 import { and, eq, inArray, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { only, type Db } from "../db/database";
@@ -6,19 +6,26 @@ import { throttles } from "../db/schema";
 import { perAddress } from "../http/guards";
 import { sha256 } from "../base/secrets";
 
-const WINDOW = 15 * MINUTE;
+const QUARTER_HOUR = 15 * MINUTE;
 
-const TRIES_PER_WINDOW = {
-  sign_in: 10,
-  reset_code: 5,
-  current_password: 10,
-  sign_up: 30,
-  sign_in_from_address: 200,
+// The limits on an address alone leave room for 300 fans behind one carrier, typos included.
+const LIMITS = {
+  sign_in: { tries: 10, window: QUARTER_HOUR },
+  reset_code: { tries: 5, window: QUARTER_HOUR },
+  current_password: { tries: 10, window: QUARTER_HOUR },
+  email_change: { tries: 5, window: HOUR },
+  export: { tries: 10, window: HOUR },
+  forgot: { tries: 5, window: HOUR },
+  operator_sign_in: { tries: 10, window: QUARTER_HOUR },
+  operator_code: { tries: 10, window: QUARTER_HOUR },
+  sign_up: { tries: 600, window: QUARTER_HOUR },
+  sign_in_from_address: { tries: 900, window: QUARTER_HOUR },
+  forgot_from_address: { tries: 100, window: QUARTER_HOUR },
 };
 
 /** Whose tries are counted: an e-mail or user id, an address, or the two together. */
 export interface Guesser {
-  kind: keyof typeof TRIES_PER_WINDOW;
+  kind: keyof typeof LIMITS;
   subject?: string;
   address?: string;
 }
@@ -32,11 +39,12 @@ const keyOf = ({ kind, subject = "", address = "" }: Guesser) => ({
 /** Counts a try before it is judged, so that guesses sent at the same moment all count. */
 export async function countTry({ database, clock, settings }: Context, guesser: Guesser) {
   const now = clock.now();
+  const { tries: allowed, window } = LIMITS[guesser.kind];
   const isOver = sql`${throttles.expiresAt} <= ${now}`;
   const { tries, expiresAt } = only(
     await database.db
       .insert(throttles)
-      .values({ ...keyOf(guesser), tries: 1, expiresAt: shift(now, WINDOW) })
+      .values({ ...keyOf(guesser), tries: 1, expiresAt: shift(now, window) })
       .onConflictDoUpdate({
         target: [throttles.subjectHash, throttles.kind, throttles.addressHash],
         set: {
@@ -46,7 +54,6 @@ export async function countTry({ database, clock, settings }: Context, guesser: 
       })
       .returning(),
   );
-  const allowed = TRIES_PER_WINDOW[guesser.kind];
   if (tries > (guesser.subject ? allowed : perAddress(allowed, settings))) {
     const retryAfterSeconds = Math.ceil((expiresAt.getTime() - now.getTime()) / SECOND);
     throw new Refusal("too_many_requests", { retryAfterSeconds });

@@ -6,7 +6,7 @@ export type Sections = {
   Home: undefined;
   Wallet: undefined;
   MyListings: undefined;
-  Sales: undefined;
+  Sales: { listingId?: string; group?: string } | undefined;
   Account: undefined;
 };
 
@@ -21,14 +21,24 @@ export type Farewell = {
   claimReference: string;
 };
 
+type Place = { dateId?: string; sectorId?: string; ticketType?: string };
+
 /** The screens that stack over the drawer. */
 export type StackRoutes = {
   Main: NavigatorScreenParams<Sections> | undefined;
-  Event: { eventId: string; listingId?: string; dateId?: string; sectorId?: string };
-  Checkout: { eventId: string; listingId: string; qty: number; unitPriceCents: number };
+  Event: Place & { eventId: string; listingId?: string; minQty?: number };
+  Checkout: {
+    eventId: string;
+    listingId: string;
+    qty: number;
+    unitPriceCents: number;
+    delivery?: "within_24h" | "before_show";
+  };
   Payment: { orderId: string };
   Order: { orderId: string };
-  ListingEditor: { listingId?: string; eventId?: string } | undefined;
+  ListingEditor:
+    | (Place & { listingId?: string; eventId?: string; quantity?: number; priceCents?: number })
+    | undefined;
   Sale: { orderId: string };
   PayoutSettings: undefined;
   SignIn: undefined;
@@ -36,7 +46,13 @@ export type StackRoutes = {
   ResetPassword: Resuming;
   DeleteAccount: undefined;
   AccountDeleted: Farewell;
-  Help: undefined;
+  Help: { orderId?: string } | undefined;
+  Notices: undefined;
+  Alerts: undefined;
+  Terms: undefined;
+  Privacy: undefined;
+  ForgotPassword: Resuming;
+  ConfirmEmail: { code?: string } | undefined;
 };
 
 export type ScreenName = keyof Sections | Exclude<keyof StackRoutes, "Main">;
@@ -54,8 +70,8 @@ declare global {
 export const rootNavigation = createNavigationContainerRef<StackRoutes>();
 
 /** Closes whatever is stacked over the drawer, and shows one of its screens. */
-export const openSection = (screen: keyof Sections) =>
-  rootNavigation.navigate("Main", { screen }, { pop: true });
+export const openSection = <Name extends keyof Sections>(screen: Name, params?: Sections[Name]) =>
+  rootNavigation.navigate("Main", { screen, params } as StackRoutes["Main"], { pop: true });
 
 /** Drops every screen with all that it holds, and shows Home, or the farewell on top of Home. */
 export function startOver(farewell?: Farewell) {

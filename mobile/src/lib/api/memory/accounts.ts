@@ -3,7 +3,6 @@ import {
   needsCurrentPassword,
   passwordResetSchema,
   payoutSettingsEditSchema,
-  payoutSettingsSchema,
   profileEditSchema,
   Refusal,
   reportDeadline,
@@ -17,7 +16,10 @@ import { restartTransfers } from "./lifecycle";
 import { parse, type Records } from "./records";
 import type { UserRecord } from "./users";
 
-function profileOf(records: Records, { password, resetCode, ...user }: UserRecord): User {
+function profileOf(
+  records: Records,
+  { password, resetCode, confirmationCode, passwordResetAt, ...user }: UserRecord,
+): User {
   const sales = records.orders.filter(({ sellerId }) => sellerId === user.id);
   const purchases = records.orders.filter(({ buyerId }) => buyerId === user.id);
   const toConfirm = purchases
@@ -31,6 +33,8 @@ function profileOf(records: Records, { password, resetCode, ...user }: UserRecor
   return {
     ...user,
     salesToSend: sales.filter(({ status }) => status === "paid").length,
+    nextToSend: null,
+    unreadNotices: 0,
     ordersToConfirm: toConfirm.length,
     nextToConfirm: toConfirm[0] ?? null,
     hasFailedTransfer:
@@ -38,6 +42,15 @@ function profileOf(records: Records, { password, resetCode, ...user }: UserRecor
       purchases.some(({ refundStatus }) => refundStatus === "failed"),
   };
 }
+
+const payoutSettingsOf = ({ pixKeyType, pixKey, pixKeyHeldUntil }: UserRecord) => ({
+  pixKeyType,
+  pixKey,
+  pixKeyHeldUntil,
+  earlyLimitCents: 200_000,
+  earlyPaidCents: 0,
+  hasRefusedTransfer: false,
+});
 
 function checkPassword(user: UserRecord, given: string | undefined) {
   if (given === user.password) return;
@@ -61,7 +74,7 @@ export function accountCalls(records: Records, caller: Caller) {
 
   return {
     signUp(input) {
-      const { instagram = null, ...details } = parse(signUpSchema, input);
+      const { instagram = null, language = "pt-BR", ...details } = parse(signUpSchema, input);
       if (userWith(details.email)) throw invalid({ email: "email_taken" });
       const user: UserRecord = {
         ...details,
@@ -69,6 +82,13 @@ export function accountCalls(records: Records, caller: Caller) {
         id: records.newId(),
         pixKeyType: null,
         pixKey: null,
+        pixKeyHeldUntil: null,
+        language,
+        emailConfirmed: false,
+        emailRefused: false,
+        mailEnabled: true,
+        suspended: false,
+        trusted: false,
         createdAt: records.now().toISOString(),
         deletedAt: null,
       };
@@ -118,7 +138,7 @@ export function accountCalls(records: Records, caller: Caller) {
       endSessions(user);
     },
 
-    getPayoutSettings: () => payoutSettingsSchema.parse(caller.user()),
+    getPayoutSettings: () => payoutSettingsOf(caller.user()),
 
     savePayoutSettings(input) {
       const user = caller.user();
@@ -126,7 +146,7 @@ export function accountCalls(records: Records, caller: Caller) {
       checkPassword(user, currentPassword);
       Object.assign(user, settings);
       restartTransfers(records, user.id);
-      return settings;
+      return payoutSettingsOf(user);
     },
   } satisfies Partial<Calls>;
 }

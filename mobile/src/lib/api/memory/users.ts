@@ -1,6 +1,17 @@
 import type { User } from "@repasse/domain";
 
-export type UserRecord = Omit<
-  User,
-  "salesToSend" | "ordersToConfirm" | "nextToConfirm" | "hasFailedTransfer"
-> & { password: string; resetCode?: string };
+/** The fields of a user that are worked out at each read. */
+type Derived =
+  | "salesToSend"
+  | "nextToSend"
+  | "ordersToConfirm"
+  | "nextToConfirm"
+  | "hasFailedTransfer"
+  | "unreadNotices";
+
+export type UserRecord = Omit<User, Derived> & {
+  password: string;
+  resetCode?: string;
+  confirmationCode?: string;
+  passwordResetAt?: Date;
+};
