@@ -30,3 +30,4 @@ export * from "./schemas/legal";
 export * from "./schemas/listings";
 export * from "./schemas/notices";
 export * from "./schemas/orders";
+export * from "./schemas/transfers";

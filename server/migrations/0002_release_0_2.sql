@@ -17,6 +17,52 @@ CREATE TABLE "starter_content" (
 	"id" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "daily_totals" (
+	"day" date NOT NULL,
+	"writer" integer NOT NULL,
+	"payments" integer NOT NULL,
+	"refunds" integer NOT NULL,
+	"payouts" integer NOT NULL,
+	"received_cents" bigint DEFAULT 0 NOT NULL,
+	"refunded_cents" bigint DEFAULT 0 NOT NULL,
+	"paid_out_cents" bigint DEFAULT 0 NOT NULL,
+	"fee_cents" bigint DEFAULT 0 NOT NULL,
+	"open_orders_cents" bigint DEFAULT 0 NOT NULL,
+	"unsent_payouts_cents" bigint DEFAULT 0 NOT NULL,
+	"unsent_refunds_cents" bigint DEFAULT 0 NOT NULL,
+	"loss_cents" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "daily_totals_day_writer_pk" PRIMARY KEY("day","writer")
+);
+--> statement-breakpoint
+CREATE TABLE "last_audit" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"at" timestamp (3) with time zone,
+	"problems" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "movements" (
+	"payment_id" text NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "movements_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"end_to_end_id" text,
+	"received_cents" bigint DEFAULT 0 NOT NULL,
+	"refunded_cents" bigint DEFAULT 0 NOT NULL,
+	"paid_out_cents" bigint DEFAULT 0 NOT NULL,
+	"fee_cents" bigint DEFAULT 0 NOT NULL,
+	"open_orders_cents" bigint DEFAULT 0 NOT NULL,
+	"unsent_payouts_cents" bigint DEFAULT 0 NOT NULL,
+	"unsent_refunds_cents" bigint DEFAULT 0 NOT NULL,
+	"loss_cents" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "movements_payment_id_position_pk" PRIMARY KEY("payment_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "transfer_pause" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"paused_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "alerts" (
 	"user_id" uuid NOT NULL,
 	"event_id" text NOT NULL,
@@ -112,6 +158,9 @@ CREATE TABLE "uploads" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+DROP INDEX "transfer_attempts_one_live";--> statement-breakpoint
+DROP INDEX "transfers_one_payout";--> statement-breakpoint
+DROP INDEX "transfers_one_per_payment";--> statement-breakpoint
 DROP INDEX "listings_on_offer_by_sector";--> statement-breakpoint
 DROP INDEX "orders_hold_slot";--> statement-breakpoint
 DROP INDEX "orders_to_send";--> statement-breakpoint
@@ -119,9 +168,6 @@ DROP INDEX "orders_holds";--> statement-breakpoint
 DROP INDEX "orders_delivered";--> statement-breakpoint
 DROP INDEX "orders_open";--> statement-breakpoint
 DROP INDEX "payments_one_accepted";--> statement-breakpoint
-DROP INDEX "transfer_attempts_one_live";--> statement-breakpoint
-DROP INDEX "transfers_one_payout";--> statement-breakpoint
-DROP INDEX "transfers_one_per_payment";--> statement-breakpoint
 DROP INDEX "transfers_unfinished";--> statement-breakpoint
 ALTER TABLE "flags" DROP CONSTRAINT "flags_order_id_kind_pk";--> statement-breakpoint
 ALTER TABLE "flags" ALTER COLUMN "order_id" DROP NOT NULL;--> statement-breakpoint
@@ -132,6 +178,23 @@ ALTER TABLE "users" ADD COLUMN "email_confirmed_at" timestamp (3) with time zone
 ALTER TABLE "users" ADD COLUMN "email_refused_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "suspended_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "trusted_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "transfer_attempts" ADD COLUMN "is_spent" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "transfer_attempts" ADD COLUMN "rests_until" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "transfer_attempts" ADD COLUMN "blame" text;--> statement-breakpoint
+ALTER TABLE "transfer_attempts" ADD COLUMN "failure_reason" text;--> statement-breakpoint
+ALTER TABLE "transfer_attempts" ADD COLUMN "returned_cents" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "transfers" ADD COLUMN "reason" text DEFAULT 'sale' NOT NULL;--> statement-breakpoint
+ALTER TABLE "transfers" ADD COLUMN "sent_cents" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "transfers" ADD COLUMN "trouble" text;--> statement-breakpoint
+ALTER TABLE "transfers" ADD COLUMN "trouble_detail" text;--> statement-breakpoint
+ALTER TABLE "transfers" ADD COLUMN "holds" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "transfers" ADD COLUMN "counts_as_early" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "transfers" ADD COLUMN "paid_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "transfers" ADD COLUMN "key_ending" text;--> statement-breakpoint
+ALTER TABLE "transfers" ADD COLUMN "check_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "transfers" ADD COLUMN "debt_status" text;--> statement-breakpoint
+ALTER TABLE "transfers" ADD COLUMN "debt_cents" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "transfers" ADD COLUMN "debt_since" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "flags" ADD COLUMN "user_id" uuid;--> statement-breakpoint
 ALTER TABLE "flags" ADD COLUMN "event_id" text;--> statement-breakpoint
 ALTER TABLE "flags" ADD COLUMN "pix_id" text;--> statement-breakpoint
@@ -143,6 +206,8 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mailed_codes" ADD CONSTRAINT "mailed_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operator_sessions" ADD CONSTRAINT "operator_sessions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "movements_by_time" ON "movements" USING btree ("at","position");--> statement-breakpoint
+CREATE INDEX "movements_losses" ON "movements" USING btree ("at") WHERE loss_cents <> 0;--> statement-breakpoint
 CREATE INDEX "alerts_event_id_index" ON "alerts" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "alerts_due" ON "alerts" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "code_requests_asker_hash_expires_at_index" ON "code_requests" USING btree ("asker_hash","expires_at");--> statement-breakpoint
@@ -156,6 +221,11 @@ CREATE INDEX "reminders_due_at_index" ON "reminders" USING btree ("due_at");--> 
 CREATE UNIQUE INDEX "operators_email" ON "operators" USING btree ("email") WHERE removed_at is null;--> statement-breakpoint
 ALTER TABLE "flags" ADD CONSTRAINT "flags_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "transfer_attempts_one_open" ON "transfer_attempts" USING btree ("transfer_id") WHERE state = 'open';--> statement-breakpoint
+CREATE UNIQUE INDEX "transfers_one_of_each_kind" ON "transfers" USING btree ("payment_id","kind") WHERE status <> 'void';--> statement-breakpoint
+CREATE INDEX "transfers_early" ON "transfers" USING btree ("recipient_id") WHERE counts_as_early;--> statement-breakpoint
+CREATE INDEX "transfers_to_check" ON "transfers" USING btree ("check_at") WHERE check_at is not null;--> statement-breakpoint
+CREATE INDEX "transfers_debts" ON "transfers" USING btree ("recipient_id") WHERE debt_status is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "flags_one_per_subject" ON "flags" USING btree ("subject","kind");--> statement-breakpoint
 CREATE UNIQUE INDEX "flags_by_order" ON "flags" USING btree ("order_id","kind");--> statement-breakpoint
 CREATE INDEX "flags_open" ON "flags" USING btree ("kind","raised_at") WHERE closed_at is null;--> statement-breakpoint
@@ -168,7 +238,4 @@ CREATE INDEX "orders_holds" ON "orders" USING btree ("reserved_until") WHERE sta
 CREATE INDEX "orders_delivered" ON "orders" USING btree ("delivered_at") WHERE status = 'delivered';--> statement-breakpoint
 CREATE INDEX "orders_open" ON "orders" USING btree ("event_id","status","date_id") WHERE status in ('reserved', 'paid', 'delivered', 'disputed');--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_accepted" ON "payments" USING btree ("order_id") WHERE accepted;--> statement-breakpoint
-CREATE UNIQUE INDEX "transfer_attempts_one_live" ON "transfer_attempts" USING btree ("transfer_id") WHERE state <> 'failed';--> statement-breakpoint
-CREATE UNIQUE INDEX "transfers_one_payout" ON "transfers" USING btree ("order_id") WHERE kind = 'payout';--> statement-breakpoint
-CREATE UNIQUE INDEX "transfers_one_per_payment" ON "transfers" USING btree ("payment_id") WHERE status <> 'void';--> statement-breakpoint
 CREATE INDEX "transfers_unfinished" ON "transfers" USING btree ("recipient_id") WHERE status in ('pending', 'failed');

@@ -85,9 +85,13 @@ async function isOvertaken(db: Db, { kind, paymentId, amountCents }: TransferRow
 
 /** Takes over an attempt whose outcome nobody has yet learnt. */
 export async function resumeAttempt(db: Db, transferId: string): Promise<Attempt | undefined> {
-  const turns = sql`${transferAttempts.turns} + 1`;
+  const workerNumber = sql`${transferAttempts.workerNumber} + 1`;
   return (
-    await db.update(transferAttempts).set({ turns }).where(isOpenAttemptOf(transferId)).returning()
+    await db
+      .update(transferAttempts)
+      .set({ workerNumber })
+      .where(isOpenAttemptOf(transferId))
+      .returning()
   )[0];
 }
 
@@ -95,7 +99,12 @@ const markUnanswered = (db: Db, attempt: Attempt, unansweredAt: Date) =>
   db
     .update(transferAttempts)
     .set({ unansweredAt })
-    .where(and(eq(transferAttempts.id, attempt.id), eq(transferAttempts.turns, attempt.turns)))
+    .where(
+      and(
+        eq(transferAttempts.id, attempt.id),
+        eq(transferAttempts.workerNumber, attempt.workerNumber),
+      ),
+    )
     .returning();
 
 /** Commits the intent to send an attempt again. False if it should no longer go out. */
@@ -148,7 +157,7 @@ export async function recordResult(context: Context, attempt: Attempt, result: S
   // Being turned down speaks for that request alone. An earlier one with this id may yet land.
   const isTurnedDown = result.state === "refused" || result.state === "blocked";
   const mayYetLand =
-    attempt.turns > 1 &&
+    attempt.workerNumber > 1 &&
     !hasPassed(shift(attempt.unansweredAt, IN_FLIGHT_LIMIT), context.clock.now());
   if (isTurnedDown && mayYetLand) {
     await markUnanswered(context.database.db, attempt, attempt.unansweredAt);
@@ -167,7 +176,7 @@ export async function recordResult(context: Context, attempt: Attempt, result: S
           eq(transferAttempts.id, attempt.id),
           eq(transferAttempts.state, "open"),
           // If another worker has taken it over, that one's request may yet go through.
-          isDone ? undefined : eq(transferAttempts.turns, attempt.turns),
+          isDone ? undefined : eq(transferAttempts.workerNumber, attempt.workerNumber),
         ),
       )
       .returning();
