@@ -158,6 +158,18 @@ CREATE TABLE "uploads" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "webhook_state" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"is_registered" boolean NOT NULL,
+	"refusal" text
+);
+--> statement-breakpoint
+CREATE TABLE "sandbox"."bank_failed_payouts" (
+	"request_id" text PRIMARY KEY NOT NULL,
+	"reference" text NOT NULL,
+	"amount_cents" bigint NOT NULL
+);
+--> statement-breakpoint
 DROP INDEX "transfer_attempts_one_live";--> statement-breakpoint
 DROP INDEX "transfers_one_payout";--> statement-breakpoint
 DROP INDEX "transfers_one_per_payment";--> statement-breakpoint
@@ -202,6 +214,7 @@ ALTER TABLE "flags" ADD COLUMN "subject" text GENERATED ALWAYS AS (coalesce(orde
 ALTER TABLE "flags" ADD COLUMN "amount_cents" bigint;--> statement-breakpoint
 ALTER TABLE "flags" ADD COLUMN "details" jsonb;--> statement-breakpoint
 ALTER TABLE "operator_actions" ADD COLUMN "operator_id" uuid;--> statement-breakpoint
+ALTER TABLE "sandbox"."bank_account" ADD COLUMN "webhook_skips_mtls" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mailed_codes" ADD CONSTRAINT "mailed_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -231,6 +244,7 @@ CREATE UNIQUE INDEX "flags_by_order" ON "flags" USING btree ("order_id","kind");
 CREATE INDEX "flags_open" ON "flags" USING btree ("kind","raised_at") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "operator_actions_subject_position_index" ON "operator_actions" USING btree ("subject","position");--> statement-breakpoint
 CREATE INDEX "operator_actions_operator_id_position_index" ON "operator_actions" USING btree ("operator_id","position");--> statement-breakpoint
+CREATE INDEX "bank_payout_returns" ON "sandbox"."bank_movements" USING btree ("payment") WHERE kind = 'payout_return';--> statement-breakpoint
 CREATE INDEX "listings_on_offer_by_sector" ON "listings" USING btree ("event_id","date_id","sector_id","unit_price_cents","id") WHERE on_offer;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_hold_slot" ON "orders" USING btree ("buyer_id","hold_slot") WHERE status = 'reserved';--> statement-breakpoint
 CREATE INDEX "orders_to_send" ON "orders" USING btree ("seller_id") WHERE status = 'paid';--> statement-breakpoint

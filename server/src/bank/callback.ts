@@ -1,11 +1,40 @@
 import { z } from "zod";
-import { TXID } from "./replies";
+import type { Failure } from "./bank";
+import { failureFrom } from "./complaints";
+import { extrasSchema, ifReadable, listOf, REQUEST_ID, txidSchema } from "./replies";
 
-const callbackSchema = z.object({ pix: z.unknown() });
-const hintSchema = z.object({ txid: z.string().regex(TXID) });
+/** A payout that the bank has news of. Only a lookup can say what became of it. */
+export interface PayoutHint {
+  id: string | null;
+  endToEndId: string | null;
+  /** Why it failed, which some banks tell in no other way. */
+  failure: Failure | null;
+}
 
-/** The charges that a callback asks us to look at. Anyone can post one, so nothing else is read. */
-export function txidsInCallback(body: unknown): string[] {
-  const items = [callbackSchema.safeParse(body).data?.pix].flat();
-  return [...new Set(items.flatMap((item) => hintSchema.safeParse(item).data?.txid ?? []))];
+const callbackSchema = z.object({ pix: listOf(z.unknown()) }).catch({ pix: [] });
+
+const payoutHintSchema = z
+  .object({
+    endToEndId: ifReadable(z.string().regex(REQUEST_ID)),
+    gnExtras: ifReadable(extrasSchema),
+    devolucoes: z.unknown().optional(),
+  })
+  .refine(({ endToEndId, gnExtras, devolucoes }) => gnExtras?.id ?? (endToEndId && devolucoes))
+  .transform(({ endToEndId, gnExtras }): PayoutHint => ({
+    id: gnExtras?.id ?? null,
+    endToEndId: endToEndId ?? null,
+    failure: gnExtras?.motive ? failureFrom(gnExtras.motive) : null,
+  }));
+
+/** What a callback asks us to look at. It has no signature, so no amount or status is read. */
+export function readCallback(body: unknown): { txids: string[]; payouts: PayoutHint[] } {
+  const txids = new Set<string>();
+  const payouts = [];
+  for (const item of callbackSchema.parse(body).pix) {
+    const txid = txidSchema.parse(item);
+    const payout = txid ? undefined : payoutHintSchema.safeParse(item).data;
+    if (txid) txids.add(txid);
+    if (payout) payouts.push(payout);
+  }
+  return { txids: [...txids], payouts };
 }

@@ -68,15 +68,21 @@ export function chargeCalls(
     },
 
     async removeCharge(txid) {
-      try {
-        const label = "Removing a charge";
-        const body = { status: REMOVED };
-        (await call({ label, method: "PATCH", url: urlOf(txid), body })).read(chargeSchema);
-      } catch (failure) {
-        const record = await find(txid);
-        const hasExpired = record?.expiresAt && hasPassed(record.expiresAt, clock.now());
-        if (record && !record.isClosed && !hasExpired) throw failure;
-      }
+      const label = "Removing a charge";
+      const failure = await call({
+        label,
+        method: "PATCH",
+        url: urlOf(txid),
+        body: { status: REMOVED },
+      })
+        .then((reply) => void reply.read(chargeSchema))
+        .catch((error: Error) => error);
+      // Even a removal that worked proves nothing: a paid charge can stay active for an hour.
+      const record = await find(txid);
+      if (!record) return null;
+      const hasExpired = record.expiresAt && hasPassed(record.expiresAt, clock.now());
+      if (failure && !record.isClosed && !hasExpired) throw failure;
+      return toCharge(txid, record);
     },
   };
 }

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { Failure } from "./bank";
 
 /** The bank's account of what it turned down. */
 export interface Complaint {
@@ -10,31 +11,34 @@ export interface Complaint {
 
 const text = z.string().optional().catch(undefined);
 
-/** RFC 7807, `{nome, mensagem}` and OAuth2's error, all in one. */
+const sentences = (field: string) =>
+  z.array(z.object({ [field]: text }).transform((item) => item[field])).catch([]);
+
+/** RFC 7807, `{nome, mensagem}`, `{erros: [{mensagem}]}` and OAuth2's error, all in one. */
 const complaintSchema = z.object({
   type: text,
   title: text,
   detail: text,
-  violacoes: z
-    .array(z.object({ razao: text }))
-    .optional()
-    .catch(undefined),
+  violacoes: sentences("razao"),
+  erros: sentences("mensagem"),
   nome: text,
   mensagem: text,
   error: text,
   error_description: text,
 });
 
+/** A quoted e-mail key may spell anything, "saldo" included. */
+const withoutEmails = (words: string) =>
+  words
+    .split(" ")
+    .filter((word) => !word.includes("@"))
+    .join(" ");
+
 /** Null when the body is no error of the bank's, such as a proxy's page. */
 export function readComplaint(body: unknown): Complaint | null {
   const { data } = complaintSchema.safeParse(body);
   if (!data) return null;
-  const { violacoes = [], ...texts } = data;
-  const words = [...Object.values(texts), ...violacoes.map(({ razao }) => razao)]
-    .flatMap((sentence) => sentence?.split(" ") ?? [])
-    // A quoted e-mail key may spell anything, "saldo" included.
-    .filter((word) => !word.includes("@"))
-    .join(" ");
+  const words = withoutEmails(Object.values(data).flat().join(" "));
   if (!words.trim()) return null;
   const name = data.nome ?? data.error ?? data.type?.split("/").at(-1) ?? "";
   return { name: /^[A-Za-z_]{1,60}$/.test(name) ? name : null, words };
@@ -43,6 +47,7 @@ export function readComplaint(body: unknown): Complaint | null {
 // The standard has one error type for every bad refund, and none for payouts, so only the words
 // tell the causes apart. The first that matches wins: "prazo limite" is a deadline, not a limit.
 const CAUSES = [
+  ["exceeds", /(exced|ultrapass)\w*.{0,20}valor.d[oa].(pix|transa)|devolucao.?atingid/i],
   ["id_reused", /duplicad|j[aá].?(foi.)?(utilizad|usad|exist)/i],
   ["too_old", /janela de tempo|prazo|data.?limite|90 dias/i],
   ["balance", /saldo|insuficiente|insufficient.?(funds|balance)/i],
@@ -67,6 +72,18 @@ const OPERATOR_CAUSES: Partial<Record<Cause, string>> = {
 export function operatorsCause(words: string): string | undefined {
   const cause = causeOf(words);
   return cause && OPERATOR_CAUSES[cause];
+}
+
+/** Whose doing a failed transfer was, by the reason that the bank gives, if it gives any. */
+export function failureFrom(motive = ""): Failure {
+  const words = withoutEmails(motive);
+  const toFix = operatorsCause(words);
+  if (toFix) return { blame: "operator", reason: toFix };
+  if (causeOf(words) === "recipient" || /conta.{0,30}recebedor/i.test(words)) {
+    return { blame: "recipient", reason: "the recipient's key or account was refused" };
+  }
+  const reason = words ? "the bank gave a reason that we can't place" : "the bank gave no reason";
+  return { blame: "unknown", reason };
 }
 
 export const saysNotFound = (words: string) =>

@@ -5,6 +5,7 @@ import { receivedPixCalls } from "./received";
 import { sendingCalls } from "./sending";
 import { openSession } from "./session";
 import type { BankSettings } from "./settings";
+import { webhookCalls } from "./webhook";
 
 /** A bank that speaks the Banco Central's API Pix. */
 export function createPixBank(settings: BankSettings, clock: Clock): Bank {
@@ -12,6 +13,7 @@ export function createPixBank(settings: BankSettings, clock: Clock): Bank {
   return {
     ...chargeCalls(call, settings, clock),
     ...receivedPixCalls(call, settings),
+    ...webhookCalls(call, settings),
     ...sendingCalls(call, settings),
     close,
   };

@@ -1,19 +1,20 @@
 import { SECOND, shift } from "@repasse/domain";
 import { z } from "zod";
 import { amountInCents } from "./amounts";
-import type { PixReturn, ReceivedPix, TransferRecord } from "./bank";
-import { operatorsCause } from "./complaints";
+import { sumOfFinished, type PixReturn, type ReceivedPix, type TransferRecord } from "./bank";
+import { failureFrom } from "./complaints";
 
 // Only what a decision rests on must be readable. Other fields may be absent, null or new.
 
 export const TXID = /^[a-zA-Z0-9]{26,35}$/;
+export const REQUEST_ID = /^[a-zA-Z0-9]{1,35}$/;
 export const REMOVED = "REMOVIDA_PELO_USUARIO_RECEBEDOR";
 
-const ifReadable = <Value>(schema: z.ZodType<Value>) => schema.optional().catch(undefined);
+export const ifReadable = <Value>(schema: z.ZodType<Value>) => schema.optional().catch(undefined);
 const identifier = z.string().min(1);
 
 /** The standard's own examples give a lone object where a list is due. */
-const listOf = <Item>(item: z.ZodType<Item>) =>
+export const listOf = <Item>(item: z.ZodType<Item>) =>
   z.preprocess((value) => [value ?? []].flat(), z.array(item));
 
 /** A time with no offset is Brasília's, whatever this server's own zone is. */
@@ -29,31 +30,48 @@ function stateOf(status: string): PixReturn["state"] {
   return status === "NAO_REALIZADO" ? "failed" : "processing";
 }
 
+/** It is never known to be over, so the money that it may concern waits for the operator. */
+const UNREADABLE_RETURN: PixReturn = {
+  id: null,
+  reference: null,
+  amountCents: 0,
+  state: "processing",
+  isForced: false,
+};
+
 const returnSchema = z
   .object({
-    id: identifier,
+    id: ifReadable(identifier),
     rtrId: ifReadable(identifier),
     valor: amountInCents,
     status: z.string(),
+    natureza: ifReadable(z.string()),
   })
-  .transform(({ id, rtrId, valor, status }) => ({
-    id,
+  .transform(({ id, rtrId, valor, status, natureza }): PixReturn => ({
+    id: id ?? null,
     reference: rtrId ?? null,
     amountCents: valor,
     state: stateOf(status),
-  }));
+    isForced: natureza?.startsWith("MED_") ?? false,
+  }))
+  .catch(UNREADABLE_RETURN);
+
+/** The txid of a record, by either of its spellings, if it could be that of a charge. */
+export const txidSchema = z
+  .object({ txid: ifReadable(z.string().regex(TXID)), txId: ifReadable(z.string().regex(TXID)) })
+  .transform(({ txid, txId }) => txid ?? txId ?? null)
+  .catch(null);
 
 export const pixSchema = z
-  .object({
+  .looseObject({
     endToEndId: identifier,
-    txid: ifReadable(identifier),
     valor: amountInCents,
     horario: moment,
     devolucoes: listOf(returnSchema),
   })
   .transform((pix): ReceivedPix => ({
     endToEndId: pix.endToEndId,
-    txid: pix.txid ?? null,
+    txid: txidSchema.parse(pix),
     amountCents: pix.valor,
     settledAt: pix.horario,
     returns: pix.devolucoes,
@@ -76,12 +94,6 @@ export const chargeSchema = z
     pix,
   }));
 
-/** A Pix that can't be for one of our charges must not stop the listing by being unreadable. */
-const foreignPix = z
-  .object({ txid: ifReadable(z.string().regex(TXID)) })
-  .refine(({ txid }) => !txid)
-  .transform(() => null);
-
 const paging = z.object({
   quantidadeDePaginas: ifReadable(z.coerce.number().positive()),
 });
@@ -92,9 +104,21 @@ export const pixPageSchema = z
   .pipe(
     z.object({
       parametros: ifReadable(z.object({ paginacao: paging })),
-      pix: listOf(z.union([pixSchema, foreignPix])),
+      // Each is read apart, so that an odd one spoils nothing else.
+      pix: listOf(z.unknown()),
     }),
   );
+
+const errorDetail = ifReadable(z.object({ motivo: z.string() }));
+
+/** What Efí adds to a payout. Its docs spell the error's field `erro`, and others report `error`. */
+export const extrasSchema = z
+  .object({
+    idEnvio: ifReadable(z.string().regex(REQUEST_ID)),
+    erro: errorDetail,
+    error: errorDetail,
+  })
+  .transform(({ idEnvio, erro, error }) => ({ id: idEnvio, motive: (erro ?? error)?.motivo }));
 
 /** A refund or a payout. */
 export const transferSchema = z
@@ -103,13 +127,23 @@ export const transferSchema = z
     rtrId: ifReadable(identifier),
     endToEndId: ifReadable(identifier),
     e2eId: ifReadable(identifier),
+    valor: ifReadable(amountInCents),
     motivo: ifReadable(z.string()),
+    gnExtras: ifReadable(extrasSchema),
+    devolucoes: listOf(returnSchema),
   })
-  .transform(({ status, rtrId, endToEndId, e2eId, motivo = "" }): TransferRecord => {
-    const state = stateOf(status);
-    if (state === "done") return { state, reference: rtrId ?? endToEndId ?? e2eId ?? null };
-    const blockedBy = state === "failed" && operatorsCause(motivo);
-    return blockedBy ? { state: "failed", blockedBy } : { state };
+  .transform((transfer): TransferRecord => {
+    const state = stateOf(transfer.status);
+    if (state === "processing") return { state };
+    if (state === "failed") {
+      return { state, ...failureFrom(transfer.motivo ?? transfer.gnExtras?.motive) };
+    }
+    return {
+      state,
+      reference: transfer.rtrId ?? transfer.endToEndId ?? transfer.e2eId ?? null,
+      amountCents: transfer.valor ?? null,
+      returnedCents: sumOfFinished(transfer.devolucoes),
+    };
   });
 
 export const webhookSchema = z.object({ webhookUrl: z.string() });

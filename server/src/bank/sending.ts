@@ -10,13 +10,13 @@ import type { BankSettings } from "./settings";
 const BY_HAND = "Payouts are made by hand";
 
 /** Statuses with which a bank judges the transfer itself. Any other 4xx turns the caller away. */
-const VERDICTS = [400, 404, 422];
+const REFUSALS = [400, 404, 422];
 /** A timeout or a conflict: the transfer may have been made. */
 const UNSURE = [408, 409];
 
 type Sending = Pick<
   Bank,
-  "sendsPayouts" | "sendRefund" | "readRefund" | "sendPayout" | "readPayout"
+  "sendsPayouts" | "sendsAtOnce" | "sendRefund" | "readRefund" | "sendPayout" | "readPayout"
 >;
 
 export function sendingCalls(call: SendToBank, settings: BankSettings): Sending {
@@ -40,8 +40,9 @@ export function sendingCalls(call: SendToBank, settings: BankSettings): Sending 
     if (reply instanceof TokenRefused) return { state: "blocked", reason: reply.message };
 
     const { status, complaint, summary } = reply;
+    if (status === 500 && complaint) throw new BankUnavailable(summary, true);
     if (status < 400 || status >= 500) return reply.read(transferSchema);
-    if (!VERDICTS.includes(status) && !UNSURE.includes(status)) {
+    if (!REFUSALS.includes(status) && !UNSURE.includes(status)) {
       return { state: "blocked", reason: summary };
     }
 
@@ -53,6 +54,7 @@ export function sendingCalls(call: SendToBank, settings: BankSettings): Sending 
     if (UNSURE.includes(status) || cause === "id_reused" || isUnreadable) {
       throw new BankUnavailable(summary);
     }
+    if (cause === "exceeds") return { state: "exceeds" };
     const toFix = operatorsCause(words);
     if (toFix) return { state: "blocked", reason: `${summary}: ${toFix}` };
     // A Pix or a path that the bank doesn't know points at the settings, not at the recipient.
@@ -72,6 +74,7 @@ export function sendingCalls(call: SendToBank, settings: BankSettings): Sending 
 
   return {
     sendsPayouts: payouts !== null,
+    sendsAtOnce: settings.sendsAtOnce,
     readRefund,
     readPayout,
 

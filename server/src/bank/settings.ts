@@ -25,6 +25,7 @@ export interface BankSettings {
   merchant: { name: string; city: string };
   /** Null when the operator makes payouts by hand. */
   payouts: { sendUrl: string; lookupUrl: string } | null;
+  sendsAtOnce: number;
   timeoutMs: number;
   /** The longest period to ask for in one listing of received Pix. */
   listDays: number;
@@ -166,6 +167,7 @@ export function readBankSettings(
       name: optional("PIX_MERCHANT_NAME", label) ?? "Repasse",
       city: optional("PIX_MERCHANT_CITY", label) ?? "Brasilia",
     },
+    sendsAtOnce: optional("PIX_SENDS_AT_ONCE", wholeNumber(16)) ?? 4,
     timeoutMs: (optional("PIX_TIMEOUT_SECONDS", wholeNumber(30)) ?? 10) * SECOND,
     listDays: optional("PIX_LIST_DAYS", wholeNumber(365)) ?? 4,
   };

@@ -4,7 +4,8 @@ import { BankUnavailable } from "../bank/bank";
 import { chargeCalls } from "../bank/charges";
 import { ErrorReply, NoReply } from "../bank/http";
 import { readIfFound, under } from "../bank/lookup";
-import { readWebhook, receivedPixCalls } from "../bank/received";
+import { receivedPixCalls } from "../bank/received";
+import { webhookCalls } from "../bank/webhook";
 import { transferSchema } from "../bank/replies";
 import { openSession, TokenRefused, type BankSession } from "../bank/session";
 import { readBankSettings, type BankSettings } from "../bank/settings";
@@ -134,7 +135,7 @@ async function* askBank(session: BankSession, settings: BankSettings, publicUrl?
     return ["ok", `The bank looks up charges and lists received Pix: ${count} in the last hour.`];
   });
   yield attempt("PIX_KEY", async () =>
-    checkWebhook(await readWebhook(session.call, settings), publicUrl),
+    checkWebhook(await webhookCalls(session.call, settings).readWebhook(), publicUrl),
   );
   yield attempt("PIX_PAYOUT_LOOKUP_PATH", () => checkPayouts(session, settings));
 }

@@ -2,9 +2,9 @@ import type { Subject } from "../subject";
 import { lapseChargedHolds, removeCharges } from "./lapsed-holds";
 import { reconcile } from "./reconcile";
 import { callbackRoutes, paymentPageRoutes } from "./routes";
-import { registerWebhook } from "./webhook";
+import { keepWebhook } from "./webhook";
 
 export const paymentsSubject: Subject = {
   pages: [paymentPageRoutes, callbackRoutes],
-  sweeps: () => [registerWebhook(), lapseChargedHolds(), removeCharges, reconcile],
+  sweeps: () => [keepWebhook(), lapseChargedHolds(), removeCharges, reconcile],
 };

@@ -17,7 +17,7 @@ async function returnsNotOurs({ database }: Context, pix: ReceivedPix): Promise<
       and(
         inArray(
           transferAttempts.id,
-          live.map(({ id }) => id),
+          live.flatMap(({ id }) => id ?? []),
         ),
         sql`${transferAttempts.state} <> 'failed'`,
       ),

@@ -2,7 +2,7 @@ import { found, languageFor, PAYMENT_RETURN_PATH, Refusal } from "@repasse/domai
 import { sql } from "drizzle-orm";
 import { z } from "zod";
 import { BankUnavailable } from "../bank/bank";
-import { txidsInCallback } from "../bank/callback";
+import { readCallback } from "../bank/callback";
 import { limitRate } from "../http/guards";
 import { type Routes } from "../http/routes";
 import { selectOrders } from "../orders/views";
@@ -84,7 +84,7 @@ export const callbackRoutes: Routes = async (app, { context }) => {
         if (!secretsMatch(request.params.token, context.callbackSecret))
           throw new Refusal("not_found");
         try {
-          await checkCharges(context, txidsInCallback(request.body));
+          await checkCharges(context, readCallback(request.body).txids);
         } catch (error) {
           if (!(error instanceof BankUnavailable)) throw error;
           context.log.warn({ err: error }, "a callback is left to reconciliation");

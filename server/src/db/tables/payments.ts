@@ -30,3 +30,11 @@ export const reconciliations = pgTable("reconciliations", {
   readUntil: moment().notNull(),
   dueAt: moment().notNull(),
 });
+
+/** One row: whether the bank held our webhook when it last said. */
+export const webhookState = pgTable("webhook_state", {
+  id: boolean().primaryKey().default(true),
+  isRegistered: boolean().notNull(),
+  /** The bank's status and error code, if it refused the webhook. */
+  refusal: text(),
+});
