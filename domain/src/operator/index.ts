@@ -3,3 +3,4 @@ export * from "./attention";
 export * from "./back-office";
 export * from "./catalogue";
 export * from "./team";
+export * from "./uploads";

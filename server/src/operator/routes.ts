@@ -2,14 +2,12 @@ import { pageOf, pageQuerySchema } from "@repasse/domain";
 import {
   attentionItemSchema,
   closureSchema,
-  operatorActionSchema,
   orderFileSchema,
   resetCodeRequestSchema,
   resetCodeSchema,
 } from "@repasse/domain/operator";
 import { issueResetCode } from "../accounts/password-reset";
 import { noContent, recordParams, replies, type Routes } from "../http/routes";
-import { listActions } from "./actions";
 import { listAttention } from "./attention";
 import { closeOrderItem } from "./closing";
 import { readOrderFile } from "./order-file";
@@ -40,11 +38,5 @@ export const operatorRoutes: Routes = async (app, { context }) => {
     "/operator/reset-codes",
     { schema: { body: resetCodeRequestSchema, response: replies(resetCodeSchema) } },
     ({ body }) => issueResetCode(context, body.email),
-  );
-
-  app.get(
-    "/operator/actions",
-    { schema: { querystring: pageQuerySchema, response: replies(pageOf(operatorActionSchema)) } },
-    ({ query }) => listActions(context, query),
   );
 };
