@@ -1,7 +1,7 @@
 // The way in for package.json's scripts. It runs on a fresh clone, so it imports only Node itself.
 import { availableParallelism } from "node:os";
 import { pathToFileURL } from "node:url";
-import { buildServer, buildWebApp, SERVER_BUNDLE } from "./build.js";
+import { buildOffice, buildServer, buildWebApp, SERVER_BUNDLE } from "./build.js";
 import { MOBILE, run, runTool, Stop, stopWithParent } from "./commands.js";
 import { installWhatIsMissing } from "./install.js";
 import { servePhone } from "./phone.js";
@@ -9,6 +9,7 @@ import { withPostgres } from "./postgres.js";
 
 async function build() {
   await buildServer();
+  await buildOffice();
   await buildWebApp();
 }
 

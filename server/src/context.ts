@@ -1,15 +1,18 @@
 import type { Mode } from "@repasse/domain";
 import type { FastifyBaseLogger } from "fastify";
 import type { Bank } from "./bank/bank";
-import type { Clock } from "./base/clock";
+import type { WatchedClock } from "./base/clock";
 import type { Database } from "./db/database";
+import type { Mailer } from "./mail/mailer";
 import type { Settings } from "./base/settings";
 
 /** What a use case may touch. */
 export interface Context {
   database: Database;
-  clock: Clock;
+  clock: WatchedClock;
   bank: Bank;
+  /** Null when there is no mail server, and notices stay in the app. */
+  mailer: Mailer | null;
   log: FastifyBaseLogger;
   mode: Mode;
   settings: Settings;

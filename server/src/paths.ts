@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url";
 // This file and the bundle, server/dist/cli.js, both stand two folders below the package's root.
 const inPackage = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
+export const BROWSER_DIR = inPackage("server/browser");
 export const MIGRATIONS_DIR = inPackage("server/migrations");
 export const SAMPLE_MEDIA_DIR = inPackage("server/sample-media");
 export const OFFICE_DIR = inPackage("office/dist/web");

@@ -2,15 +2,21 @@ import swagger from "@fastify/swagger";
 import { MODE_HEADER, SERVER_TIME_HEADER } from "@repasse/domain";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
-import { findSession } from "../sign-in/sessions";
-import type { Context } from "../context";
+import { shedLoad, type Standing } from "../http/overload";
+import type { Routes } from "../http/routes";
 import { VERSION } from "../paths";
-import { limitRate } from "../http/guards";
-import { bearerToken, type Routes } from "../http/routes";
-import { identifyOperator } from "../operator/guard";
+import { createGates } from "./gates";
 import { SUBJECTS } from "./subjects";
 
 const bearer = { type: "http", scheme: "bearer" } as const;
+const SECURITY_SCHEMES = { open: null, signedIn: "session", operator: "operator" } as const;
+
+/** The payment page and the bank's callbacks stand outside /api, and are never refused either. */
+function standingOf(route: string): Standing {
+  if (route === "GET /api/events") return "arriving";
+  if (/^GET \/api\/(events|listings\/|faq)/.test(route)) return "browsing";
+  return /\/api\/(orders\/|operator\/)/.test(route) ? "never" : "signedIn";
+}
 
 /** Everything under /api, grouped by who may call it. */
 export const apiRoutes: Routes = async (app, { context }) => {
@@ -30,46 +36,30 @@ export const apiRoutes: Routes = async (app, { context }) => {
     reply.header("cache-control", "no-store");
     done();
   });
-  await limitRate(app, context.settings);
+  shedLoad(app, standingOf);
 
-  app.get("/openapi.json", { schema: { hide: true } }, async () => app.swagger());
-  for (const routes of SUBJECTS.flatMap(({ open = [] }) => open)) {
-    await app.register(routes, { context });
+  const gates = createGates(app, context);
+  app.get("/openapi.json", { schema: { hide: true }, onRequest: gates.open }, async () =>
+    app.swagger(),
+  );
+  for (const callers of ["open", "signedIn", "operator"] as const) {
+    await app.register(async (scope) => {
+      guard(scope, gates[callers], SECURITY_SCHEMES[callers]);
+      for (const routes of SUBJECTS.flatMap((subject) => subject[callers] ?? [])) {
+        await scope.register(routes, { context });
+      }
+    });
   }
-
-  await guarded(
-    app,
-    context,
-    "session",
-    SUBJECTS.flatMap(({ signedIn = [] }) => signedIn),
-    async (request) => {
-      request.session = await findSession(context, bearerToken(request));
-    },
-  );
-
-  await guarded(
-    app,
-    context,
-    "operator",
-    SUBJECTS.flatMap(({ operator = [] }) => operator),
-    async (request) => {
-      request.operator = await identifyOperator(context, request);
-    },
-  );
 };
 
-async function guarded(
-  app: FastifyInstance,
-  context: Context,
-  scheme: string,
-  groups: Routes[],
-  guard: (request: FastifyRequest) => Promise<void>,
+function guard(
+  scope: FastifyInstance,
+  gate: (request: FastifyRequest) => Promise<void>,
+  scheme: string | null,
 ) {
-  await app.register(async (scope) => {
-    scope.addHook("onRequest", guard);
-    scope.addHook("onRoute", (route) => {
-      route.schema = { ...route.schema, security: [{ [scheme]: [] }] };
-    });
-    for (const routes of groups) await scope.register(routes, { context });
+  scope.addHook("onRequest", gate);
+  if (!scheme) return;
+  scope.addHook("onRoute", (route) => {
+    route.schema = { ...route.schema, security: [{ [scheme]: [] }] };
   });
 }

@@ -1,3 +1,4 @@
+import rateLimit from "@fastify/rate-limit";
 import { Refusal } from "@repasse/domain";
 import { sql } from "drizzle-orm";
 import { fastify, LogController, type FastifyInstance } from "fastify";
@@ -44,6 +45,7 @@ export async function buildApp(
   app.decorateRequest("session");
   app.decorateRequest("operator");
   addSecurityHeaders(app, settings);
+  await app.register(rateLimit, { global: false });
 
   if (settings.LOG_LEVEL === "debug") {
     app.addHook("onResponse", async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
@@ -54,7 +56,7 @@ export async function buildApp(
   app.get("/api/health", async () => {
     if (!options.isReady()) throw new Refusal("unavailable");
     await database.db.execute(sql`select 1`);
-    return { status: "ok" };
+    return { status: "ok", clock: context.clock.isRight() ? "right" : "wrong" };
   });
   await app.register(apiRoutes, { context, prefix: "/api" });
   for (const routes of SUBJECTS.flatMap(({ pages = [] }) => pages)) {

@@ -3,6 +3,8 @@ import type { Context } from "../context";
 import { claimInstallation } from "../db/installation";
 import { buildApp } from "./http-app";
 import type { Listener } from "../http/listener";
+import { createMailer } from "../mail/smtp";
+import { storeStarterFaq } from "../pages/starter-faq";
 import { beginReconciling } from "../payments/reconcile";
 import { createWorker, type Worker } from "./worker";
 
@@ -15,13 +17,14 @@ interface Extras {
 /** Puts the parts together and serves on `listener`. Closing the server closes them all. */
 export async function startServer(
   listener: Listener,
-  parts: Omit<Context, "callbackSecret">,
+  parts: Omit<Context, "callbackSecret" | "mailer">,
   extras: Extras = {},
 ) {
   const { database, bank, clock, mode, settings } = parts;
   const { callbackSecret } = await claimInstallation(database.db, mode);
+  await storeStarterFaq(database);
   await beginReconciling(database.db, clock.now());
-  const context: Context = { ...parts, callbackSecret };
+  const context: Context = { ...parts, callbackSecret, mailer: createMailer(settings) };
   const worker = createWorker(context);
 
   let isReady = false;
@@ -40,7 +43,9 @@ export async function startServer(
       await worker.stop();
       await listener.close();
       await app.close();
+      await context.mailer?.close();
       await bank.close();
+      clock.stop();
       await database.close();
     },
   };

@@ -4,3 +4,9 @@ export interface Clock {
 }
 
 export const systemClock: Clock = { now: () => new Date() };
+
+/** A clock that is checked against the database's, which every process shares. */
+export interface WatchedClock extends Clock {
+  isRight(): boolean;
+  stop(): void;
+}

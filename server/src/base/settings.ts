@@ -70,23 +70,56 @@ const common = z.object({
     .optional(),
 });
 
-export const demoSettingsSchema = common.extend({
-  DATABASE_URL: databaseUrl.optional(),
-  PUBLIC_URL: origin.optional(),
-  OPERATOR_TOKEN: z.string().optional(),
-  SUPPORT_URL: supportUrl.default("https://example.com/repasse-support"),
-});
+/** Requires `name` where `isNeeded`, even when other settings are wrong, so that one start names all. */
+const requiring = (
+  name: string,
+  why: string,
+  isNeeded: (given: Record<string, unknown>) => boolean,
+) =>
+  z.refine<Record<string, unknown>>((given) => given[name] !== undefined || !isNeeded(given), {
+    path: [name],
+    error: why,
+    when: () => true,
+  });
 
-export const liveSettingsSchema = common.extend({
-  HOST: z.string().default("127.0.0.1"),
-  PORT: portSchema.default(4000),
-  DATABASE_URL: databaseUrl,
-  PUBLIC_URL: origin.refine(isSafeOrigin, "must be https"),
-  OPERATOR_TOKEN: z
-    .string()
-    .min(MIN_LIVE_TOKEN_LENGTH, `must have at least ${MIN_LIVE_TOKEN_LENGTH} characters`),
-  SUPPORT_URL: supportUrl,
-});
+const senderOfMail = requiring(
+  "MAIL_FROM",
+  "mail needs a sender",
+  ({ MAIL_URL = "none" }) => MAIL_URL !== "none",
+);
+const proxyOfHttps = requiring(
+  "TRUST_PROXY",
+  "name the proxy that serves https, or every fan would share its rate limit",
+  ({ PUBLIC_URL }) => /^https:/i.test(String(PUBLIC_URL)),
+);
+
+export const demoSettingsSchema = common
+  .extend({
+    DATABASE_URL: databaseUrl.optional(),
+    PUBLIC_URL: origin.optional(),
+    OPERATOR_TOKEN: z.string().optional(),
+    SUPPORT_URL: supportUrl.default("https://example.com/repasse-support"),
+  })
+  .check(senderOfMail);
+
+export const liveSettingsSchema = common
+  .extend({
+    HOST: z.string().default("127.0.0.1"),
+    PORT: portSchema.default(4000),
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: origin.refine(isSafeOrigin, "must be https"),
+    OPERATOR_TOKEN: z
+      .string()
+      .min(MIN_LIVE_TOKEN_LENGTH, `must have at least ${MIN_LIVE_TOKEN_LENGTH} characters`),
+    SUPPORT_URL: supportUrl,
+    MAIL_URL: common.shape.MAIL_URL.unwrap(),
+  })
+  .check(senderOfMail, proxyOfHttps);
+
+export const mailSettingsSchema = common
+  .pick({ MAIL_FROM: true })
+  .extend({ MAIL_URL: common.shape.MAIL_URL.unwrap() })
+  .check(senderOfMail);
 
 export type Settings = z.output<typeof common> &
   Record<"PUBLIC_URL" | "OPERATOR_TOKEN" | "SUPPORT_URL", string>;
@@ -105,9 +138,10 @@ export function readSettings<Schema extends z.ZodType>(
   const result = schema.safeParse(given);
   if (result.success) return { settings: result.data };
   return {
-    problems: result.error.issues.map(({ path, message }) => {
+    problems: result.error.issues.map(({ path, message, code }) => {
       const name = String(path[0]);
-      return name in given ? `${name}: ${message}` : `${name} is not set`;
+      if (name in given) return `${name}: ${message}`;
+      return code === "custom" ? `${name} is not set: ${message}` : `${name} is not set`;
     }),
   };
 }

@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers/promises";
+import { SECOND } from "@repasse/domain";
 import type { Database } from "../db/database";
 import { unwrap } from "../db/errors";
 import { openPostgres } from "../db/postgres";
@@ -12,10 +14,15 @@ export async function connectToPostgres(url: string, poolSize: number): Promise<
   }
 }
 
+/** Under the 15 s that the docs promise. What is cut short is safe, as after a crash. */
+const STOP_DEADLINE = 14 * SECOND;
+
 /** Finishes the work under way, then exits. Under npm one Ctrl+C arrives twice, so repeats wait. */
 export function closeOnSignal(server: { close(): Promise<void> }) {
-  let closing: Promise<void> | undefined;
+  let closing: Promise<unknown> | undefined;
+  const close = () =>
+    Promise.race([server.close(), setTimeout(STOP_DEADLINE)]).then(() => process.exit(0));
   for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
-    process.on(signal, () => (closing ??= server.close().then(() => process.exit(0))));
+    process.on(signal, () => (closing ??= close()));
   }
 }

@@ -1,6 +1,6 @@
 import { createPixBank } from "../bank/pix-client";
 import { readBankSettings } from "../bank/settings";
-import { systemClock } from "../base/clock";
+import { watchClock } from "../db/watched-clock";
 import { listen } from "../http/listener";
 import { createLog } from "../app/log";
 import { startServer } from "../app/server";
@@ -16,13 +16,15 @@ export async function serve(env: NodeJS.ProcessEnv) {
   const { settings } = own;
   const listener = await listen(settings.HOST, settings.PORT);
   const log = createLog(settings.LOG_LEVEL);
+  const database = await connectToPostgres(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+  const clock = await watchClock(database.db, log);
   const server = await startServer(listener, {
     mode: "live",
     settings,
     log,
-    clock: systemClock,
-    bank: createPixBank(banks.settings, systemClock),
-    database: await connectToPostgres(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
+    clock,
+    bank: createPixBank(banks.settings, clock),
+    database,
   });
   closeOnSignal(server);
   log.info({ address: listener.origin }, "ready");

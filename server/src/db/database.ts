@@ -35,6 +35,11 @@ export async function queryPage<Row>(db: Db, statement: SQL): Promise<Row[]> {
   return only(await query<{ rows: Row[] | null }>(db, asJson)).rows ?? [];
 }
 
+/** The row of a statement that always returns one. */
+export function only<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error("A statement that must return a row returned none");
+  return row;
+}
 /** Builds a hot query once for each connection, since building costs more than running it. */
 export function prepared<Query>(build: (db: Db) => { prepare(name: string): Query }) {
   const built = new WeakMap<Db, Query>();
@@ -43,10 +48,4 @@ export function prepared<Query>(build: (db: Db) => { prepare(name: string): Quer
     built.set(db, ready);
     return ready;
   };
-}
-
-/** The row of a statement that always returns one. */
-export function only<Row>([row]: Row[]): Row {
-  if (row === undefined) throw new Error("A statement that must return a row returned none");
-  return row;
 }

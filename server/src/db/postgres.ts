@@ -1,102 +1,85 @@
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
+import pLimit from "p-limit";
 import pg from "pg";
 import { MIGRATIONS_DIR } from "../paths";
 import { DRIZZLE_OPTIONS, type Connection, type Database, type Db, type Tx } from "./database";
-import { DatabaseUnavailable, unwrap } from "./errors";
+import { DatabaseUnavailable } from "./errors";
 import { ADVISORY_LOCKS } from "./locks";
 
 const CONNECT_TIMEOUT = 5_000;
+/** Longer than the statement's own limit, so it ends only a wait on a database that is frozen. */
 const SILENCE_TIMEOUT = 10_000;
-const MAX_NAMED_STATEMENTS = 300;
-const MAX_NAMED_LENGTH = 8_000;
+const MAX_BULK_JOBS = 2;
+const MAX_NAMED_STATEMENTS = 600;
+const MAX_NAMED_LENGTH = 16_000;
 
-// Compiling costs more than any of our statements gains.
-const NO_JIT = "set jit = off";
+// The database itself ends waits. Hanging up would not: the statement would run later, and commit.
+const SESSION_SETTINGS = `
+  set lock_timeout = '3s'; set statement_timeout = '8s';
+  set idle_in_transaction_session_timeout = '5s'; set jit = off`;
+const BEGIN_BULK = `begin;
+  set local lock_timeout = '20s'; set local statement_timeout = 0;
+  set local idle_in_transaction_session_timeout = '15s'`;
 
 const statementNames = new Map<string, string>();
 
-/** PostgreSQL parses and plans a named statement once for each connection. */
+/** PostgreSQL parses a named statement once for each connection, and may keep its plan. */
 function statementName(text: string): string | undefined {
   const hasRoom = statementNames.size < MAX_NAMED_STATEMENTS && text.length < MAX_NAMED_LENGTH;
   if (hasRoom && !statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
   return statementNames.get(text);
 }
 
-// SQLSTATE classes 08, 53 and 57: a lost connection, no resources, and a server going down.
-const isOutage = (error: unknown) =>
-  !(error instanceof pg.DatabaseError) || /^(08|53|57)/.test(error.code ?? "");
+/** A lock's or a statement's time ran out. The connection is still good. */
+const TIMED_OUT = /^(55P03|57014)$/;
+/** A lost connection, an idle transaction that was ended, no resources, or a server going down. */
+const DISCONNECTED = /^(08|25P03|53|57)/;
 
-function connect(url: string, limits: { max: number; silenceTimeout?: number; setUp: string }) {
-  const pool = new pg.Pool({
-    connectionString: url,
-    max: limits.max,
-    connectionTimeoutMillis: CONNECT_TIMEOUT,
-    keepAlive: true,
-    application_name: "repasse",
-    onConnect: (client) => client.query(limits.setUp),
-  });
-  // A lost connection also fails the query that was using it, which is where it is handled.
-  pool.on("error", () => {});
-  pool.on("connect", (client) => client.on("error", () => {}));
+type Run = (statement: pg.QueryConfig, values?: unknown[]) => Promise<pg.QueryResult>;
+const drizzleOver = (query: Run): Db =>
+  drizzle({ client: { query } as pg.Client, ...DRIZZLE_OPTIONS });
 
-  async function run(client: pg.PoolClient, statement: pg.QueryConfig, values?: unknown[]) {
+/** One of the pool's connections, with what is known of it. */
+class Line {
+  /** PostgreSQL says goodbye before it hangs up, and in between the pool would lend it again. */
+  isLost = false;
+  isBulk = false;
+  readonly tx = drizzleOver((...call) => this.run(...call)) as Tx;
+
+  constructor(private readonly client: pg.PoolClient) {}
+
+  async run(statement: pg.QueryConfig, values?: unknown[]) {
     // pg's own query_timeout would put a connection back in the pool with its transaction open.
-    const hangUp = () => client.connection.stream.destroy();
-    const timer = limits.silenceTimeout && setTimeout(hangUp, limits.silenceTimeout);
+    const hangUp = () => this.client.connection.stream.destroy();
+    const timer = this.isBulk ? undefined : setTimeout(hangUp, SILENCE_TIMEOUT);
     try {
       const name = values?.length ? statementName(statement.text) : undefined;
-      return await client.query({ ...statement, name }, values);
+      return await this.client.query({ ...statement, name }, values);
     } catch (error) {
-      throw isOutage(error) ? new DatabaseUnavailable(error) : error;
+      const code = error instanceof pg.DatabaseError ? (error.code ?? "") : null;
+      if (code !== null && TIMED_OUT.test(code)) throw new DatabaseUnavailable(error);
+      if (code !== null && !DISCONNECTED.test(code)) throw error;
+      this.isLost = true;
+      throw new DatabaseUnavailable(error);
     } finally {
       clearTimeout(timer);
     }
   }
 
-  async function withClient<Result>(work: (client: pg.PoolClient) => Promise<Result>) {
-    const client = await pool.connect().catch((error: unknown) => {
-      throw new DatabaseUnavailable(error);
-    });
-    let isLost = false;
+  // Not drizzle's own, which never releases the client when `begin` fails.
+  async transaction<Result>(begin: string, work: (tx: Tx) => Promise<Result>) {
     try {
-      return await work(client);
+      await this.run({ text: begin });
+      const result = await work(this.tx);
+      await this.run({ text: "commit" });
+      return result;
     } catch (error) {
-      // PostgreSQL says goodbye before it hangs up, and in between the pool would lend it again.
-      isLost = unwrap(error) instanceof DatabaseUnavailable;
+      // A rollback fails only on a dead connection, which the pool then drops.
+      await this.run({ text: "rollback" }).catch(() => {});
       throw error;
-    } finally {
-      client.release(isLost);
     }
   }
-
-  type Run = (statement: pg.QueryConfig, values?: unknown[]) => Promise<pg.QueryResult>;
-  const drizzleOver = (query: Run): Db =>
-    drizzle({ client: { query } as pg.Client, ...DRIZZLE_OPTIONS });
-
-  // Kept for each client, so that `prepared` queries are reused inside transactions too.
-  const clientDbs = new WeakMap<pg.PoolClient, Db>();
-
-  const connection: Connection = {
-    db: drizzleOver((statement, values) => withClient((client) => run(client, statement, values))),
-    // Not drizzle's own, which never releases the client when `begin` fails.
-    transaction: (work) =>
-      withClient(async (client) => {
-        const tx = clientDbs.get(client) ?? drizzleOver((...call) => run(client, ...call));
-        clientDbs.set(client, tx);
-        try {
-          await run(client, { text: "begin" });
-          const result = await work(tx as Tx);
-          await run(client, { text: "commit" });
-          return result;
-        } catch (error) {
-          // A rollback fails only on a dead connection, which the pool then drops.
-          await run(client, { text: "rollback" }).catch(() => {});
-          throw error;
-        }
-      }),
-  };
-  return { connection, pool };
 }
 
 async function migrateAlone(url: string) {
@@ -112,16 +95,46 @@ async function migrateAlone(url: string) {
 
 export async function openPostgres(url: string, poolSize = 10): Promise<Database> {
   await migrateAlone(url);
-  const quick = connect(url, {
+  const pool = new pg.Pool({
+    connectionString: url,
     max: poolSize,
-    silenceTimeout: SILENCE_TIMEOUT,
-    setUp: NO_JIT,
+    connectionTimeoutMillis: CONNECT_TIMEOUT,
+    keepAlive: true,
+    application_name: "repasse",
+    onConnect: (client) => client.query(SESSION_SETTINGS),
   });
-  const bulk = connect(url, { max: 2, setUp: NO_JIT });
+  // A lost connection also fails the query that was using it, which is where it is handled.
+  pool.on("error", () => {});
+  pool.on("connect", (client) => client.on("error", () => {}));
+
+  const lines = new WeakMap<pg.PoolClient, Line>();
+  async function withLine<Result>(isBulk: boolean, work: (line: Line) => Promise<Result>) {
+    const client = await pool.connect().catch((error: unknown) => {
+      throw new DatabaseUnavailable(error);
+    });
+    const line = lines.get(client) ?? new Line(client);
+    lines.set(client, line);
+    line.isBulk = isBulk;
+    try {
+      return await work(line);
+    } finally {
+      client.release(line.isLost);
+    }
+  }
+
+  const bulkJobs = pLimit(Math.min(MAX_BULK_JOBS, poolSize - 1));
+  const inBulk = <Result>(work: (line: Line) => Promise<Result>) =>
+    bulkJobs(() => withLine(true, (line) => line.transaction(BEGIN_BULK, () => work(line))));
+  const bulk: Connection = {
+    db: drizzleOver((...call) => inBulk((line) => line.run(...call))),
+    transaction: (work) => inBulk((line) => work(line.tx)),
+  };
+
   return {
-    ...quick.connection,
-    bulk: bulk.connection,
+    db: drizzleOver((...call) => withLine(false, (line) => line.run(...call))),
+    transaction: (work) => withLine(false, (line) => line.transaction("begin", work)),
+    bulk,
     url,
-    close: async () => void (await Promise.all([quick.pool.end(), bulk.pool.end()])),
+    close: () => pool.end(),
   };
 }

@@ -1,11 +1,8 @@
-import rateLimit, { normalizeIP } from "@fastify/rate-limit";
-import { MINUTE, Refusal } from "@repasse/domain";
+import { normalizeIP } from "@fastify/rate-limit";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import helmet from "helmet";
 import type { Settings } from "../base/settings";
-
-// Generous, because a mobile carrier puts many fans behind one address.
-const REQUESTS_PER_MINUTE = 1200;
+import { createLimiter, type RateLimit } from "./limits";
 
 /** One IPv6 network counts as one address. */
 export const addressOf = (request: FastifyRequest) => normalizeIP(request.ip);
@@ -33,15 +30,15 @@ export function addSecurityHeaders(app: FastifyInstance, settings: Settings) {
   app.addHook("onRequest", ({ raw }, reply, done) => setHeaders(raw, reply.raw, () => done()));
 }
 
-/** Counted in each process. The throttles on guessing are shared: see accounts/throttle.ts. */
-export async function limitRate(app: FastifyInstance, settings: Settings) {
-  await app.register(rateLimit, {
-    global: false,
-    max: perAddress(REQUESTS_PER_MINUTE, settings),
-    timeWindow: MINUTE,
-    errorResponseBuilder: (_, { ttl }) =>
-      new Refusal("too_many_requests", { retryAfterSeconds: Math.ceil(ttl / 1000) }),
+/** Refuses this scope's requests past the limit, which is by address unless `keyOf` says otherwise. */
+export async function limitRate(
+  app: FastifyInstance,
+  settings: Settings,
+  { perMinute = 1200, keyOf = addressOf }: Partial<RateLimit> = {},
+) {
+  const count = createLimiter(app, settings, { perMinute, keyOf });
+  app.addHook("onRequest", async (request) => {
+    const refusal = await count(request);
+    if (refusal) throw refusal;
   });
-  // A hook of the scope, so that it runs before sign-in is checked.
-  app.addHook("onRequest", app.rateLimit());
 }

@@ -5,7 +5,7 @@ import { Refusal, SECOND } from "@repasse/domain";
 import { StartupError } from "../base/startup-error";
 import { errorBody } from "./errors";
 
-const CLOSE_DEADLINE = 15 * SECOND;
+const CLOSE_DEADLINE = 12 * SECOND;
 
 const turnAway: RequestListener = (_, response) => {
   response

@@ -7,8 +7,8 @@ export interface PageRequest {
   limit: number;
 }
 
-/** A time in a cursor, within the years that the database accepts. */
-export const cursorTime = z.iso.datetime().regex(/^[12]/);
+/** A time in a cursor, within the years and decimals that the database accepts. */
+export const cursorTime = z.iso.datetime().max(27).regex(/^[12]/);
 
 /** A cursor holds the sort key of the last row sent, so that paging never skips or repeats. */
 export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
@@ -20,7 +20,10 @@ export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>)
   }
 }
 
-/** Reads past the page, to learn whether another follows. A constant, since the plan turns on it. */
+/**
+ * Reads past the page, to learn whether another follows. It is written into the SQL, in one of two
+ * sizes, because the planner can keep a plan only when it knows how few rows are wanted.
+ */
 export const limitFor = (limit: number) =>
   sql.raw(`limit ${(limit <= DEFAULT_PAGE_SIZE ? DEFAULT_PAGE_SIZE : MAX_PAGE_SIZE) + 1}`);
 

@@ -20,7 +20,7 @@ export function createRunner(context: Context, sweep: Sweep<unknown>, stopped: A
   }
 
   async function startAllDue() {
-    while (!stopped.aborted) {
+    while (!stopped.aborted && context.clock.isRight()) {
       const due = await sweep.claim(context);
       if (due.length === 0) return;
       for (const item of due) {

@@ -24,6 +24,7 @@ async function runServe(DATABASE_URL) {
     OPERATOR_TOKEN,
     PUBLIC_URL: `http://127.0.0.1:${PORT}`,
     SUPPORT_URL: "https://example.com/support",
+    MAIL_URL: "none",
     PIX_BASE_URL: `${bank}/v2`,
     PIX_TOKEN_URL: `${bank}/oauth/token`,
     PIX_CLIENT_ID: "sandbox",
@@ -45,6 +46,7 @@ describe("repasse serve", () => {
       "PUBLIC_URL",
       "OPERATOR_TOKEN",
       "SUPPORT_URL",
+      "MAIL_URL",
       "PIX_BASE_URL",
       "PIX_KEY",
     ]) {

@@ -1,0 +1,64 @@
+import { Refusal } from "@repasse/domain";
+import type { FastifyInstance } from "fastify";
+
+const TICK = 100;
+const SLOW_READ = 150;
+/** Fewer reads than this in a tick are no crowd, however slow they were. */
+const CROWD = 20;
+const RISE_PER_SECOND = 1;
+const FALL_PER_SECOND = 0.6;
+const RETRY_AFTER_SECONDS = 3;
+
+/** The pressure from which each kind of request starts to be refused; one more, and all of it is. */
+const REFUSED_FROM = { arriving: 1, browsing: 2, signedIn: 3, never: Infinity };
+const MAX_PRESSURE = 4;
+export type Standing = keyof typeof REFUSED_FROM;
+
+/** Rises while most reads are slow, and falls otherwise. A burst of under a second refuses nobody. */
+export class Pressure {
+  private level = 0;
+  private reads = 0;
+  private slowReads = 0;
+
+  noteRead(milliseconds: number) {
+    this.reads++;
+    if (milliseconds > SLOW_READ) this.slowReads++;
+  }
+
+  tick(seconds: number) {
+    const isOverloaded = this.reads >= CROWD && this.slowReads * 2 > this.reads;
+    // Capped, so that one long pause of the process counts as no more than a burst.
+    const change = isOverloaded
+      ? RISE_PER_SECOND * Math.min(seconds, 0.3)
+      : -FALL_PER_SECOND * seconds;
+    this.level = Math.min(MAX_PRESSURE, Math.max(0, this.level + change));
+    this.reads = this.slowReads = 0;
+  }
+
+  shareRefused = (standing: Standing) =>
+    Math.min(1, Math.max(0, this.level - REFUSED_FROM[standing]));
+}
+
+/** Past what the process can serve, refuses first those who have only just come. */
+export function shedLoad(app: FastifyInstance, standingOf: (route: string) => Standing) {
+  const pressure = new Pressure();
+  let lastTick = performance.now();
+  const timer = setInterval(() => {
+    const now = performance.now();
+    pressure.tick((now - lastTick) / 1000);
+    lastTick = now;
+  }, TICK).unref();
+  app.addHook("onClose", async () => clearInterval(timer));
+
+  const refusal = new Refusal("unavailable", { retryAfterSeconds: RETRY_AFTER_SECONDS });
+  app.addHook("onRequest", ({ method, routeOptions }, _, done) => {
+    const isRefused =
+      pressure.shareRefused("arriving") > 0 &&
+      Math.random() < pressure.shareRefused(standingOf(`${method} ${routeOptions.url}`));
+    done(isRefused ? refusal : undefined);
+  });
+  app.addHook("onResponse", ({ method }, { statusCode, elapsedTime }, done) => {
+    if (method === "GET" && statusCode === 200) pressure.noteRead(elapsedTime);
+    done();
+  });
+}
