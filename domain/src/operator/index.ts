@@ -2,5 +2,6 @@
 export * from "./attention";
 export * from "./back-office";
 export * from "./catalogue";
+export * from "./money";
 export * from "./team";
 export * from "./uploads";

@@ -1,47 +1,53 @@
-import type { Order, TransferStatus, TransferWait } from "@repasse/domain";
+import {
+  orderMoney,
+  transferWait,
+  type Instant,
+  type OrderMoney,
+  type OrderTransfer,
+  type TransferState,
+} from "@repasse/domain";
+import { max } from "date-fns/max";
 import { sql } from "drizzle-orm";
+import { iso } from "../db/fragments";
+import { transferState } from "./state";
 
-export interface TransferFacts {
-  kind: "payout" | "refund";
-  status: Exclude<TransferStatus, "none">;
-  /** The whole Pix, since what the bank sent back itself reaches the buyer too. */
-  refundCents: number;
-  waitsFor: TransferWait | null;
+export interface TransferFacts extends Omit<OrderTransfer, "waitsFor" | "dueAt"> {
+  state: TransferState;
+  newKeyUntil: string | null;
 }
+
+export type TransferSummary = OrderMoney;
 
 /** The transfers of an order named `o`. Other tables are read only in the cases that need them. */
 export const transfersColumn = sql`(
   select json_agg(facts) from (
-    select t.kind, t.status,
-      case when t.kind = 'payout' then 0
+    select t.kind, t.reason, t.status, ${transferState} as state,
+      case when t.kind = 'payout' then t.amount_cents
         else (select amount_cents from payments where end_to_end_id = t.payment_id) end
-        as "refundCents",
-      case
-        when t.status = 'paid' then null
-        when t.held_at is not null or t.taken_at is not null then 'operator'
-        when t.status = 'failed' then 'key'
-        when t.route = 'key' and (select pix_key from users where id = t.recipient_id) is null
-          then 'key'
-        when t.due_at is null then 'operator' end as "waitsFor"
-    from transfers t where t.order_id = o.id and t.status <> 'void') facts) as transfers`;
+        as "amountCents",
+      ${iso("t.paid_at")} as "paidAt", t.provider_ref as "endToEndId", t.holds as "holdReasons",
+      case when t.route = 'key' and t.status <> 'paid' then t.refusals else 0 end as refusals,
+      case when t.refusals > 0 and t.holds = '{}' then ${iso("t.due_at")} end as "nextTryAt",
+      t.key_ending as "keyEnding", coalesce(t.trouble = 'came_back', false) as "cameBack",
+      case when t.debt_status = 'open' then t.debt_cents else 0 end as "debtCents",
+      case when 'new_key' = any (t.holds)
+        then (select ${iso("pix_key_held_until")} from users where id = t.recipient_id) end
+        as "newKeyUntil"
+    from transfers t where t.order_id = o.id and t.status <> 'void'
+    order by t.created_at, t.id) facts) as transfers`;
 
-export type TransferSummary = Pick<
-  Order,
-  "payoutStatus" | "payoutWaitsFor" | "refundStatus" | "refundWaitsFor" | "refundCents"
->;
-
-const WORST_FIRST = ["failed", "pending", "paid"] as const;
-
-/** An order may have several refunds, one for each stray Pix. It shows the least advanced. */
-export function summariseTransfers(transfers: TransferFacts[]): TransferSummary {
-  const payout = transfers.find(({ kind }) => kind === "payout");
-  const refunds = transfers.filter(({ kind }) => kind === "refund");
-  return {
-    payoutStatus: payout?.status ?? "none",
-    payoutWaitsFor: payout?.waitsFor ?? null,
-    refundStatus:
-      WORST_FIRST.find((worst) => refunds.some(({ status }) => status === worst)) ?? "none",
-    refundWaitsFor: refunds.find((refund) => refund.waitsFor)?.waitsFor ?? null,
-    refundCents: refunds.reduce((sum, { refundCents }) => sum + refundCents, 0),
-  };
+/** An order's money fields, from its `transfersColumn` and the end of its time for claims. */
+export function summariseTransfers(rows: TransferFacts[] | null, claimUntil: Instant): OrderMoney {
+  return orderMoney(
+    (rows ?? []).map(({ state, newKeyUntil, ...transfer }) => {
+      const ends = [
+        transfer.holdReasons.includes("show") ? claimUntil : [],
+        newKeyUntil ?? [],
+      ].flat();
+      return Object.assign(transfer, {
+        waitsFor: transferWait(state, transfer.holdReasons),
+        dueAt: ends.length > 0 ? max(ends).toISOString() : null,
+      });
+    }),
+  );
 }

@@ -1,0 +1,64 @@
+import type { TransferKind } from "@repasse/domain";
+import { and, eq, sql, type SQL } from "drizzle-orm";
+import type { Db, Tx } from "../db/database";
+import { transferAttempts, transfers } from "../db/schema";
+
+export type TransferRow = typeof transfers.$inferSelect;
+export type Attempt = typeof transferAttempts.$inferSelect;
+
+const PAYEE_LOCKS = 7310;
+
+/**
+ * A seller's early limit and debts span all their payouts, so changes to those take turns. This
+ * comes after the order's lock and before any transfer's. `userIds` is a query.
+ */
+export async function lockPayees(tx: Tx, userIds: SQL) {
+  await tx.execute(sql`
+    select pg_advisory_xact_lock(${PAYEE_LOCKS}, key) from (
+      select distinct hashtext(id::text) as key from (${userIds}) payees (id) order by key) keys`);
+}
+
+/** Every transfer of an order that the caller has locked. */
+export async function lockTransfersOf(tx: Tx, orderId: string): Promise<TransferRow[]> {
+  await lockPayees(
+    tx,
+    sql`select recipient_id from transfers where order_id = ${orderId} and kind = 'payout'`,
+  );
+  return tx
+    .select()
+    .from(transfers)
+    .where(eq(transfers.orderId, orderId))
+    .orderBy(transfers.id)
+    .for("no key update");
+}
+
+/** The transfers, named `t`, that meet a condition. Locked by id, since two changes may overlap. */
+export const lockedIds = (condition: SQL) => sql`any (array(
+  select t.id from transfers t where ${condition} order by t.id for no key update))`;
+
+export const withId = (transferId: string) => sql`t.id = ${transferId}`;
+
+export const changeTransfer = (db: Db, id: string, changes: Partial<TransferRow>) =>
+  db.update(transfers).set(changes).where(eq(transfers.id, id));
+
+export const isOpenAttemptOf = (transferId: string) =>
+  and(eq(transferAttempts.transferId, transferId), sql`${transferAttempts.state} = 'open'`);
+
+export const findOpenAttempt = async (db: Db, transferId: string): Promise<Attempt | undefined> =>
+  (await db.select().from(transferAttempts).where(isOpenAttemptOf(transferId)))[0];
+
+export const findLive = (rows: TransferRow[], paymentId: string, kind: TransferKind) =>
+  rows.find((row) => row.paymentId === paymentId && row.kind === kind && row.status !== "void");
+
+export const isStillOwed = ({ status }: Pick<TransferRow, "status">) =>
+  status === "pending" || status === "failed";
+
+export const NO_TROUBLE = { stalledSince: null, trouble: null, troubleDetail: null };
+
+/** What is cleared when a transfer becomes paid or void. */
+export const FINISHED: Partial<TransferRow> = {
+  ...NO_TROUBLE,
+  dueAt: null,
+  holds: [],
+  heldAt: null,
+};
