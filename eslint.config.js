@@ -4,13 +4,19 @@ import imports from "eslint-plugin-import";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import typescript from "typescript-eslint";
+import { layerZones } from "./scripts/layers.js";
 
 const TESTS = ["*/test/**", "e2e/**", "contract/**"];
 
+const PROGRAMS = ["mobile", "office", "server"];
+
 const BOUNDARIES = [
-  { target: "mobile", from: "server", message: "The app and the server share only domain." },
-  { target: "server", from: "mobile", message: "The app and the server share only domain." },
-  { target: "domain", from: ["mobile", "server"], message: "domain depends on no workspace." },
+  ...layerZones(),
+  ...["domain", ...PROGRAMS].map((target) => ({
+    target,
+    from: PROGRAMS.filter((other) => other !== target),
+    message: "The app, the back office and the server share only domain.",
+  })),
   {
     target: ["server/src/*.ts", "server/src/!(sandbox|cli)/**", "server/src/cli/!(demo.ts){,/**}"],
     from: "server/src/sandbox",
@@ -50,6 +56,7 @@ export default defineConfig(
     },
   },
   { files: ["**/*.{js,cjs,mjs}"], languageOptions: { globals: globals.node } },
+  { files: ["server/browser/**"], languageOptions: { globals: globals.browser } },
   {
     files: ["mobile/**"],
     rules: {
@@ -72,8 +79,8 @@ export default defineConfig(
         {
           patterns: [
             {
-              regex: "^(?!\\.|zod$|@brazilian-utils/)",
-              message: "domain does no I/O: it imports only zod and brazilian-utils.",
+              regex: "^(?!\\.|zod$|@brazilian-utils/|date-fns|polylabel$)",
+              message: "domain does no I/O: it imports only libraries that compute.",
             },
           ],
         },

@@ -14,6 +14,11 @@ export async function connectToPostgres(url: string, poolSize: number): Promise<
   }
 }
 
+export function stopBecause(reason: string): never {
+  console.error(reason);
+  process.exit(1);
+}
+
 /** Under the 15 s that the docs promise. What is cut short is safe, as after a crash. */
 const STOP_DEADLINE = 14 * SECOND;
 

@@ -47,6 +47,5 @@ try {
   await program.parseAsync();
 } catch (error) {
   if (!(error instanceof StartupError)) throw error;
-  console.error(error.message);
-  process.exit(1);
+  (await import("./lifetime")).stopBecause(error.message);
 }

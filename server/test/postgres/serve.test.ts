@@ -1,10 +1,9 @@
-import { once } from "node:events";
-import { connect, createServer } from "node:net";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { freePort } from "../../../scripts/postgres.js";
 import { createClient, ok, OPERATOR_TOKEN, outcome, times } from "../support/client";
 import { countLockWaits, createPostgresDatabase, lockListings, runSql } from "../support/postgres";
 import { runCli, startDemo, useTwoServers } from "../support/process";
+import { openRelay } from "../support/relay";
 
 const demo = useTwoServers();
 
@@ -55,6 +54,12 @@ describe("repasse serve", () => {
     expect(output).toContain("PORT: must be a port number");
   });
 
+  test("behind https it needs the proxy named, and with a mail server a sender", async () => {
+    const env = { PUBLIC_URL: "https://tickets.example", MAIL_URL: "smtp://127.0.0.1" };
+    const { output } = await runCli(["serve"], env).exited;
+    expect(output).toMatch(/MAIL_FROM is not set[^]*TRUST_PROXY is not set/);
+  });
+
   test("takes a payment, has no sandbox, and keeps apart from the demo's database", async () => {
     const url = await newDatabase();
     const server = await runServe(url);
@@ -101,28 +106,6 @@ describe("repasse serve", () => {
     expect([outcome(await reservation), (await exited).code]).toEqual([201, 0]);
   });
 });
-
-/** A way to the database that can be cut. */
-async function openRelay(url) {
-  const target = new URL(url);
-  const sockets = new Set();
-  let isCut = false;
-  const relay = createServer((near) => {
-    if (isCut) return near.destroy();
-    const far = connect(Number(target.port), target.hostname);
-    for (const socket of [near, far]) sockets.add(socket.on("error", () => {}));
-    near.pipe(far).pipe(near);
-  }).listen(0, "127.0.0.1");
-  await once(relay, "listening");
-  onTestFinished(() => void relay.close());
-  return {
-    url: Object.assign(new URL(url), { hostname: "127.0.0.1", port: relay.address().port }).href,
-    setCut(cut) {
-      isCut = cut;
-      if (cut) for (const socket of sockets) socket.destroy();
-    },
-  };
-}
 
 test("with the database down requests get 503, and the server recovers by itself", async () => {
   const relay = await openRelay(await newDatabase());

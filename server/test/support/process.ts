@@ -27,6 +27,7 @@ export function runCli(args: string[], env = {}, cli = BUILT_CLI) {
     exited,
     output: () => output,
     ready: () => Promise.race([said, exited.then(() => Promise.reject(new Error(output)))]),
+    signal: (signal) => child.kill(signal),
     stop: (signal = "SIGTERM") => (child.kill(signal), exited),
   };
 }

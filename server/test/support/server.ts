@@ -10,7 +10,7 @@ import { openTestDatabase } from "./database";
 import { useTwoServers } from "./process";
 
 /** The demo server in this process, on a database of its own, for the tests of one file or block. */
-export function useServer({ env = {}, bankSettings = {} } = {}) {
+export function useServer({ env = {}, bankSettings = {}, openDatabase = openTestDatabase } = {}) {
   let server;
   let origin;
   const logLines: string[] = [];
@@ -25,7 +25,7 @@ export function useServer({ env = {}, bankSettings = {} } = {}) {
       ...env,
     });
     const log = createLog(settings.LOG_LEVEL, { write: (line) => logLines.push(line) });
-    const database = await openTestDatabase();
+    const database = await openDatabase();
     server = await startDemoServer(listener, { database, settings, log, bankSettings });
   });
   afterAll(() => server.close());
