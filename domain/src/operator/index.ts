@@ -2,6 +2,7 @@
 export * from "./attention";
 export * from "./back-office";
 export * from "./catalogue";
+export * from "./forms";
 export * from "./money";
 export * from "./team";
 export * from "./uploads";

@@ -1,6 +1,6 @@
-import { fastifyCookie } from "@fastify/cookie";
 import { Refusal } from "@repasse/domain";
 import { OFFICE_HEADER } from "@repasse/domain/operator";
+import { parse, serialize } from "cookie";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { secretsMatch } from "../base/secrets";
 import type { Context } from "../context";
@@ -9,12 +9,11 @@ import { resumeOperatorSession } from "./sessions";
 
 const COOKIE = "repasse_office";
 
-export const sessionTokenOf = ({ headers }: FastifyRequest) =>
-  fastifyCookie.parse(headers.cookie ?? "")[COOKIE];
+export const sessionTokenOf = ({ headers }: FastifyRequest) => parse(headers.cookie ?? "")[COOKIE];
 
 /** With null, it clears the cookie. */
 export function setSessionCookie({ settings }: Context, reply: FastifyReply, token: string | null) {
-  const cookie = fastifyCookie.serialize(COOKIE, token ?? "", {
+  const cookie = serialize(COOKIE, token ?? "", {
     path: "/api/operator",
     httpOnly: true,
     sameSite: "strict",

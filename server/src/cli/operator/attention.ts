@@ -34,7 +34,6 @@ const ADVICE: Record<AttentionKind, string> = {
   forced_return: "The bank returned this payment by itself. Look into it, then `close` it.",
   partial_return: "The bank returned part of this payment. `resolve` the order, then `close` it.",
   payout_returned: "A payout came back from the seller's bank. Look into it, then `close` it.",
-  payout_unexplained: "The bank failed a payout with no reason. Ask the bank, then `close` it.",
   found_at_bank: "The bank has a refund or payout that the books lacked. Check, then `close` it.",
   unknown_pix: "A Pix has our kind of txid, but no order. Return it at the bank, then `close` it.",
   unreadable_pix: "The bank lists a Pix that can't be read. See the statement, then `close` it.",
