@@ -3,6 +3,11 @@ import type { ExpoConfig } from "expo/config";
 const INK = "#0C0C1B";
 const PLACEHOLDER_ID = "com.example.repasse";
 
+const PHOTO_PURPOSE = {
+  en: "To save your “I'm going!” image to your photos.",
+  "pt-BR": "Para salvar a sua imagem “Eu vou!” nas suas fotos.",
+};
+
 const image = (name: string) => `./src/assets/images/${name}.png`;
 
 /** The server's host, if it is one that event links and release builds can use. */
@@ -37,6 +42,12 @@ export default function appConfig(): ExpoConfig {
       buildNumber,
       associatedDomains: host ? [`applinks:${host}`] : [],
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        // Each screen then chooses the bar's style: see components/ScreenStatusBar.
+        UIViewControllerBasedStatusBarAppearance: true,
+        // Without this text, "Save Image" in the share sheet closes the app.
+        NSPhotoLibraryAddUsageDescription: PHOTO_PURPOSE.en,
+      },
     },
     android: {
       package: process.env.ANDROID_PACKAGE || PLACEHOLDER_ID,
@@ -68,8 +79,16 @@ export default function appConfig(): ExpoConfig {
           ]
         : [],
     },
+    locales: Object.fromEntries(
+      Object.entries(PHOTO_PURPOSE).map(([language, text]) => [
+        language,
+        { ios: { NSPhotoLibraryAddUsageDescription: text } },
+      ]),
+    ),
     web: { bundler: "metro", output: "single", favicon: image("favicon") },
     plugins: [
+      // An app built with Xcode 27 stops at launch without the scene life cycle.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
       [
         "expo-splash-screen",
         { image: image("splash"), imageWidth: 160, backgroundColor: "#FFFFFF" },

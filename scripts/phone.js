@@ -15,6 +15,20 @@ function localNetworkAddress() {
 }
 
 /**
+ * Expo Go on an iPhone opens only the project of a signed-in Expo, and offline Expo never signs in.
+ * So here, unlike in our builds, Expo is offline only if the user has said so.
+ * @param {string} url the demo's
+ * @param {NodeJS.ProcessEnv} env
+ */
+export const expoEnvironment = (url, env) => ({
+  ...env,
+  EXPO_OFFLINE: env.EXPO_OFFLINE,
+  EXPO_NO_DEPENDENCY_VALIDATION: "1",
+  EXPO_PUBLIC_API_URL: url,
+  REACT_NATIVE_PACKAGER_HOSTNAME: new URL(url).hostname,
+});
+
+/**
  * Runs the demo and Expo on one address that a phone can reach.
  * @param {string[]} args the demo's options
  * @param {(args: string[]) => Promise<unknown>} startDemo
@@ -37,11 +51,13 @@ export async function servePhone(args, startDemo) {
     isLoopback
       ? "\nOnly this computer and its simulators can reach the demo.\n"
       : `\nThe demo is now open to everyone on the network of ${host}, sandbox controls included.\n` +
-          "Scan the code below on a phone that has Expo Go and is on that network.\n",
+          "Scan the code below on a phone that has Expo Go and is on that network.\n" +
+          "An iPhone also needs `npx expo login` here, and Expo Go signed in to the same account.\n" +
+          "docs/phones.md says where to get Expo Go for this app.\n",
   );
   try {
     await runExpo(["start", isLoopback ? "--localhost" : "--lan"], {
-      env: { ...process.env, EXPO_PUBLIC_API_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+      env: expoEnvironment(url, process.env),
     });
   } finally {
     // Expo reads Ctrl+C as a key and leaves alone, so the demo has to be told.

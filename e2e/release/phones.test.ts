@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 import { MEMORY_ORIGIN } from "../../mobile/src/lib/api/memory/orders";
 import { filesUnder } from "../../scripts/build.js";
 import { MOBILE, ROOT, runExpo } from "../../scripts/commands.js";
+import { expoEnvironment } from "../../scripts/phone.js";
 import { exec, scratchFolder } from "./support";
 
 const MAX_HERMES_BYTES = 5_000_000;
@@ -28,7 +29,12 @@ const bundlesUnder = (folder, extension) =>
 async function bundleAddress(address) {
   const output = join(scratchFolder(), "main.jsbundle");
   const command = [join(ROOT, "node_modules/expo/bin/cli"), "export:embed", "--dev", "false"];
-  const files = ["--entry-file", join(MOBILE, "src/lib/server-url.ts"), "--bundle-output", output];
+  const files = [
+    "--entry-file",
+    join(MOBILE, "src/lib/device/server-url.ts"),
+    "--bundle-output",
+    output,
+  ];
   await exec(process.execPath, [...command, "--platform", "ios", ...files], {
     cwd: MOBILE,
     env: { ...env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_PUBLIC_API_URL: address },
@@ -69,7 +75,7 @@ test.each(["", "http://127.0.0.1:4000"])("a release build refuses the address '%
   expect(bundleAddress(address)).rejects.toThrow("A release build needs EXPO_PUBLIC_API_URL"),
 );
 
-test("prebuild writes both projects, with app links and no needless permission", async () => {
+test("prebuild writes both projects, with app links, scenes and no needless permission", async () => {
   const cwd = scratchFolder();
   for (const path of ["app.config.ts", "package.json", "src/assets"]) {
     cpSync(join(MOBILE, path), join(cwd, path), { recursive: true });
@@ -85,9 +91,29 @@ test("prebuild writes both projects, with app links and no needless permission",
   expect(manifest).not.toContain("usesCleartextTraffic");
   expect(read("android/app/build.gradle")).toContain("applicationId 'com.example.tickets'");
 
-  expect(read("ios/Repasse/Info.plist")).not.toContain("UsageDescription");
+  const plist = read("ios/Repasse/Info.plist");
+  expect(plist.match(/\w+UsageDescription/g)).toEqual(["NSPhotoLibraryAddUsageDescription"]);
+  expect(read("ios/Repasse/Supporting/pt-BR.lproj/InfoPlist.strings")).toMatch(
+    /NSPhotoLibraryAddUsageDescription"? = "Para salvar/,
+  );
+  expect(plist).toMatch(/UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+  expect(read("ios/Repasse/AppDelegate.swift")).toContain("ExpoReactNativeFactoryProvider");
+  expect(plist).toMatch(/UIViewControllerBasedStatusBarAppearance<\/key>\s*<true\/>/);
   expect(read("ios/Repasse/Repasse.entitlements")).toContain("applinks:tickets.example.com");
   expect(read("ios/Repasse.xcodeproj/project.pbxproj")).toMatch(
     /PRODUCT_BUNDLE_IDENTIFIER = "?com\.example\.tickets"?;/,
   );
+});
+
+test.each([
+  [{}, undefined],
+  [{ EXPO_OFFLINE: "1" }, "1"],
+])("`npm run phone` lets Expo sign in unless told not to: %j", (own, EXPO_OFFLINE) => {
+  // The key must be there even when it has no value, to override the launcher's default.
+  expect(expoEnvironment("http://192.168.0.12:4000", own)).toStrictEqual({
+    EXPO_OFFLINE,
+    EXPO_NO_DEPENDENCY_VALIDATION: "1",
+    EXPO_PUBLIC_API_URL: "http://192.168.0.12:4000",
+    REACT_NATIVE_PACKAGER_HOSTNAME: "192.168.0.12",
+  });
 });

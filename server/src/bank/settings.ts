@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import { validateHeaderName, validateHeaderValue } from "node:http";
 import { SECOND } from "@repasse/domain";
 import { z } from "zod";
+import { readSettings } from "../base/settings";
 import { isLoopback } from "./loopback";
 import { tlsProblems, type TlsFiles } from "./tls";
 
@@ -89,7 +90,7 @@ const wholeNumber = (max: number) => {
 };
 
 // The forms in which the Pix directory holds a key. A company's key may be its CNPJ.
-const pixKey = z
+export const pixKeySchema = z
   .string()
   .regex(
     /^(\d{11}|[\dA-Z]{12}\d\d|\+\d{11,15}|(?=.{1,77}$)[^\s@A-Z]+@[^\s@A-Z]+|[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12})$/,
@@ -98,93 +99,90 @@ const pixKey = z
 
 const label = z.string().regex(/[A-Za-z]/, "must have Latin letters in it");
 
-/** Names every missing or bad PIX_* variable at once. An empty variable counts as missing. */
-export function readBankSettings(
-  env: Record<string, string | undefined>,
-): { settings: BankSettings } | { problems: string[] } {
-  const problems: string[] = [];
-  const isSet = (name: string) => Boolean(env[name]?.trim());
+const common = z.object({
+  PIX_BASE_URL: address,
+  PIX_TOKEN_URL: address,
+  PIX_CLIENT_ID: z.string(),
+  PIX_CLIENT_SECRET: z.string().optional(),
+  PIX_KEY: pixKeySchema,
+  PIX_PAYOUTS: choice("api", "manual"),
+  PIX_PAYOUT_SEND_PATH: z.string().optional(),
+  PIX_PAYOUT_LOOKUP_PATH: z.string().optional(),
+  PIX_TOKEN_CREDENTIALS: choice("basic", "body").default("basic"),
+  PIX_TOKEN_FORMAT: choice("form", "json").default("form"),
+  PIX_SCOPES: z.string().optional(),
+  PIX_HEADERS: headers.default({}),
+  PIX_QUERY: query.default({}),
+  PIX_MERCHANT_NAME: label.default("Repasse"),
+  PIX_MERCHANT_CITY: label.default("Brasilia"),
+  PIX_SENDS_AT_ONCE: wholeNumber(16).default(4),
+  PIX_TIMEOUT_SECONDS: wholeNumber(30).default(10),
+  PIX_LIST_DAYS: wholeNumber(365).default(4),
+});
+const withPayouts = common.extend({
+  PIX_PAYOUT_SEND_PATH: hostPath,
+  PIX_PAYOUT_LOOKUP_PATH: hostPath,
+});
 
-  function optional<Value>(name: string, schema: z.ZodType<Value>): Value | undefined {
-    if (!isSet(name)) return undefined;
-    const { data, error } = schema.safeParse(env[name]?.trim());
-    if (error) problems.push(`${name} ${error.issues[0]?.message}.`);
-    return data;
-  }
+const tlsFiles = z
+  .object({ PIX_CERT_FILE: file, PIX_CERT_KEY_FILE: file, PIX_P12_FILE: file, PIX_CA_FILE: file })
+  .partial()
+  .transform((files) => ({
+    cert: files.PIX_CERT_FILE,
+    key: files.PIX_CERT_KEY_FILE,
+    pfx: files.PIX_P12_FILE,
+    ca: files.PIX_CA_FILE,
+  }));
 
-  function required<Value>(name: string, schema: z.ZodType<Value>, meaning: string) {
-    if (!isSet(name)) problems.push(`${name} is not set: ${meaning}.`);
-    return optional(name, schema);
-  }
+function readTls(env: NodeJS.ProcessEnv): { tls: TlsFiles; problems: string[] } {
+  const read = readSettings(tlsFiles, env);
+  if ("problems" in read) return { tls: {}, problems: read.problems };
+  // Taken as it is, since a passphrase may begin or end with a space.
+  const tls = { ...read.settings, passphrase: env.PIX_CERT_PASSPHRASE };
+  const base = address.safeParse(env.PIX_BASE_URL?.trim()).data;
+  return { tls, problems: tlsProblems(tls, { needsCertificate: !(base && isLoopback(base)) }) };
+}
 
-  const base = required("PIX_BASE_URL", address, "the address of the bank's Pix API, before /cob");
-  const tokenUrl = required("PIX_TOKEN_URL", address, "the address that issues OAuth2 tokens");
-  const clientId = required("PIX_CLIENT_ID", z.string(), "the client id that the bank gave you");
-  const key = required("PIX_KEY", pixKey, "the Pix key of the account that receives payments");
-
-  const payoutMode = required(
-    "PIX_PAYOUTS",
-    choice("api", "manual"),
-    "api if the bank can send a Pix for you, or manual to pay sellers by hand",
-  );
-  const payoutPath = (name: string, meaning: string) =>
-    payoutMode === "api" ? required(name, hostPath, meaning) : undefined;
-  const sendPath = payoutPath("PIX_PAYOUT_SEND_PATH", "the path that sends a Pix");
-  const lookupPath = payoutPath("PIX_PAYOUT_LOOKUP_PATH", "the path that finds a sent Pix by id");
-
-  const tls: TlsFiles = {
-    cert: optional("PIX_CERT_FILE", file),
-    key: optional("PIX_CERT_KEY_FILE", file),
-    pfx: optional("PIX_P12_FILE", file),
-    passphrase: env.PIX_CERT_PASSPHRASE,
-    ca: optional("PIX_CA_FILE", file),
-  };
-  const pemFilesSet = ["PIX_CERT_FILE", "PIX_CERT_KEY_FILE"].filter(isSet).length;
-  if (isSet("PIX_P12_FILE")) {
-    if (pemFilesSet) problems.push("Set PIX_P12_FILE or the two PIX_CERT files, not both.");
-  } else if (pemFilesSet === 1) {
-    problems.push("PIX_CERT_FILE and PIX_CERT_KEY_FILE go together: set both.");
-  } else if (pemFilesSet === 0 && !(base && isLoopback(base))) {
-    problems.push(
-      "PIX_CERT_FILE and PIX_CERT_KEY_FILE, or else PIX_P12_FILE, are not set: the client certificate that the bank knows you by.",
-    );
-  }
-  problems.push(...tlsProblems(tls));
-
-  const token = {
-    clientSecret: optional("PIX_CLIENT_SECRET", z.string()),
-    credentialsIn: optional("PIX_TOKEN_CREDENTIALS", choice("basic", "body")) ?? "basic",
-    format: optional("PIX_TOKEN_FORMAT", choice("form", "json")) ?? "form",
-    scopes: optional("PIX_SCOPES", z.string())?.split(/[\s,]+/) ?? [
-      ...STANDARD_SCOPES,
-      ...(payoutMode === "api" ? PAYOUT_SCOPES : []),
-    ],
-  };
-  const rest = {
-    headers: optional("PIX_HEADERS", headers) ?? {},
-    query: optional("PIX_QUERY", query) ?? {},
-    merchant: {
-      name: optional("PIX_MERCHANT_NAME", label) ?? "Repasse",
-      city: optional("PIX_MERCHANT_CITY", label) ?? "Brasilia",
-    },
-    sendsAtOnce: optional("PIX_SENDS_AT_ONCE", wholeNumber(16)) ?? 4,
-    timeoutMs: (optional("PIX_TIMEOUT_SECONDS", wholeNumber(30)) ?? 10) * SECOND,
-    listDays: optional("PIX_LIST_DAYS", wholeNumber(365)) ?? 4,
-  };
-
-  if (problems.length || !base || !tokenUrl || !clientId || !key) return { problems };
-  const onHost = (path: string) => base.origin + trimSlashes(path);
+function toBankSettings(given: z.output<typeof common>, tls: TlsFiles): BankSettings {
+  const { PIX_BASE_URL: base, PIX_TOKEN_URL: tokenUrl } = given;
+  const onHost = (path = "") => base.origin + trimSlashes(path);
+  const sendsPayouts = given.PIX_PAYOUTS === "api";
   return {
-    settings: {
-      ...rest,
-      baseUrl: onHost(base.pathname),
-      token: { ...token, url: tokenUrl.origin + tokenUrl.pathname, clientId },
-      tls,
-      pixKey: key,
-      payouts:
-        sendPath && lookupPath
-          ? { sendUrl: onHost(sendPath), lookupUrl: onHost(lookupPath) }
-          : null,
+    baseUrl: onHost(base.pathname),
+    token: {
+      url: tokenUrl.origin + tokenUrl.pathname,
+      clientId: given.PIX_CLIENT_ID,
+      clientSecret: given.PIX_CLIENT_SECRET,
+      credentialsIn: given.PIX_TOKEN_CREDENTIALS,
+      format: given.PIX_TOKEN_FORMAT,
+      scopes: given.PIX_SCOPES?.split(/[\s,]+/) ?? [
+        ...STANDARD_SCOPES,
+        ...(sendsPayouts ? PAYOUT_SCOPES : []),
+      ],
     },
+    headers: given.PIX_HEADERS,
+    query: given.PIX_QUERY,
+    tls,
+    pixKey: given.PIX_KEY,
+    merchant: { name: given.PIX_MERCHANT_NAME, city: given.PIX_MERCHANT_CITY },
+    payouts: sendsPayouts
+      ? {
+          sendUrl: onHost(given.PIX_PAYOUT_SEND_PATH),
+          lookupUrl: onHost(given.PIX_PAYOUT_LOOKUP_PATH),
+        }
+      : null,
+    sendsAtOnce: given.PIX_SENDS_AT_ONCE,
+    timeoutMs: given.PIX_TIMEOUT_SECONDS * SECOND,
+    listDays: given.PIX_LIST_DAYS,
   };
+}
+
+/** Names every missing or bad PIX_* variable at once. */
+export function readBankSettings(
+  env: NodeJS.ProcessEnv,
+): { settings: BankSettings } | { problems: string[] } {
+  const read = readSettings(env.PIX_PAYOUTS?.trim() === "api" ? withPayouts : common, env);
+  const { tls, problems } = readTls(env);
+  if ("problems" in read) return { problems: [...read.problems, ...problems] };
+  return problems.length > 0 ? { problems } : { settings: toBankSettings(read.settings, tls) };
 }

@@ -60,5 +60,18 @@ function caProblem({ ca }: TlsFiles) {
     : null;
 }
 
-export const tlsProblems = (files: TlsFiles): string[] =>
-  [p12Problem(files), pemProblem(files), caProblem(files)].filter((problem) => problem !== null);
+function choiceProblem({ cert, key, pfx }: TlsFiles, needsCertificate: boolean) {
+  if (pfx) return (cert ?? key) ? "Set PIX_P12_FILE or the two PIX_CERT files, not both." : null;
+  if (!cert !== !key) return "PIX_CERT_FILE and PIX_CERT_KEY_FILE go together: set both.";
+  return !cert && needsCertificate
+    ? "PIX_CERT_FILE and PIX_CERT_KEY_FILE, or else PIX_P12_FILE, are not set: the client certificate that the bank knows you by."
+    : null;
+}
+
+export const tlsProblems = (files: TlsFiles, { needsCertificate }: { needsCertificate: boolean }) =>
+  [
+    choiceProblem(files, needsCertificate),
+    p12Problem(files),
+    pemProblem(files),
+    caProblem(files),
+  ].filter((problem) => problem !== null);

@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE, shift } from "@repasse/domain";
 import { sql } from "drizzle-orm";
 import { hasError, parsePix } from "pix-utils";
 import { describe, expect, onTestFinished, test } from "vitest";
-import { txidsInCallback } from "../../src/bank/callback";
+import { readCallback } from "../../src/bank/callback";
 import { createPixBank } from "../../src/bank/pix-client";
 import { sandboxBankSettings } from "../../src/sandbox/bank";
 import { chargeFor, collect, newId } from "./support/sandbox";
@@ -104,7 +104,7 @@ describe("listing", () => {
 
   test("2,100 Pix come in three pages, out of order, each once", async () => {
     await newPayment();
-    clock.advance(1);
+    clock.advance(1000);
     const from = clock.now();
     await database.db.execute(sql`
       insert into sandbox.bank_movements (reference, kind, amount_cents, at, txid)
@@ -126,7 +126,7 @@ describe("callbacks", () => {
     await bank.registerWebhook(`${sandbox.origin}/hook/secret`);
     const txid = await newCharge();
     await sandbox.pay(txid, { callbacks });
-    expect(sandbox.callbacks.map(({ url, body }) => [url, txidsInCallback(body)])).toEqual(
+    expect(sandbox.callbacks.map(({ url, body }) => [url, readCallback(body).txids])).toEqual(
       Array(callbacks).fill(["/hook/secret/pix", [txid]]),
     );
   });
@@ -165,9 +165,13 @@ describe("refunds", () => {
     const refund = await newRefund();
     expect(await bank.sendRefund(refund)).toEqual({ state: "processing" });
     const reference = expect.stringMatching(/^D\w{31}$/);
-    expect(await bank.readRefund(refund)).toEqual({ state: "done", reference });
+    expect(await bank.readRefund(refund)).toMatchObject({
+      state: "done",
+      reference,
+      amountCents: 330_00,
+    });
     expect((await bank.readPix(refund.endToEndId)).returns).toEqual([
-      { id: refund.id, reference, amountCents: 330_00, state: "done" },
+      { id: refund.id, reference, amountCents: 330_00, state: "done", isForced: false },
     ]);
     expect(await sandbox.statement()).toMatchObject([
       { kind: "payment", amountCents: 330_00, txid: refund.txid, pixKey: null },
@@ -232,6 +236,11 @@ describe("payouts", () => {
     expect(others).toEqual([]);
     expect(movement).toMatchObject({ kind: "payout", amountCents: 300_00, pixKey: payout.pixKey });
     const reference = movement.endToEndId;
-    expect(await bank.readPayout(payout.id)).toEqual({ state: "done", reference });
+    expect(await bank.readPayout(payout.id)).toEqual({
+      state: "done",
+      reference,
+      amountCents: 300_00,
+      returnedCents: 0,
+    });
   });
 });
