@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
+import { FIRST_RELEASE } from "../../scripts/migrations.js";
 import { DAY, HOUR, MINUTE, ok, PASSWORD } from "./support/client";
 import { upgradeFrom } from "./support/released";
 import { useServer } from "./support/server";
@@ -13,7 +14,7 @@ const api = useServer({
   env: { PUBLIC_URL: "http://127.0.0.1:4000" },
   openDatabase: () =>
     upgradeFrom(
-      2,
+      FIRST_RELEASE,
       `set session_replication_role = replica; ${fixture("rows.sql")}
       set session_replication_role = default;
       update sandbox.clock_offset set milliseconds = ${Date.parse(shown.now) - Date.now()};

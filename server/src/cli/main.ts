@@ -35,10 +35,15 @@ program
 
 program
   .command("check-bank")
-  .description("try the bank settings, moving no money, and say what is wrong")
-  .action(async () => {
+  .description("try the bank settings and say what is wrong; it moves money only to rehearse")
+  .option(
+    "--rehearse <pix-key>",
+    "also make a small charge, wait for you to pay it, refund it, and send a payout to this key",
+  )
+  .option("--cents <number>", "the rehearsal's amount (default: 5)")
+  .action(async (options: { rehearse?: string; cents?: string }) => {
     const { checkBank } = await import("./check-bank");
-    if (!(await checkBank(process.env))) process.exitCode = 1;
+    if (!(await checkBank(process.env, options))) process.exitCode = 1;
   });
 
 program.addCommand(operatorCommand());
