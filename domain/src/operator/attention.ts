@@ -25,6 +25,7 @@ export const ATTENTION_GROUPS = {
   disputes: ["dispute", "undelivered"],
   transfers: [
     "payout_held",
+    "refund_held",
     "payout_failed",
     "refund_failed",
     "refund_needs_key",

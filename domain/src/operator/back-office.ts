@@ -1,26 +1,9 @@
 import { z } from "zod";
-import { cleanCode } from "../input/text";
 import { EVENT_STATUSES } from "../rules/events";
-import { cents, emailField, optionalText, problem, timestamp, typedText } from "../schemas/fields";
+import { cents, emailField, optionalText, problem, timestamp } from "../schemas/fields";
 import { MAX_NOTE_LENGTH, orderSchema } from "../schemas/orders";
+import { transferSchema } from "./money";
 import { operatorActionSchema } from "./team";
-
-export const transferSchema = z.object({
-  id: z.string(),
-  kind: z.enum(["payout", "refund"]),
-  orderId: z.string(),
-  recipientId: z.string(),
-  amountCents: cents,
-  /** `void`: a held payout whose order was refunded. */
-  status: z.enum(["pending", "paid", "failed", "void"]),
-  /** The bank's refusals since the key was last saved. */
-  attempts: z.int(),
-  /** The recipient's present key. */
-  pixKey: z.string().nullable(),
-  providerRef: z.string().nullable(),
-  takenAt: timestamp.nullable(),
-});
-export type Transfer = z.infer<typeof transferSchema>;
 
 const partySchema = z.object({
   name: z.string().nullable(),
@@ -65,12 +48,6 @@ export const resolutionSchema = z.object({
   note: optionalText(MAX_NOTE_LENGTH),
 });
 
-export const settlementSchema = z.object({
-  endToEndId: typedText()
-    .transform(cleanCode)
-    .pipe(z.string().regex(/^[A-Za-z0-9]{32}$/, "An end-to-end id has 32 letters and digits.")),
-});
-
 export const resetCodeRequestSchema = z.object({ email: emailField });
 
 export const resetCodeSchema = z.object({
@@ -80,18 +57,3 @@ export const resetCodeSchema = z.object({
   expiresAt: timestamp,
 });
 export type ResetCode = z.infer<typeof resetCodeSchema>;
-
-export const auditSchema = z.object({
-  problems: z.array(z.object({ check: z.string(), subject: z.string(), message: z.string() })),
-  /** The bank's list has been read up to here. It should be a few minutes ago at most. */
-  reconciledUntil: timestamp,
-  /** received = refunded + paid out + fees + held. */
-  totals: z.object({
-    receivedCents: cents,
-    refundedCents: cents,
-    paidOutCents: cents,
-    feeCents: cents,
-    heldCents: cents,
-  }),
-});
-export type Audit = z.infer<typeof auditSchema>;

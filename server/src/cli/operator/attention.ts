@@ -21,6 +21,7 @@ const ADVICE: Record<AttentionKind, string> = {
   dispute: "The buyer reported a problem. Read the `order`, then `resolve` it.",
   undelivered: "The date began with no delivery. `resolve` it, or it is refunded after 72 h.",
   payout_held: "The payout is held, for the reason shown. Read the `order`.",
+  refund_held: "The refund is held, for the reason shown. Read the `order`.",
   payout_failed: `Every try failed. \`retry\` it, or ${BY_HAND}.`,
   refund_failed: `Every try failed. \`retry\` it, or ${BY_HAND}.`,
   refund_needs_key: `The Pix can't be returned. The buyer can save a key, or you ${BY_HAND}.`,
