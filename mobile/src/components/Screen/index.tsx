@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { Refusal } from "@repasse/domain";
 import { LinearGradient } from "expo-linear-gradient";
-import { StatusBar } from "expo-status-bar";
 import { createContext, use, type ReactNode, type Ref } from "react";
 import {
   KeyboardAvoidingView,
@@ -18,6 +17,7 @@ import { useRead, type Read } from "@/lib/reads/useRead";
 import { useIsDemo } from "@/stores/mode";
 import { useOffline } from "@/stores/connection";
 import { FormScrollView } from "../FormScrollView";
+import { ScreenStatusBar } from "../ScreenStatusBar";
 import { ScreenTitle } from "../ScreenTitle";
 import { Steps } from "../Steps";
 import { Text } from "../Text";
@@ -71,7 +71,7 @@ export function Screen({ scrollRef, children, ...props }: Props) {
   return (
     <View style={[styles.fill, { backgroundColor: dark ? colors.ink : colors.white }]}>
       {!dark && <LinearGradient {...backdrop} style={StyleSheet.absoluteFill} />}
-      {isFocused && <StatusBar style={dark ? "light" : "dark"} />}
+      {isFocused && <ScreenStatusBar style={dark ? "light" : "dark"} />}
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.fill, { marginLeft: insets.left, marginRight: insets.right }]}

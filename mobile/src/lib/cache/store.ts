@@ -89,6 +89,12 @@ function remove(keys: string[]) {
   removeEntries(keys);
 }
 
+/** After a crash, in case stored data caused it. The user's own data stays, for use offline. */
+export function dropBrowsingData() {
+  const { entries } = useCache.getState();
+  remove(Object.keys(entries).filter((key) => !entries[key]?.keep));
+}
+
 const worthOf = ({ keep, essential }: Entry) => Number(keep) + Number(essential);
 
 /** The keys that don't fit: browsing data before the user's own, and the oldest first. */
