@@ -17,6 +17,12 @@ CREATE TABLE "starter_content" (
 	"id" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "payout_totals" (
+	"seller_id" uuid PRIMARY KEY NOT NULL,
+	"sales" integer NOT NULL,
+	"cents" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "daily_totals" (
 	"day" date NOT NULL,
 	"writer" integer NOT NULL,
@@ -170,15 +176,15 @@ CREATE TABLE "sandbox"."bank_failed_payouts" (
 	"amount_cents" bigint NOT NULL
 );
 --> statement-breakpoint
+DROP INDEX "listings_on_offer_by_sector";--> statement-breakpoint
+DROP INDEX "orders_to_send";--> statement-breakpoint
+DROP INDEX "orders_open";--> statement-breakpoint
 DROP INDEX "transfer_attempts_one_live";--> statement-breakpoint
 DROP INDEX "transfers_one_payout";--> statement-breakpoint
 DROP INDEX "transfers_one_per_payment";--> statement-breakpoint
-DROP INDEX "listings_on_offer_by_sector";--> statement-breakpoint
 DROP INDEX "orders_hold_slot";--> statement-breakpoint
-DROP INDEX "orders_to_send";--> statement-breakpoint
 DROP INDEX "orders_holds";--> statement-breakpoint
 DROP INDEX "orders_delivered";--> statement-breakpoint
-DROP INDEX "orders_open";--> statement-breakpoint
 DROP INDEX "payments_one_accepted";--> statement-breakpoint
 DROP INDEX "transfers_unfinished";--> statement-breakpoint
 ALTER TABLE "flags" DROP CONSTRAINT "flags_order_id_kind_pk";--> statement-breakpoint
@@ -190,6 +196,36 @@ ALTER TABLE "users" ADD COLUMN "email_confirmed_at" timestamp (3) with time zone
 ALTER TABLE "users" ADD COLUMN "email_refused_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "suspended_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "trusted_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "event_dates" ADD COLUMN "ends_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "event_dates" ADD COLUMN "closes_at" timestamp (3) with time zone GENERATED ALWAYS AS (coalesce(ends_at, starts_at)) STORED NOT NULL;--> statement-breakpoint
+ALTER TABLE "event_dates" ADD COLUMN "label" text;--> statement-breakpoint
+ALTER TABLE "event_dates" ADD COLUMN "status" text DEFAULT 'on_sale' NOT NULL;--> statement-breakpoint
+ALTER TABLE "events" ADD COLUMN "note" text;--> statement-breakpoint
+ALTER TABLE "events" ADD COLUMN "type_notes" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "listings" ADD COLUMN "quantity_refunded" smallint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "listings" ADD COLUMN "delivery" text DEFAULT 'before_show' NOT NULL;--> statement-breakpoint
+ALTER TABLE "listings" ADD COLUMN "details" text;--> statement-breakpoint
+ALTER TABLE "listings" ADD COLUMN "former_starts_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "offer_counts" ADD COLUMN "ticket_type" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "offer_counts" ADD COLUMN "held" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "delivery" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "details" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "former_delivery_email" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "buyer_note" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "delivered_to" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "delivery_note_removed" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "seller_reply" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "ruling_message" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "former_starts_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "former_venue_id" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "code_missed" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "unpaid_confirmed" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "cancellation_pending" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "abandoned_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "paid_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "email_corrected_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "deliver_by" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "claimed_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "transfer_attempts" ADD COLUMN "is_spent" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "transfer_attempts" ADD COLUMN "rests_until" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "transfer_attempts" ADD COLUMN "blame" text;--> statement-breakpoint
@@ -215,6 +251,7 @@ ALTER TABLE "flags" ADD COLUMN "amount_cents" bigint;--> statement-breakpoint
 ALTER TABLE "flags" ADD COLUMN "details" jsonb;--> statement-breakpoint
 ALTER TABLE "operator_actions" ADD COLUMN "operator_id" uuid;--> statement-breakpoint
 ALTER TABLE "sandbox"."bank_account" ADD COLUMN "webhook_skips_mtls" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "payout_totals" ADD CONSTRAINT "payout_totals_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mailed_codes" ADD CONSTRAINT "mailed_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -234,6 +271,15 @@ CREATE INDEX "reminders_due_at_index" ON "reminders" USING btree ("due_at");--> 
 CREATE UNIQUE INDEX "operators_email" ON "operators" USING btree ("email") WHERE removed_at is null;--> statement-breakpoint
 ALTER TABLE "flags" ADD CONSTRAINT "flags_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "event_dates_ends_at_index" ON "event_dates" USING btree ("ends_at") WHERE ends_at is not null;--> statement-breakpoint
+CREATE INDEX "listings_on_offer_by_kind" ON "listings" USING btree ("event_id","date_id","sector_id","ticket_type","unit_price_cents","id") WHERE on_offer;--> statement-breakpoint
+CREATE INDEX "listings_by_date" ON "listings" USING btree ("event_id","date_id");--> statement-breakpoint
+CREATE INDEX "orders_open_by_seller" ON "orders" USING btree ("seller_id","status","deliver_by","id") WHERE status in ('reserved', 'paid', 'delivered', 'disputed');--> statement-breakpoint
+CREATE INDEX "orders_funded_by_buyer" ON "orders" USING btree ("buyer_id") WHERE status in ('paid', 'delivered', 'disputed');--> statement-breakpoint
+CREATE INDEX "orders_abandoned_by_buyer" ON "orders" USING btree ("buyer_id","event_id","abandoned_at") WHERE abandoned_at is not null;--> statement-breakpoint
+CREATE INDEX "orders_abandoned" ON "orders" USING btree ("abandoned_at") WHERE abandoned_at is not null;--> statement-breakpoint
+CREATE INDEX "orders_open_by_date" ON "orders" USING btree ("event_id","date_id","status","reserved_until") WHERE status in ('reserved', 'paid', 'delivered', 'disputed');--> statement-breakpoint
+CREATE INDEX "orders_cancellation_pending" ON "orders" USING btree ("event_id") WHERE cancellation_pending;--> statement-breakpoint
 CREATE UNIQUE INDEX "transfer_attempts_one_open" ON "transfer_attempts" USING btree ("transfer_id") WHERE state = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "transfers_one_of_each_kind" ON "transfers" USING btree ("payment_id","kind") WHERE status <> 'void';--> statement-breakpoint
 CREATE INDEX "transfers_early" ON "transfers" USING btree ("recipient_id") WHERE counts_as_early;--> statement-breakpoint
@@ -245,11 +291,8 @@ CREATE INDEX "flags_open" ON "flags" USING btree ("kind","raised_at") WHERE clos
 CREATE INDEX "operator_actions_subject_position_index" ON "operator_actions" USING btree ("subject","position");--> statement-breakpoint
 CREATE INDEX "operator_actions_operator_id_position_index" ON "operator_actions" USING btree ("operator_id","position");--> statement-breakpoint
 CREATE INDEX "bank_payout_returns" ON "sandbox"."bank_movements" USING btree ("payment") WHERE kind = 'payout_return';--> statement-breakpoint
-CREATE INDEX "listings_on_offer_by_sector" ON "listings" USING btree ("event_id","date_id","sector_id","unit_price_cents","id") WHERE on_offer;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_hold_slot" ON "orders" USING btree ("buyer_id","hold_slot") WHERE status = 'reserved';--> statement-breakpoint
-CREATE INDEX "orders_to_send" ON "orders" USING btree ("seller_id") WHERE status = 'paid';--> statement-breakpoint
 CREATE INDEX "orders_holds" ON "orders" USING btree ("reserved_until") WHERE status = 'reserved';--> statement-breakpoint
 CREATE INDEX "orders_delivered" ON "orders" USING btree ("delivered_at") WHERE status = 'delivered';--> statement-breakpoint
-CREATE INDEX "orders_open" ON "orders" USING btree ("event_id","status","date_id") WHERE status in ('reserved', 'paid', 'delivered', 'disputed');--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_accepted" ON "payments" USING btree ("order_id") WHERE accepted;--> statement-breakpoint
 CREATE INDEX "transfers_unfinished" ON "transfers" USING btree ("recipient_id") WHERE status in ('pending', 'failed');

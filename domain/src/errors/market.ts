@@ -12,6 +12,36 @@ export const errors = {
     "Esses ingressos não estão mais disponíveis.",
   ],
   price_changed: [409, "The seller has changed the price.", "O vendedor mudou o preço."],
+  delivery_changed: [
+    409,
+    "The seller has changed when the tickets will be sent.",
+    "O vendedor mudou o prazo de envio dos ingressos.",
+  ],
+  hold_cooldown: [
+    409,
+    "Several of your holds for this show ended unpaid. You can hold again an hour after the last.",
+    "Várias reservas suas para este show terminaram sem pagamento. Você pode reservar de novo uma hora depois da última.",
+  ],
+  account_suspended: [
+    409,
+    "Your account is suspended, so you can't buy or sell. Contact support.",
+    "Sua conta está suspensa, e você não pode comprar nem vender. Fale com o suporte.",
+  ],
+  too_many_listings: [
+    409,
+    "You already have 300 listings. Delete one first, or ask support to lift the limit.",
+    "Você já tem 300 anúncios. Exclua um antes, ou peça ao suporte para tirar o limite.",
+  ],
+  email_changed: [
+    409,
+    "The buyer has corrected the delivery e-mail. Check the new address.",
+    "O comprador corrigiu o e-mail de entrega. Confira o novo endereço.",
+  ],
+  email_already_corrected: [
+    409,
+    "The delivery e-mail can be corrected only once. Contact support.",
+    "O e-mail de entrega só pode ser corrigido uma vez. Fale com o suporte.",
+  ],
   own_listing: [
     409,
     "You can't buy your own tickets.",
@@ -53,6 +83,10 @@ export const fields = {
   price_range: [
     "The price must be between R$10.00 and R$20,000.00.",
     "O preço deve ficar entre R$\u00a010,00 e R$\u00a020.000,00.",
+  ],
+  details_contact: [
+    "Leave out links, handles, e-mails and phone numbers: deals made elsewhere aren't protected.",
+    "Não inclua links, perfis, e-mails nem telefones: negócios feitos por fora não têm proteção.",
   ],
   quantity_range: [
     "The quantity must be between 1 and 10.",

@@ -1,7 +1,15 @@
 import { z } from "zod";
+import { cleanLine } from "../input/text";
 import { languageFor } from "../language";
-import { CATALOGUE_ID, requiredLine, requiredText } from "../schemas/fields";
-import { ticketTypeField } from "../schemas/listings";
+import {
+  CATALOGUE_ID,
+  optionalText,
+  requiredLine,
+  requiredText,
+  ticketTypeField,
+  typedText,
+} from "../schemas/fields";
+import { companySchema, legalPageSchema } from "../schemas/legal";
 
 // Only the operator reads these messages, so they are sentences, not field codes.
 
@@ -34,19 +42,40 @@ const timeZone = z.string().transform((name, context) => {
 const TIME_HELP =
   "Write the time like 2027-05-01T21:00 (the venue's own) or 2027-05-01T21:00:00-03:00.";
 
-const startsAt = z
+const time = z
   .string(TIME_HELP)
+  .max(64, TIME_HELP)
   .transform((text) =>
     text
       .trim()
       .replace(" ", "T")
-      .replace(/T\d\d:\d\d(?!:)/, "$&:00"),
+      .replace(/T\d\d:\d\d(?!:)/, "$&:00")
+      .replace(/(\.\d{3})\d+/, "$1"),
   )
   .pipe(z.iso.datetime({ offset: true, local: true, error: TIME_HELP }))
-  .refine((time) => time.startsWith("2"), "The year must be between 2000 and 2999.");
+  .refine((text) => text.startsWith("2"), "The year must be between 2000 and 2999.");
+
+const MAX_FAULTY_ITEMS = 10;
+
+/** A list that is read no further than its limit or its first few faults, however long it is. */
+function listOf<Item extends z.ZodType>(item: Item, min: number, max: number, tooFew?: string) {
+  return z.preprocess(
+    (list: z.input<Item>[], context) => {
+      if (!Array.isArray(list)) return list;
+      if (list.length > max) {
+        context.addIssue(`There can be at most ${max} of these, and there are ${list.length}.`);
+        return z.NEVER;
+      }
+      let faults = 0;
+      const last = list.findIndex((one) => !z.validate(item, one) && ++faults === MAX_FAULTY_ITEMS);
+      return last < 0 ? list : list.slice(0, last + 1);
+    },
+    z.array(item).min(min, tooFew),
+  );
+}
 
 function distinct<Item extends z.ZodType>(
-  items: z.ZodArray<Item>,
+  items: ReturnType<typeof listOf<Item>>,
   keyOf: (item: z.output<Item>) => string,
 ) {
   return items.superRefine((list, context) => {
@@ -62,16 +91,15 @@ function distinct<Item extends z.ZodType>(
 
 const byId = (item: { id: string }) => item.id;
 
+const point = z.strictObject({ x: z.number(), y: z.number() });
+
 const sector = z.strictObject({
   id,
   name: requiredLine(80),
-  polygon: z
-    .array(z.strictObject({ x: z.number(), y: z.number() }))
-    .min(3, "A polygon needs at least 3 points.")
-    .max(500),
+  polygon: listOf(point, 3, 500, "A polygon needs at least 3 points."),
 });
 
-const venue = z
+export const catalogueVenueSchema = z
   .strictObject({
     id,
     name: requiredLine(160),
@@ -80,7 +108,7 @@ const venue = z
     mapImageUrl: imageAddress,
     mapWidth: z.number().positive(),
     mapHeight: z.number().positive(),
-    sectors: distinct(z.array(sector).min(1).max(300), byId),
+    sectors: distinct(listOf(sector, 1, 300), byId),
   })
   .superRefine(({ sectors, mapWidth, mapHeight }, context) => {
     sectors.forEach(({ polygon }, index) => {
@@ -96,17 +124,38 @@ const venue = z
     });
   });
 
-const event = z.strictObject({
+const ignoredStatus = z.string().optional().describe("Ignored: an import never changes a status.");
+
+const date = z.strictObject({
   id,
-  name: requiredLine(200),
-  venueId: id,
-  imageUrl: imageAddress.nullish(),
-  dates: distinct(z.array(z.strictObject({ id, startsAt })).min(1).max(200), byId),
-  ticketTypes: distinct(z.array(ticketTypeField).min(1).max(30), (type) => type),
-  status: z.string().optional().describe("Ignored: an import never changes an event's status."),
+  startsAt: time,
+  endsAt: time.nullish(),
+  label: typedText(60)
+    .nullish()
+    .transform((typed) => cleanLine(typed ?? "") || null),
+  status: ignoredStatus,
 });
 
-const faqEntry = z.strictObject({
+export const catalogueEventSchema = z
+  .strictObject({
+    id,
+    name: requiredLine(200),
+    venueId: id,
+    imageUrl: imageAddress.nullish(),
+    dates: distinct(listOf(date, 1, 200), byId),
+    ticketTypes: distinct(listOf(ticketTypeField, 1, 30), (type) => type),
+    note: optionalText(500),
+    typeNotes: z.record(ticketTypeField, requiredText(300)).default({}),
+    status: ignoredStatus,
+  })
+  .superRefine(({ ticketTypes, typeNotes }, context) => {
+    const stray = Object.keys(typeNotes).find((type) => !ticketTypes.includes(type));
+    if (stray === undefined) return;
+    const message = `"${stray}" is not one of this event's ticket types.`;
+    context.addIssue({ code: "custom", path: ["typeNotes", stray], message });
+  });
+
+export const catalogueFaqSchema = z.strictObject({
   id,
   language: z
     .string()
@@ -118,12 +167,36 @@ const faqEntry = z.strictObject({
 });
 
 export const catalogueSchema = z.strictObject({
-  venues: distinct(z.array(venue), byId).default([]),
-  events: distinct(z.array(event), byId).default([]),
-  faq: distinct(z.array(faqEntry), (entry) => `${entry.id} (${entry.language})`).default([]),
+  venues: distinct(listOf(catalogueVenueSchema, 0, 10_000), byId).default([]),
+  events: distinct(listOf(catalogueEventSchema, 0, 50_000), byId).default([]),
+  faq: distinct(
+    listOf(catalogueFaqSchema, 0, 2_000),
+    (entry) => `${entry.id} (${entry.language})`,
+  ).default([]),
+  operator: companySchema.optional(),
+  pages: listOf(legalPageSchema, 0, 4).optional(),
 });
 export type Catalogue = z.output<typeof catalogueSchema>;
 
 export const importResultSchema = z.object({ venues: z.int(), events: z.int(), faq: z.int() });
 export type ImportResult = z.infer<typeof importResultSchema>;
 export type CatalogueInput = z.input<typeof catalogueSchema>;
+
+/** A date whose time or venue an import changes, and the orders that this touches. */
+const dateMoveSchema = z.object({
+  eventId: z.string(),
+  eventName: z.string(),
+  dateId: z.string(),
+  formerStartsAt: z.string(),
+  startsAt: z.string(),
+  changesVenue: z.boolean(),
+  /** Paid, delivered, disputed or completed. Both parties of each are told. */
+  orders: z.int(),
+  /** Those still paid whose buyers may then cancel, and their totals. */
+  mayCancel: z.int(),
+  mayCancelCents: z.int(),
+});
+export type DateMove = z.infer<typeof dateMoveSchema>;
+
+export const importPreviewSchema = z.object({ moves: z.array(dateMoveSchema) });
+export type ImportPreview = z.infer<typeof importPreviewSchema>;

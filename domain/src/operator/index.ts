@@ -3,6 +3,7 @@ export * from "./attention";
 export * from "./back-office";
 export * from "./catalogue";
 export * from "./forms";
+export * from "./moderation";
 export * from "./money";
 export * from "./team";
 export * from "./uploads";

@@ -1,4 +1,5 @@
-import { hasPassed, shift, UPCOMING_GRACE, type Instant } from "./time";
+import { closesAt, type DateTimes } from "./events";
+import { hasPassed, shift, UPCOMING_GRACE } from "./time";
 
 export const ORDER_STATUSES = [
   "reserved",
@@ -21,7 +22,7 @@ export const roleIn = (order: Record<`${Role}Id`, string>, userId: string) =>
 export const TRANSFER_STATUSES = ["none", "pending", "paid", "failed"] as const;
 export type TransferStatus = (typeof TRANSFER_STATUSES)[number];
 
-/** The buyer's money is held, and nobody has yet been given it. */
+/** Paid for, and not yet settled between its buyer and its seller. */
 export const FUNDED_STATUSES = ["paid", "delivered", "disputed"] as const;
 /** An order in one of these keeps its listing from being deleted. */
 export const OPEN_STATUSES = ["reserved", ...FUNDED_STATUSES] as const;
@@ -34,13 +35,24 @@ export const isOneOf = <Status extends OrderStatus>(
   status: OrderStatus,
 ): status is Status => (statuses as readonly OrderStatus[]).includes(status);
 
+/** The buyer's note is shown by the same rule. */
 export const seesDeliveryEmail = (role: Role, status: OrderStatus) =>
   role === "buyer" || isOneOf(PURCHASED_STATUSES, status);
 
 export const ORDER_GROUPS = ["upcoming", "past"] as const;
 export type OrderGroup = (typeof ORDER_GROUPS)[number];
 
-export function orderGroup(status: OrderStatus, startsAt: Instant, now: Date): OrderGroup {
-  const isOver = hasPassed(shift(startsAt, UPCOMING_GRACE), now);
+export function orderGroup(status: OrderStatus, date: DateTimes, now: Date): OrderGroup {
+  const isOver = hasPassed(shift(closesAt(date), UPCOMING_GRACE), now);
   return isOver || isOneOf(UNDONE_STATUSES, status) ? "past" : "upcoming";
+}
+
+export const SALE_STAGES = ["to_send", "on_the_way", "paid_out"] as const;
+export type SaleStage = (typeof SALE_STAGES)[number];
+
+/** Where a sale's money stands for its seller. Null if none is coming. */
+export function saleStage(sale: { status: OrderStatus; payoutStatus: TransferStatus }) {
+  if (sale.payoutStatus === "paid") return "paid_out";
+  if (sale.status === "paid") return "to_send";
+  return isOneOf(PURCHASED_STATUSES, sale.status) ? "on_the_way" : null;
 }

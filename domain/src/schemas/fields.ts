@@ -71,6 +71,22 @@ export const quantityField = z
   .min(1, "quantity_range")
   .max(MAX_QUANTITY, "quantity_range");
 
+export const ticketTypeField = requiredLine(60);
+
+/** In a query string, `?sectorId=` means no filter. */
+export const filter = <Value extends z.ZodType<string, string>>(value: Value) =>
+  z
+    .string(problem("invalid"))
+    .transform((text) => text || undefined)
+    .pipe(value.optional())
+    .optional();
+
+export const minQuantityFilter = z
+  .union([z.number(), z.string()], problem("quantity_range"))
+  .transform((typed) => (typed === "" ? 1 : Number(typed)))
+  .pipe(quantityField)
+  .default(1);
+
 export const priceCentsField = z
   .int(problem("price_range"))
   .min(MIN_PRICE_CENTS, "price_range")

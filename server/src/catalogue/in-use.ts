@@ -1,8 +1,15 @@
-import { OPEN_STATUSES, Refusal } from "@repasse/domain";
+import { closesAt, OPEN_STATUSES, Refusal } from "@repasse/domain";
 import type { Catalogue } from "@repasse/domain/operator";
 import { sql } from "drizzle-orm";
-import { query, type Tx } from "../db/database";
+import { query, type Db } from "../db/database";
 import { array, iso, literals } from "../db/fragments";
+
+export interface Place {
+  name: string;
+  city: string;
+  timeZone: string;
+  sectors: { id: string }[];
+}
 
 export interface PlacedEvent {
   id: string;
@@ -10,7 +17,15 @@ export interface PlacedEvent {
   venueId: string;
   imageUrl: string | null;
   ticketTypes: string[];
-  dates: { eventId: string; id: string; startsAt: Date }[];
+  note: string | null;
+  typeNotes: Record<string, string>;
+  dates: {
+    eventId: string;
+    id: string;
+    label: string | null;
+    startsAt: Date;
+    endsAt: Date | null;
+  }[];
 }
 
 /** What the listings of one date use. */
@@ -18,18 +33,18 @@ interface Use {
   eventId: string;
   venueId: string;
   dateId: string;
-  startsAt: string;
+  closesAt: string;
   sectorIds: string[];
   ticketTypes: string[];
   hasOpenOrders: boolean;
 }
 
-const findUses = (tx: Tx, eventIds: string[]) =>
+const findUses = (db: Db, eventIds: string[]) =>
   query<Use>(
-    tx,
+    db,
     sql`
       select e.id as "eventId", e.venue_id as "venueId", d.id as "dateId",
-        ${iso("d.starts_at")} as "startsAt",
+        ${iso("d.closes_at")} as "closesAt",
         used.sector_ids as "sectorIds", used.ticket_types as "ticketTypes",
         exists (select from orders where event_id = e.id and date_id = d.id
           and status in ${literals(OPEN_STATUSES)}) as "hasOpenOrders"
@@ -43,53 +58,54 @@ const findUses = (tx: Tx, eventIds: string[]) =>
   );
 
 function* eventProblems(event: PlacedEvent, use: Use, now: Date): Generator<[string, string]> {
-  if (event.venueId !== use.venueId) {
-    yield ["venueId", `Listings use the venue "${use.venueId}", so it can't be changed.`];
-  }
   for (const type of use.ticketTypes.filter((used) => !event.ticketTypes.includes(used))) {
     yield ["ticketTypes", `Listings use the type "${type}", so it can't be dropped.`];
   }
   const index = event.dates.findIndex(({ id }) => id === use.dateId);
-  const startsAt = event.dates[index]?.startsAt;
-  if (!startsAt) {
+  const date = event.dates[index];
+  if (!date) {
     yield ["dates", `Listings use the date "${use.dateId}", so it can't be dropped.`];
-  } else if (use.hasOpenOrders && startsAt <= now && startsAt.toISOString() !== use.startsAt) {
+    return;
+  }
+  const closes = closesAt(date);
+  if (use.hasOpenOrders && closes <= now && closes.toISOString() !== use.closesAt) {
     yield [
-      `dates[${index}].startsAt`,
+      `dates[${index}].${date.endsAt ? "endsAt" : "startsAt"}`,
       "This date has open orders, so it can't move into the past.",
     ];
   }
 }
 
-const withPlaces = <Item extends { id: string }>(items: Item[], name: string) =>
-  new Map(items.map((item, index) => [item.id, { item, place: `${name}[${index}]` }]));
+const withPaths = <Item extends { id: string }>(items: Item[], name: string) =>
+  new Map(items.map((item, index) => [item.id, { item, path: `${name}[${index}]` }]));
 
 /** Refuses a catalogue that takes away something that a listing or an order depends on. */
 export async function refuseIfInUse(
-  tx: Tx,
-  given: { venues: Catalogue["venues"]; events: PlacedEvent[] },
+  db: Db,
+  given: { venues: Catalogue["venues"]; events: PlacedEvent[]; places: Map<string, Place> },
   touched: { id: string }[],
   now: Date,
 ): Promise<void> {
-  const venues = withPlaces(given.venues, "venues");
-  const events = withPlaces(given.events, "events");
+  const venues = withPaths(given.venues, "venues");
+  const events = withPaths(given.events, "events");
   const fields: Record<string, string> = {};
 
-  for (const use of await findUses(
-    tx,
-    touched.map(({ id }) => id),
-  )) {
-    const venue = venues.get(use.venueId);
-    const dropped =
-      venue && use.sectorIds.find((used) => !venue.item.sectors.some(({ id }) => id === used));
-    if (dropped) {
-      fields[`${venue.place}.sectors`] =
-        `Listings use the sector "${dropped}", so it can't be dropped.`;
-    }
+  const eventIds = touched.map(({ id }) => id);
+  for (const use of await findUses(db, eventIds)) {
     const event = events.get(use.eventId);
+    const venueId = event?.item.venueId ?? use.venueId;
+    const kept = given.places.get(venueId)?.sectors;
+    const lost = use.sectorIds.find((used) => !kept?.some(({ id }) => id === used));
+    if (lost && venueId === use.venueId) {
+      fields[`${venues.get(venueId)?.path}.sectors`] =
+        `Listings use the sector "${lost}", so it can't be dropped.`;
+    } else if (lost) {
+      fields[`${event?.path}.venueId`] =
+        `Listings use the sector "${lost}", which the venue "${venueId}" lacks.`;
+    }
     if (!event) continue;
     for (const [field, message] of eventProblems(event.item, use, now)) {
-      fields[`${event.place}.${field}`] = message;
+      fields[`${event.path}.${field}`] = message;
     }
   }
   if (Object.keys(fields).length > 0) throw new Refusal("catalogue_in_use", { fields });

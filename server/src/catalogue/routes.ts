@@ -1,5 +1,6 @@
 import {
   eventDetailSchema,
+  eventQuerySchema,
   eventsQuerySchema,
   eventSummarySchema,
   faqItemSchema,
@@ -9,7 +10,8 @@ import {
 } from "@repasse/domain";
 import { eventParams, replies, type Routes } from "../http/routes";
 import { sendShared } from "../http/shared-reads";
-import { listEvents, listFaq, readEvent } from "./browse";
+import { listEvents, listFaq } from "./browse";
+import { readEvent } from "./event";
 
 export const catalogueRoutes: Routes = async (app, { context }) => {
   app.get(
@@ -20,8 +22,14 @@ export const catalogueRoutes: Routes = async (app, { context }) => {
 
   app.get(
     "/events/:id",
-    { schema: { params: eventParams, response: replies(eventDetailSchema) } },
-    ({ params }, reply) => sendShared(reply, () => readEvent(context, params.id)),
+    {
+      schema: {
+        params: eventParams,
+        querystring: eventQuerySchema,
+        response: replies(eventDetailSchema),
+      },
+    },
+    ({ params, query }, reply) => sendShared(reply, () => readEvent(context, params.id, query)),
   );
 
   app.get(
@@ -32,5 +40,6 @@ export const catalogueRoutes: Routes = async (app, { context }) => {
 
   app.get("/support", { schema: { response: replies(supportSchema) } }, async () => ({
     profileUrl: context.settings.SUPPORT_URL,
+    mailEnabled: context.mailer !== null,
   }));
 };

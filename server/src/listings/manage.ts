@@ -1,10 +1,12 @@
 import {
-  checkNewTotal,
+  checkListingEdit,
   checkPlacement,
   found,
+  hasUnsoldTickets,
   OPEN_STATUSES,
   Refusal,
   salesAreOpen,
+  salesWindow,
   type listingEditSchema,
   type newListingSchema,
   type OwnListing,
@@ -16,7 +18,8 @@ import { lockUser } from "../sign-in/sessions";
 import type { Context } from "../context";
 import type { Tx } from "../db/database";
 import { eventDates, events, listings, orders, sectors } from "../db/schema";
-import { readOwnListing } from "./views";
+import { refuseIfOverLimit } from "./limit";
+import { readAnyListing } from "./views";
 
 /** The lock keeps an import from dropping the date or sector that is about to be used. */
 async function lockEvent(tx: Tx, eventId: string) {
@@ -38,20 +41,22 @@ export function createListing(
   idempotencyKey?: string,
 ): Promise<OwnListing> {
   return context.database.transaction(async (tx) => {
-    await lockUser(tx, sellerId, "share");
+    const seller = await lockUser(tx, sellerId, "share");
+    if (seller.suspendedAt) throw new Refusal("account_suspended");
     const event = await lockEvent(tx, input.eventId);
     checkPlacement(event, input);
     const now = context.clock.now();
-    const { startsAt } = found(event.dates.find((date) => date.id === input.dateId));
-    if (!salesAreOpen({ eventStatus: event.status, startsAt }, now))
-      throw new Refusal("sales_closed");
+    const date = found(event.dates.find(({ id }) => id === input.dateId));
+    if (!salesAreOpen(salesWindow(event, date), now)) throw new Refusal("sales_closed");
 
     const id = idempotencyKey ? idFrom(idempotencyKey, sellerId) : newId();
-    await tx
+    const [created] = await tx
       .insert(listings)
       .values({ ...input, id, sellerId, createdAt: now, updatedAt: now })
-      .onConflictDoNothing();
-    return readOwnListing(context, tx, id);
+      .onConflictDoNothing()
+      .returning({ id: listings.id });
+    if (created) await refuseIfOverLimit(tx, seller, now);
+    return readAnyListing(context, tx, id);
   });
 }
 
@@ -77,13 +82,20 @@ export function editListing(
   { status, ...edit }: z.output<typeof listingEditSchema>,
 ): Promise<OwnListing> {
   return context.database.transaction(async (tx) => {
-    const listing = await lockOwnListing(tx, sellerId, listingId);
-    checkNewTotal(listing, edit.quantityTotal ?? listing.quantityTotal);
+    const seller = await lockUser(tx, sellerId, "share");
+    await lockOwnListing(tx, sellerId, listingId);
+    const listing = await readAnyListing(context, tx, listingId);
+    const now = context.clock.now();
+    checkListingEdit(listing, { ...edit, status }, { isSuspended: !!seller.suspendedAt }, now);
     await tx
       .update(listings)
-      .set({ ...edit, state: status, updatedAt: context.clock.now() })
+      .set({ ...edit, state: status, updatedAt: now })
       .where(eq(listings.id, listingId));
-    return readOwnListing(context, tx, listingId);
+    const edited = await readAnyListing(context, tx, listingId);
+    if (hasUnsoldTickets(edited) && !hasUnsoldTickets(listing)) {
+      await refuseIfOverLimit(tx, seller, now);
+    }
+    return edited;
   });
 }
 

@@ -8,6 +8,7 @@ import {
 import { eq, sql } from "drizzle-orm";
 import { NIL } from "uuid";
 import { z } from "zod";
+import { dateIsOnSale, hasAtLeast } from "../catalogue/on-sale";
 import type { Context } from "../context";
 import { batched, batchedVariants } from "../db/batched";
 import { events } from "../db/schema";
@@ -18,35 +19,45 @@ type Listed = z.output<typeof listingsQuerySchema>;
 type Filters = Omit<Listed, "cursor" | "limit">;
 
 const openDates = sql`
-  event_dates d join events e
-    on e.id = d.event_id and e.status = 'on_sale' and d.starts_at > params."now"`;
+  event_dates d join events e on e.id = d.event_id and ${dateIsOnSale(sql`params."now"`)}`;
 
-// Each date's cheapest come off an index in order, so only a few pages' worth are ever sorted.
+const isWanted = (column: string, param: keyof Filters) =>
+  sql.raw(`(params."${param}" is null or ${column} = params."${param}")`);
+
+/** Each sector and type of the date `d` that has tickets, and that the filters let through. */
+const wantedKinds = sql`lateral (
+  select sector_id, ticket_type from offer_counts
+  where event_id = d.event_id and date_id = d.id
+    and ${isWanted("sector_id", "sectorId")} and ${isWanted("ticket_type", "ticketType")}
+  group by sector_id, ticket_type having sum(tickets) > 0) kind,`;
+
+// The cheapest of each date or kind come off an index in order, so only a few pages are sorted.
 const cheapestFirst = batchedVariants<
-  { bySector: boolean; limit: number },
+  { byKind: boolean; limit: number },
   Filters & { eventId: string; now: Date; lastPrice: number; lastId: string },
   ListingRow
->(({ bySector, limit }) => ({
+>(({ byKind, limit }) => ({
   params: {
     eventId: "text",
     dateId: "text",
     sectorId: "text",
     ticketType: "text",
+    minQty: "integer",
     now: "timestamptz",
     lastPrice: "integer",
     lastId: "uuid",
   },
   maxBatchSize: 4,
   statement: sql`
-    select ${listingColumns} from ${openDates},
+    select ${listingColumns} from ${openDates}, ${byKind ? wantedKinds : undefined}
     lateral (
       select * from listings
       where event_id = d.event_id and date_id = d.id and on_offer
-        ${bySector ? sql`and sector_id = params."sectorId"` : undefined}
-        and (ticket_type = params."ticketType") is not false
+        ${byKind ? sql`and sector_id = kind.sector_id and ticket_type = kind.ticket_type` : undefined}
+        and ${hasAtLeast(sql`params."minQty"`)}
         and (unit_price_cents, id) > (params."lastPrice", params."lastId")
       order by unit_price_cents, id ${limitFor(limit)}) l
-    where d.event_id = params."eventId" and (d.id = params."dateId") is not false
+    where d.event_id = params."eventId" and ${isWanted("d.id", "dateId")}
     order by l.unit_price_cents, l.id ${limitFor(limit)}`,
 }));
 
@@ -55,13 +66,13 @@ const priceKey = z.tuple([z.int32(), recordId]);
 export async function listEventListings(
   { database: { db }, clock }: Context,
   eventId: string,
-  { dateId, sectorId, ticketType, cursor, limit }: Listed,
+  { dateId, sectorId, ticketType, minQty, cursor, limit }: Listed,
 ): Promise<Page<Listing>> {
   const [lastPrice = 0, lastId = NIL] = readCursor(cursor, priceKey) ?? [];
   const rows = await cheapestFirst(
     db,
-    { bySector: sectorId !== undefined, limit },
-    { eventId, dateId, sectorId, ticketType, now: clock.now(), lastPrice, lastId },
+    { byKind: sectorId !== undefined || ticketType !== undefined, limit },
+    { eventId, dateId, sectorId, ticketType, minQty, now: clock.now(), lastPrice, lastId },
   );
   if (rows.length === 0) found((await db.select().from(events).where(eq(events.id, eventId)))[0]);
   return toPage(rows.map(toListing), limit, (listing) => [listing.unitPriceCents, listing.id]);

@@ -5,8 +5,8 @@ import {
   listingsQuerySchema,
   newListingSchema,
   ownListingSchema,
+  ownListingsQuerySchema,
   pageOf,
-  pageQuerySchema,
 } from "@repasse/domain";
 import {
   eventParams,
@@ -19,7 +19,7 @@ import {
 import { sendShared } from "../http/shared-reads";
 import { createListing, deleteListing, editListing } from "./manage";
 import { listEventListings, readListingOnOffer } from "./on-offer";
-import { listOwnListings } from "./views";
+import { listOwnListings, readOwnListing } from "./views";
 
 export const browseListingRoutes: Routes = async (app, { context }) => {
   app.get(
@@ -45,8 +45,17 @@ export const browseListingRoutes: Routes = async (app, { context }) => {
 export const sellerRoutes: Routes = async (app, { context }) => {
   app.get(
     "/listings",
-    { schema: { querystring: pageQuerySchema, response: replies(pageOf(ownListingSchema)) } },
+    {
+      schema: { querystring: ownListingsQuerySchema, response: replies(pageOf(ownListingSchema)) },
+    },
     ({ session, query }) => listOwnListings(context, session.userId, query),
+  );
+
+  app.get(
+    "/me/listings/:id",
+    { schema: { params: recordParams, response: replies(ownListingSchema) } },
+    ({ session, params }) =>
+      readOwnListing(context, context.database.db, session.userId, params.id),
   );
 
   app.post(

@@ -1,64 +1,137 @@
-import { found, FUNDED_STATUSES } from "@repasse/domain";
-import type { EventImpact } from "@repasse/domain/operator";
-import { eq, sql } from "drizzle-orm";
+import { found, FUNDED_STATUSES, PURCHASED_STATUSES } from "@repasse/domain";
+import type { ClosingImpact, PaidOutRefund } from "@repasse/domain/operator";
+import { and, eq, sql, type SQL } from "drizzle-orm";
+import { dateIsCancelled, dateIsOnSale, statusOfDate } from "../catalogue/on-sale";
 import type { Context } from "../context";
-import { query } from "../db/database";
-import { literals } from "../db/fragments";
-import { events } from "../db/schema";
+import { query, type Tx } from "../db/database";
+import { array, literals } from "../db/fragments";
+import { takeTurnAtWideChange } from "../db/locks";
+import { eventDates, events } from "../db/schema";
 import { recordAction } from "../journal/actions";
-import { raiseFlags } from "../journal/flags";
+import { holdPayouts } from "../ledger/holds";
+import { payoutStage } from "../ledger/state";
+import { sellersOn } from "../listings/sellers";
+import { notifyUsers } from "../notices/notify";
+import { inBatches, moveBy } from "../orders/batches";
 import { undoOrdersOf } from "../orders/closed-events";
-import { holdPayouts } from "../ledger/owed";
+import { completedOnCancelledDates, reportPaidOut } from "../orders/paid-out";
 
-export async function readEventImpact(
-  { database }: Context,
-  eventId: string,
-): Promise<EventImpact> {
+/** A whole event, or one of its dates. */
+export interface Closable {
+  eventId: string;
+  dateId?: string;
+}
+
+const datesOf = ({ eventId, dateId }: Closable) => sql`
+  (select * from events where id = ${eventId}) e join event_dates d on d.event_id = e.id
+    ${dateId === undefined ? undefined : sql`and d.id = ${dateId}`}`;
+
+export async function readClosingImpact({ database }: Context, target: Closable) {
+  const count = (condition: SQL) => sql`count(*) filter (where ${condition})::int`;
+  const sum = (cents: SQL, condition: SQL) =>
+    sql`coalesce(sum(${cents}) filter (where ${condition}), 0)::float8`;
+  const total = sql`o.total_cents`;
   const isFunded = sql`o.status in ${literals(FUNDED_STATUSES)}`;
-  const [impact] = await query<EventImpact>(
-    database.bulk.db,
+  const isToRefund = sql`o.status <> 'reserved' and not o.is_paid_out`;
+  const [impact] = await query<ClosingImpact>(
+    database.db,
     sql`
-      select e.id as "eventId", e.name, e.status,
-        count(*) filter (where o.status = 'reserved')::int as holds,
-        count(*) filter (where ${isFunded})::int as "fundedOrders",
-        coalesce(sum(o.total_cents) filter (where ${isFunded}), 0)::float8 as "fundedCents",
-        count(*) filter (where o.status = 'completed')::int as "completedOrders"
-      from events e
-      left join listings l on l.event_id = e.id
-      left join orders o on o.listing_id = l.id
-      where e.id = ${eventId} group by e.id`,
+      with live as materialized (
+        select o.date_id, o.status, o.total_cents, o.fee_cents,
+          o.status in ('completed', 'disputed') and ${payoutStage} = 'gone' as is_paid_out
+        from ${datesOf(target)} join listings l on l.event_id = e.id and l.date_id = d.id
+        join orders o on o.listing_id = l.id
+        where o.status in ${literals(["reserved", ...PURCHASED_STATUSES])})
+      select e.id as "eventId", ${target.dateId ?? null}::text as "dateId", e.name,
+        ${target.dateId === undefined ? sql`e.status` : statusOfDate} as status,
+        ${count(sql`o.status = 'reserved'`)} as holds,
+        ${count(isFunded)} as "fundedOrders", ${sum(total, isFunded)} as "fundedCents",
+        ${count(sql`o.status = 'completed'`)} as "completedOrders",
+        ${count(isToRefund)} as "toRefundOrders", ${sum(total, isToRefund)} as "toRefundCents",
+        ${count(sql`o.is_paid_out`)} as "paidOutOrders",
+        ${sum(total, sql`o.is_paid_out`)} as "paidOutCents",
+        ${sum(sql`o.total_cents - o.fee_cents`, sql`o.is_paid_out`)} as "lossCents"
+      from ${datesOf(target)} left join live o on o.date_id = d.id group by 1, 2, 3, 4`,
   );
   return found(impact);
 }
 
-/** Ends or cancels an event, and returns what it touched. If this stops halfway, a sweep goes on. */
+/** Holds the payouts of the dates that are about to be cancelled, and tells their sellers. */
+async function beginCancellation(tx: Tx, target: Closable, now: Date) {
+  const { eventId } = target;
+  const dates = await query<{ dateId: string; isOnSale: boolean }>(
+    tx,
+    sql`select d.id as "dateId", ${dateIsOnSale(now)} as "isOnSale"
+      from ${datesOf(target)} where not ${dateIsCancelled}`,
+  );
+  const dateIds = dates.map(({ dateId }) => dateId);
+  await tx.execute(sql`
+    update orders o set cancellation_pending = true from listings l
+    where l.event_id = ${eventId} and l.date_id = any (${array(dateIds, "text")})
+      and o.listing_id = l.id
+      and (o.status = 'completed' or (o.status = 'disputed' and o.claimed_at is not null))`);
+  const pending = sql`select id from orders where cancellation_pending and event_id = ${eventId}`;
+  await holdPayouts(tx, pending, "date_cancelled", now);
+  for (const { dateId } of dates.filter(({ isOnSale }) => isOnSale)) {
+    const date = { eventId, dateId };
+    await notifyUsers(tx, "listing_date_cancelled", sellersOn(date), now, date);
+  }
+}
+
+/**
+ * Ends or cancels an event, or cancels one date, and returns what that touched. If this stops
+ * halfway, a sweep goes on.
+ */
 export async function closeEvent(
   context: Context,
-  eventId: string,
+  target: Closable,
   wanted: "ended" | "cancelled",
-): Promise<EventImpact> {
-  const impact = await readEventImpact(context, eventId);
+  operatorId: string | null,
+): Promise<ClosingImpact> {
+  const { eventId, dateId } = target;
+  const impact = await readClosingImpact(context, target);
   const status = await context.database.bulk.transaction(async (tx) => {
-    const [event] = await tx
-      .select()
-      .from(events)
-      .where(eq(events.id, eventId))
-      .for("no key update");
+    await takeTurnAtWideChange(tx);
+    const isEvent = eq(events.id, eventId);
+    const [event] = await tx.select().from(events).where(isEvent).for("no key update");
     const now = context.clock.now();
-    const action = wanted === "ended" ? "end_event" : "cancel_event";
-    await recordAction(tx, { action, subject: eventId, at: now });
+    const action = wanted === "ended" ? "end_event" : dateId ? "cancel_date" : "cancel_event";
+    await recordAction(tx, { action, operatorId, subject: eventId, note: dateId, at: now });
     if (event?.status === "cancelled") return event.status;
 
-    await tx.update(events).set({ status: wanted }).where(eq(events.id, eventId));
-    if (wanted === "cancelled") {
-      const completed = sql`
-        select o.id from listings l join orders o on o.listing_id = l.id
-        where l.event_id = ${eventId} and o.status = 'completed'`;
-      await raiseFlags(tx, "completed_on_cancelled_event", completed, now);
-      await holdPayouts(tx, completed, now);
+    if (wanted === "cancelled") await beginCancellation(tx, target, now);
+    if (dateId === undefined) await tx.update(events).set({ status: wanted }).where(isEvent);
+    else {
+      const isDate = and(eq(eventDates.eventId, eventId), eq(eventDates.id, dateId));
+      await tx.update(eventDates).set({ status: "cancelled" }).where(isDate);
     }
     return wanted;
   });
   await undoOrdersOf(context, eventId);
   return { ...impact, status };
+}
+
+/** Refunds, at the operator's own cost, the orders of cancelled dates whose payouts had gone. */
+export async function refundPaidOut(
+  context: Context,
+  eventId: string,
+  operatorId: string | null,
+): Promise<PaidOutRefund> {
+  const { database, clock } = context;
+  found((await database.db.select().from(events).where(eq(events.id, eventId)))[0]);
+  const paidOut = await query<{ id: string; totalCents: number; feeCents: number }>(
+    database.bulk.db,
+    sql`select o.id, o.total_cents as "totalCents", o.fee_cents as "feeCents"
+      ${completedOnCancelledDates(eventId)} and ${payoutStage} = 'gone' order by o.seller_id`,
+  );
+  await database.transaction((tx) =>
+    recordAction(tx, { action: "refund_paid_out", operatorId, subject: eventId, at: clock.now() }),
+  );
+  await inBatches(context, paidOut, moveBy("cancelled_after_payout", "event_cancelled"));
+  await database.transaction((tx) => reportPaidOut(tx, eventId, clock.now()));
+  return {
+    orders: paidOut.length,
+    refundCents: paidOut.reduce((sum, order) => sum + order.totalCents, 0),
+    lossCents: paidOut.reduce((sum, order) => sum + order.totalCents - order.feeCents, 0),
+  };
 }

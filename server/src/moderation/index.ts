@@ -1,4 +1,5 @@
 import type { Subject } from "../subject";
+import { catalogueImportRoutes } from "./catalogue-routes";
 import { moderationRoutes } from "./routes";
 
-export const moderationSubject: Subject = { operator: [moderationRoutes] };
+export const moderationSubject: Subject = { operator: [catalogueImportRoutes, moderationRoutes] };

@@ -1,39 +1,70 @@
-import { orderSchema } from "@repasse/domain";
+import { catalogueId, orderSchema } from "@repasse/domain";
 import {
-  catalogueSchema,
-  eventImpactSchema,
-  importResultSchema,
-  resolutionSchema,
+  closingImpactSchema,
+  moderationNoteSchema,
+  paidOutRefundSchema,
+  rulingSchema,
+  rulingsSchema,
+  STANDING_CHANGES,
+  standingSchema,
 } from "@repasse/domain/operator";
-import { closeEvent, readEventImpact } from "./close-event";
-import { importCatalogue } from "../catalogue/import";
-import { eventParams, recordParams, replies, type Routes } from "../http/routes";
-import { resolveOrder } from "./resolve";
+import { eventParams, noContent, recordParams, replies, type Routes } from "../http/routes";
+import { closeEvent, readClosingImpact, refundPaidOut } from "./close-event";
+import { readRulings, resolveOrder } from "./resolve";
+import { changeStanding, removeListing } from "./standing";
 
-const MAX_CATALOGUE_BYTES = 10 * 1024 * 1024;
-const oneEvent = { schema: { params: eventParams, response: replies(eventImpactSchema) } };
+const response = replies(closingImpactSchema);
+const oneEvent = { schema: { params: eventParams, response } };
+const oneDate = { schema: { params: eventParams.extend({ dateId: catalogueId }), response } };
+const withNote = { params: recordParams, body: moderationNoteSchema };
 
 export const moderationRoutes: Routes = async (app, { context }) => {
-  app.put(
-    "/operator/catalogue",
-    {
-      bodyLimit: MAX_CATALOGUE_BYTES,
-      schema: { body: catalogueSchema, response: replies(importResultSchema) },
-    },
-    ({ body }) => importCatalogue(context, body),
+  app.get("/operator/events/:id", oneEvent, ({ params }) =>
+    readClosingImpact(context, { eventId: params.id }),
+  );
+  app.post("/operator/events/:id/end", oneEvent, ({ params, operator }) =>
+    closeEvent(context, { eventId: params.id }, "ended", operator.id),
+  );
+  app.post("/operator/events/:id/cancel", oneEvent, ({ params, operator }) =>
+    closeEvent(context, { eventId: params.id }, "cancelled", operator.id),
+  );
+  app.get("/operator/events/:id/dates/:dateId", oneDate, ({ params }) =>
+    readClosingImpact(context, { eventId: params.id, dateId: params.dateId }),
+  );
+  app.post("/operator/events/:id/dates/:dateId/cancel", oneDate, ({ params, operator }) =>
+    closeEvent(context, { eventId: params.id, dateId: params.dateId }, "cancelled", operator.id),
+  );
+  app.post(
+    "/operator/events/:id/refund-paid-out",
+    { schema: { params: eventParams, response: replies(paidOutRefundSchema) } },
+    ({ params, operator }) => refundPaidOut(context, params.id, operator.id),
   );
 
-  app.get("/operator/events/:id", oneEvent, ({ params }) => readEventImpact(context, params.id));
-  app.post("/operator/events/:id/end", oneEvent, ({ params }) =>
-    closeEvent(context, params.id, "ended"),
+  app.get(
+    "/operator/orders/:id/rulings",
+    { schema: { params: recordParams, response: replies(rulingsSchema) } },
+    ({ params }) => readRulings(context, context.database.db, params.id),
   );
-  app.post("/operator/events/:id/cancel", oneEvent, ({ params }) =>
-    closeEvent(context, params.id, "cancelled"),
-  );
-
   app.post(
     "/operator/orders/:id/resolve",
-    { schema: { params: recordParams, body: resolutionSchema, response: replies(orderSchema) } },
-    ({ params, body }) => resolveOrder(context, params.id, body),
+    { schema: { params: recordParams, body: rulingSchema, response: replies(orderSchema) } },
+    ({ params, body, operator }) => resolveOrder(context, params.id, body, operator.id),
+  );
+
+  for (const change of STANDING_CHANGES) {
+    app.post(
+      `/operator/users/:id/${change}`,
+      { schema: { ...withNote, response: replies(standingSchema) } },
+      ({ params, body, operator }) =>
+        changeStanding(context, params.id, change, { ...body, operatorId: operator.id }),
+    );
+  }
+  app.post(
+    "/operator/listings/:id/remove",
+    { schema: { ...withNote, response: noContent } },
+    async ({ params, body, operator }, reply) => {
+      await removeListing(context, params.id, { ...body, operatorId: operator.id });
+      return reply.code(204).send();
+    },
   );
 };

@@ -1,34 +1,61 @@
 import { OPEN_STATUSES, SECOND } from "@repasse/domain";
 import { sql } from "drizzle-orm";
-import pMap from "p-map";
+import { dateIsCancelled, statusOfDate } from "../catalogue/on-sale";
+import { joinDate } from "../catalogue/show";
 import type { Context } from "../context";
 import { query } from "../db/database";
 import { literals } from "../db/fragments";
-import { givingWay } from "../sweeps/give-way";
-import { claimOrders, type Sweep } from "../sweeps/sweep";
-import { moveBy, MOVES_AT_ONCE, MOVES_PER_CLAIM } from "./deadlines";
+import { notifyOrders } from "../notices/notify";
+import { inBatches, orderSweep, type BatchWork } from "./batches";
+import { moveIfAllowed, selectIds } from "./move";
+import { reportPaidOut } from "./paid-out";
 
-const join = sql`join events e on e.id = o.event_id`;
-const mustBeUndone = sql`o.status in ${literals(OPEN_STATUSES)} and e.status <> 'on_sale'
-  and (o.status = 'reserved' or e.status = 'cancelled')`;
-const undo = moveBy(["event_closed", "event_cancelled"]);
+/** An order that was claimed has a payout, and is found by `cancellation_pending`. */
+const mustBeUndone = sql`o.status in ${literals(OPEN_STATUSES)} and o.claimed_at is null
+  and (${dateIsCancelled} or (o.status = 'reserved' and ${statusOfDate} <> 'on_sale'))`;
 
-/** Finishes what `undoOrdersOf` began, if its process stopped. */
-export const undoOrdersOfClosedEvents: Sweep = {
-  name: "closed events",
-  pause: 30 * SECOND,
-  concurrency: MOVES_AT_ONCE,
-  claim: (context) => claimOrders(context, { join, where: mustBeUndone, limit: MOVES_PER_CLAIM }),
-  handle: undo,
+/** An order whose payout is under way stays pending, and is looked at again. */
+const undo: BatchWork = async (context, tx, orderIds) => {
+  const stayed = await moveIfAllowed(context, tx, orderIds, ["event_closed", "event_cancelled"]);
+  const gone = stayed.filter(({ payout }) => payout === "gone");
+  if (gone.length === 0) return;
+  const paidOut = await query<{ id: string; eventId: string }>(
+    tx,
+    sql`update orders set cancellation_pending = false
+      where id in (${selectIds(gone)}) and cancellation_pending
+      returning id, event_id as "eventId"`,
+  );
+  const now = context.clock.now();
+  await notifyOrders(tx, "date_cancelled_after_payout", selectIds(paidOut), now);
+  for (const eventId of new Set(paidOut.map((order) => order.eventId).sort())) {
+    await reportPaidOut(tx, eventId, now);
+  }
 };
 
-/** Cancels an ended event's holds; for a cancelled event, also refunds its open orders. */
+// These two finish what `undoOrdersOf` began, if its process stopped or a payout was under way.
+
+export const undoOpenOrders = orderSweep(
+  "closed events",
+  30 * SECOND,
+  () => ({ join: joinDate("o"), where: mustBeUndone }),
+  undo,
+);
+
+export const undoCompletedOrders = orderSweep(
+  "completed on cancelled dates",
+  10 * SECOND,
+  () => ({ where: sql`o.cancellation_pending` }),
+  undo,
+);
+
+/** Cancels the holds of an event's dates that have left sale, and refunds the cancelled ones. */
 export async function undoOrdersOf(context: Context, eventId: string): Promise<void> {
-  const open = await query<{ id: string }>(
+  const due = await query<{ id: string }>(
     context.database.db,
-    sql`select o.id from orders o ${join} where e.id = ${eventId} and ${mustBeUndone}`,
+    sql`select o.id, o.listing_id from orders o ${joinDate("o")}
+        where e.id = ${eventId} and ${mustBeUndone}
+      union select id, listing_id from orders where cancellation_pending and event_id = ${eventId}
+      order by listing_id`,
   );
-  await pMap(open, ({ id }) => givingWay(() => undo(context, id)), {
-    concurrency: MOVES_AT_ONCE,
-  });
+  await inBatches(context, due, undo);
 }

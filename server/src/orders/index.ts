@@ -1,14 +1,17 @@
 import type { Subject } from "../subject";
-import { undoOrdersOfClosedEvents } from "./closed-events";
+import { reportAbandonedHolds } from "./abandoned-holds";
+import { undoCompletedOrders, undoOpenOrders } from "./closed-events";
 import { completeUnreported, lapseUnopenedHolds, refundUndelivered } from "./deadlines";
 import { orderRoutes } from "./routes";
 
 export const ordersSubject: Subject = {
   signedIn: [orderRoutes],
   sweeps: () => [
-    undoOrdersOfClosedEvents,
+    undoOpenOrders,
+    undoCompletedOrders,
     lapseUnopenedHolds,
     completeUnreported,
     refundUndelivered,
+    reportAbandonedHolds,
   ],
 };

@@ -1,11 +1,12 @@
 import {
+  ABANDONED_HOLDS_BEFORE_COOLDOWN,
+  checkReservation,
   found,
   holdDeadline,
   isSameReservation,
   priceOrder,
   quantityAvailable,
   Refusal,
-  reservationRefusal,
   type Order,
   type reservationSchema,
   type Show,
@@ -13,15 +14,15 @@ import {
 import { sql } from "drizzle-orm";
 import { v7 as newId } from "uuid";
 import type { z } from "zod";
+import { newSecret } from "../base/secrets";
 import { joinShow, showColumn } from "../catalogue/show";
 import type { Context } from "../context";
 import { batched } from "../db/batched";
-import { query, type Db } from "../db/database";
-import { violatedUniqueIndex } from "../db/errors";
+import { iso } from "../db/fragments";
 import { listingColumns, type ListingRow } from "../listings/views";
-import { newSecret } from "../base/secrets";
-import { holdsUnderWay, trackHold } from "./holds-under-way";
-import { readOrder, toOrder, type OrderRow } from "./views";
+import { holdTickets } from "./hold";
+import { holdsUnderWay, queueHold } from "./holds-under-way";
+import { PAYMENT_PATH, readOrder, toOrder, type OrderRow } from "./views";
 
 type Wanted = z.output<typeof reservationSchema> & {
   buyerId: string;
@@ -32,29 +33,35 @@ type Wanted = z.output<typeof reservationSchema> & {
 interface Situation extends ListingRow {
   show: Show;
   buyerIsLive: boolean;
+  buyerIsSuspended: boolean;
   /** The order that this idempotency key has already made. */
   earlierOrderId: string | null;
   usedSlots: number[];
+  abandonedAt: string[];
 }
 
-/** A lost race changes the situation for good, so a few looks settle it. */
-const MAX_LOOKS = 10;
+/** A hold fails only if something changed since it was read, and the next try reads that change. */
+const MAX_TRIES = 10;
 
 const readSituation = batched<Pick<Wanted, "buyerId" | "listingId" | "idempotencyKey">, Situation>({
   params: { buyerId: "uuid", listingId: "uuid", idempotencyKey: "text" },
   maxBatchSize: 16,
   statement: sql`
     select ${listingColumns}, ${showColumn},
-      (select deleted_at is null from users where id = params."buyerId") as "buyerIsLive",
-      (select id from orders
-        where buyer_id = params."buyerId" and idempotency_key = params."idempotencyKey")
+      u.deleted_at is null as "buyerIsLive", u.suspended_at is not null as "buyerIsSuspended",
+      (select id from orders where buyer_id = u.id and idempotency_key = params."idempotencyKey")
         as "earlierOrderId",
-      array(select hold_slot from orders where buyer_id = params."buyerId" and status = 'reserved')
-        as "usedSlots"
-    from listings l ${joinShow} where l.id = params."listingId"`,
+      array(select hold_slot from orders where buyer_id = u.id and status = 'reserved')
+        as "usedSlots",
+      array(select ${iso("abandoned_at")} from orders
+        where buyer_id = u.id and event_id = l.event_id and abandoned_at is not null
+        order by abandoned_at desc limit ${sql.raw(String(ABANDONED_HOLDS_BEFORE_COOLDOWN))})
+        as "abandonedAt"
+    from users u, listings l ${joinShow}
+    where u.id = params."buyerId" and l.id = params."listingId"`,
 });
 
-function draftOrder(wanted: Wanted, listing: Situation, now: Date): OrderRow {
+function draftOrder(wanted: Wanted, listing: Situation, token: string, now: Date): OrderRow {
   const { feeCents, totalCents } = priceOrder(wanted.qty, wanted.unitPriceCents);
   const createdAt = now.toISOString();
   return {
@@ -67,64 +74,38 @@ function draftOrder(wanted: Wanted, listing: Situation, now: Date): OrderRow {
     sectorId: listing.sectorId,
     ticketType: listing.ticketType,
     show: listing.show,
+    formerStartsAt: null,
+    formerVenueName: null,
+    details: listing.details,
     qty: wanted.qty,
     unitPriceCents: wanted.unitPriceCents,
     feeCents,
     totalCents,
+    delivery: listing.delivery,
     deliveryEmail: wanted.deliveryEmail,
+    formerDeliveryEmail: null,
+    buyerNote: wanted.buyerNote,
     status: "reserved",
     timeline: [{ status: "reserved", at: createdAt, cause: "reservation" }],
     paymentRef: null,
-    paymentToken: newSecret(),
+    paymentUrl: PAYMENT_PATH + token,
     reservedUntil: holdDeadline(now).toISOString(),
+    nothingCharged: false,
+    deliverBy: null,
     deliveredAt: null,
+    deliveredTo: null,
     deliveryNote: null,
+    deliveryNoteRemoved: false,
+    claimedAt: null,
     reportReason: null,
+    sellerReply: null,
+    rulingMessage: null,
+    sellerSuspended: false,
+    sellerLeft: false,
+    returnedCents: 0,
     transfers: null,
     createdAt,
   };
-}
-
-/** One statement, which rechecks under lock all that was read without one. False if it lost a race. */
-async function holdTickets(
-  db: Db,
-  order: OrderRow,
-  holdSlot: number,
-  idempotencyKey: string | null,
-) {
-  const statement = sql`
-    with parties as materialized (
-      select from users where id in (${order.buyerId}, ${order.sellerId}) and deleted_at is null
-      order by id for share),
-    open_date as materialized (
-      select from events e join event_dates d on d.event_id = e.id
-      where (select count(*) from parties) = 2 and e.id = ${order.eventId} and d.id = ${order.dateId}
-        and e.status = 'on_sale' and d.starts_at > ${order.createdAt}
-      for share of e, d),
-    held as (
-      update listings
-      set quantity_reserved = quantity_reserved + ${order.qty}, updated_at = ${order.createdAt}
-      where exists (select from open_date) and id = ${order.listingId}
-        and state = 'active' and unit_price_cents = ${order.unitPriceCents}
-        and quantity_reserved + quantity_sold + ${order.qty} <= quantity_total
-      returning *),
-    created as (
-      insert into orders (id, buyer_id, seller_id, listing_id, event_id, date_id, qty,
-        unit_price_cents, fee_cents, total_cents, status, last_cause, hold_slot, idempotency_key,
-        delivery_email, payment_token, reserved_until, created_at)
-      select ${order.id}, ${order.buyerId}, seller_id, id, event_id, date_id, ${order.qty},
-        unit_price_cents, ${order.feeCents}, ${order.totalCents}, 'reserved', 'reservation',
-        ${holdSlot}, ${idempotencyKey}, ${order.deliveryEmail}, ${order.paymentToken},
-        ${order.reservedUntil}, updated_at
-      from held returning id, status, last_cause, created_at)
-    insert into order_history (order_id, status, cause, at) select * from created returning order_id`;
-  try {
-    return (await query(db, statement)).length > 0;
-  } catch (error) {
-    // Another request of this buyer's took the slot or the key.
-    if (violatedUniqueIndex(error)) return false;
-    throw error;
-  }
 }
 
 function firstFreeSlot(used: number[]) {
@@ -133,33 +114,44 @@ function firstFreeSlot(used: number[]) {
   return slot;
 }
 
+async function tryToHold(context: Context, wanted: Wanted, listing: Situation) {
+  const paymentToken = newSecret();
+  const order = draftOrder(wanted, listing, paymentToken, context.clock.now());
+  const isHeld = await holdTickets(context.database.db, {
+    ...order,
+    startsAt: listing.show.startsAt,
+    holdSlot: firstFreeSlot(listing.usedSlots),
+    idempotencyKey: wanted.idempotencyKey,
+    paymentToken,
+  });
+  return isHeld ? toOrder(context, order) : null;
+}
+
 export async function reserve(context: Context, wanted: Wanted): Promise<Order> {
   const { db } = context.database;
-  for (let look = 0; look < MAX_LOOKS; look++) {
-    const listing = found((await readSituation(db, wanted))[0]);
-    const { buyerIsLive, earlierOrderId, usedSlots, show } = listing;
-    if (!buyerIsLive) throw new Refusal("unauthorized");
-    if (earlierOrderId) {
-      const earlier = await readOrder(context, db, wanted.buyerId, earlierOrderId);
+  const { buyerId, listingId, idempotencyKey } = wanted;
+  for (let tries = 0; tries < MAX_TRIES; tries++) {
+    const listing = found((await readSituation(db, { buyerId, listingId, idempotencyKey }))[0]);
+    if (!listing.buyerIsLive) throw new Refusal("unauthorized");
+    if (listing.earlierOrderId) {
+      const earlier = await readOrder(context, db, buyerId, listing.earlierOrderId);
       if (!isSameReservation(earlier, wanted)) throw new Refusal("key_reused");
       return earlier;
     }
 
-    const now = context.clock.now();
-    const buyer = { id: wanted.buyerId, openHolds: usedSlots.length };
-    const refusal = reservationRefusal({ ...listing, ...show }, wanted, buyer, now);
-    if (refusal) throw new Refusal(refusal);
+    const { buyerIsSuspended: isSuspended, usedSlots, abandonedAt } = listing;
+    const buyer = { id: buyerId, isSuspended, openHolds: usedSlots.length, abandonedAt };
+    checkReservation(listing, wanted, buyer, context.clock.now());
 
-    // In a rush, those who will almost surely lose wait here, and not on a connection each.
-    const ahead = holdsUnderWay(listing.id);
-    if (look === 0 && ahead.qty + wanted.qty > quantityAvailable(listing)) {
-      await ahead.settled();
+    // In a rush, those who will almost surely lose wait for the outcome, and then read again.
+    const ahead = holdsUnderWay(listingId);
+    if (tries === 0 && ahead.qty + wanted.qty > quantityAvailable(listing)) {
+      await ahead.finished();
       continue;
     }
 
-    const order = draftOrder(wanted, listing, now);
-    const outcome = holdTickets(db, order, firstFreeSlot(usedSlots), wanted.idempotencyKey);
-    if (await trackHold(listing.id, { qty: order.qty, outcome })) return toOrder(context, order);
+    const order = await queueHold(listingId, wanted.qty, () => tryToHold(context, wanted, listing));
+    if (order) return order;
   }
   throw new Refusal("quantity_gone");
 }

@@ -1,98 +1,84 @@
 import {
+  claimDeadline,
   found,
-  recordId,
+  isOneOf,
+  ownTransfers,
+  PURCHASED_STATUSES,
   roleIn,
   seesDeliveryEmail,
-  shift,
-  UNDONE_STATUSES,
-  UPCOMING_GRACE,
   type Order,
-  type ordersQuerySchema,
-  type Page,
+  type OrderMoney,
   type Role,
 } from "@repasse/domain";
 import { sql, type SQL } from "drizzle-orm";
-import { NIL } from "uuid";
-import { z } from "zod";
-import { joinShow, showColumn, withAbsoluteImage } from "../catalogue/show";
+import { absoluteUrl, joinShow, showColumn, withAbsoluteImage } from "../catalogue/show";
 import type { Context } from "../context";
-import { batched, batchedVariants } from "../db/batched";
-import { query, type Db } from "../db/database";
-import { iso, literals } from "../db/fragments";
-import { cursorTime, limitFor, readCursor, toPage } from "../http/paging";
-import {
-  summariseTransfers,
-  transfersColumn,
-  type TransferSummary,
-  type TransferFacts,
-} from "../ledger/summary";
+import { batched } from "../db/batched";
+import { queryPage, type Db } from "../db/database";
+import { iso } from "../db/fragments";
+import { summariseTransfers, transfersColumn, type TransferFacts } from "../ledger/summary";
+import { deliverBy, formerVenueName } from "./lock";
 
-export type OrderRow = Omit<Order, "paymentUrl" | keyof TransferSummary> & {
-  paymentToken: string;
+export const PAYMENT_PATH = "/pay/";
+
+/** An order as it is read: its addresses are paths, and its transfers are not yet summed up. */
+export type OrderRow = Omit<Order, "claimUntil" | keyof OrderMoney> & {
   transfers: TransferFacts[] | null;
 };
 
-const ordersWithShow = sql`
+/** Selects from orders `o`, with their listings `l`, events `e` and dates `d`. */
+export const ordersWithShow = sql`
   select o.id, o.buyer_id as "buyerId", o.seller_id as "sellerId", o.listing_id as "listingId",
     o.event_id as "eventId", o.date_id as "dateId", l.sector_id as "sectorId",
     l.ticket_type as "ticketType", ${showColumn},
-    o.qty, o.unit_price_cents as "unitPriceCents", o.fee_cents as "feeCents",
-    o.total_cents as "totalCents", o.delivery_email as "deliveryEmail", o.status,
+    ${iso("o.former_starts_at")} as "formerStartsAt", ${formerVenueName} as "formerVenueName",
+    o.details, o.qty, o.unit_price_cents as "unitPriceCents", o.fee_cents as "feeCents",
+    o.total_cents as "totalCents", o.delivery, o.delivery_email as "deliveryEmail",
+    o.former_delivery_email as "formerDeliveryEmail", o.buyer_note as "buyerNote", o.status,
     (select json_agg(step) from (
       select status, ${iso("at")} as at, cause from order_history
       where order_id = o.id order by position) step) as timeline,
-    o.payment_ref as "paymentRef", o.payment_token as "paymentToken",
-    ${iso("o.reserved_until")} as "reservedUntil", ${iso("o.delivered_at")} as "deliveredAt",
-    o.delivery_note as "deliveryNote", o.report_reason as "reportReason",
+    o.payment_ref as "paymentRef",
+    case when o.status = 'reserved' then ${sql.raw(`'${PAYMENT_PATH}'`)} || o.payment_token end
+      as "paymentUrl",
+    ${iso("o.reserved_until")} as "reservedUntil",
+    o.status = 'cancelled' and (o.payment_ref is null or o.unpaid_confirmed) as "nothingCharged",
+    ${deliverBy("d.starts_at")} as "deliverBy", ${iso("o.delivered_at")} as "deliveredAt",
+    o.delivered_to as "deliveredTo", o.delivery_note as "deliveryNote",
+    o.delivery_note_removed as "deliveryNoteRemoved", ${iso("o.claimed_at")} as "claimedAt",
+    o.report_reason as "reportReason", o.seller_reply as "sellerReply",
+    o.ruling_message as "rulingMessage", seller.suspended_at is not null as "sellerSuspended",
+    seller.deleted_at is not null as "sellerLeft",
+    coalesce((select returned_cents from payments where order_id = o.id and accepted), 0)
+      as "returnedCents",
     ${transfersColumn}, ${iso("o.created_at")} as "createdAt"
-  from orders o join listings l on l.id = o.listing_id ${joinShow}`;
+  from orders o join users seller on seller.id = o.seller_id
+  join listings l on l.id = o.listing_id ${joinShow}`;
 
-// Field by field: spreading a row this wide costs more than the rest of the request.
+/** Finishes the row in place, since copying one this wide costs more than the rest of a request. */
 export function toOrder(context: Context, row: OrderRow): Order {
-  const transfers = summariseTransfers(row.transfers ?? []);
-  return {
-    id: row.id,
-    buyerId: row.buyerId,
-    sellerId: row.sellerId,
-    listingId: row.listingId,
-    eventId: row.eventId,
-    dateId: row.dateId,
-    sectorId: row.sectorId,
-    ticketType: row.ticketType,
+  const claimUntil = claimDeadline(row.show).toISOString();
+  return Object.assign(row, summariseTransfers(row.transfers, claimUntil), {
     show: withAbsoluteImage(context, row.show),
-    qty: row.qty,
-    unitPriceCents: row.unitPriceCents,
-    feeCents: row.feeCents,
-    totalCents: row.totalCents,
-    deliveryEmail: row.deliveryEmail,
-    status: row.status,
-    timeline: row.timeline,
-    paymentRef: row.paymentRef,
-    paymentUrl:
-      row.status === "reserved" ? `${context.settings.PUBLIC_URL}/pay/${row.paymentToken}` : null,
-    reservedUntil: row.reservedUntil,
-    deliveredAt: row.deliveredAt,
-    deliveryNote: row.deliveryNote,
-    reportReason: row.reportReason,
-    payoutStatus: transfers.payoutStatus,
-    payoutWaitsFor: transfers.payoutWaitsFor,
-    refundStatus: transfers.refundStatus,
-    refundWaitsFor: transfers.refundWaitsFor,
-    refundCents: transfers.refundCents,
-    createdAt: row.createdAt,
-  };
+    paymentUrl: row.paymentUrl && absoluteUrl(context, row.paymentUrl),
+    claimUntil: isOneOf(PURCHASED_STATUSES, row.status) ? claimUntil : null,
+  });
 }
 
-/** Orders in full. Pass each through `seenBy` before a seller gets it. */
+/** Orders in full. Pass each through `seenBy` before one of its parties gets it. */
 export async function selectOrders(context: Context, db: Db, rest: SQL): Promise<Order[]> {
-  const rows = await query<OrderRow>(db, sql`${ordersWithShow} ${rest}`);
+  const rows = await queryPage<OrderRow>(db, sql`${ordersWithShow} ${rest}`);
   return rows.map((row) => toOrder(context, row));
 }
 
-function seenBy(role: Role, order: Order): Order {
-  if (role === "buyer") return order;
-  const deliveryEmail = seesDeliveryEmail(role, order.status) ? order.deliveryEmail : null;
-  return { ...order, deliveryEmail, paymentUrl: null };
+/** Removes from the order, in place, what this party may not see. */
+export function seenBy(role: Role, order: Order): Order {
+  order.transfers = ownTransfers(role, order.transfers);
+  if (role === "seller") order.paymentUrl = null;
+  if (!seesDeliveryEmail(role, order.status)) {
+    order.deliveryEmail = order.formerDeliveryEmail = order.deliveredTo = order.buyerNote = null;
+  }
+  return order;
 }
 
 const orderById = batched<{ id: string }, OrderRow>({
@@ -112,49 +98,4 @@ export async function readOrder(
 ): Promise<Order> {
   const order = await readWholeOrder(context, db, orderId);
   return seenBy(found(roleIn(order, userId)), order);
-}
-
-const orderKey = z.tuple([cursorTime, recordId]);
-type Listed = z.output<typeof ordersQuerySchema>;
-
-const isUpcoming = sql`(o.status not in ${literals(UNDONE_STATUSES)} and d.starts_at > params."since")`;
-const newestFirst = sql`(o.created_at, o.id) < (coalesce(params."lastAt", 'infinity'), params."lastId")
-  order by o.created_at desc, o.id desc`;
-const NARROWED = {
-  all: newestFirst,
-  past: sql`not ${isUpcoming} and ${newestFirst}`,
-  upcoming: sql`${isUpcoming}
-    and (d.starts_at, o.id) > (coalesce(params."lastAt", '-infinity'), params."lastId")
-    order by d.starts_at, o.id`,
-};
-
-const pageOfOrders = batchedVariants<
-  Omit<Listed, "cursor">,
-  { userId: string; since: Date; lastAt?: string; lastId: string },
-  OrderRow
->(({ role, group, limit }) => ({
-  params: { userId: "uuid", since: "timestamptz", lastAt: "timestamptz", lastId: "uuid" },
-  maxBatchSize: 8,
-  statement: sql`${ordersWithShow}
-    where ${role === "buyer" ? sql`o.buyer_id` : sql`o.seller_id`} = params."userId"
-      and ${NARROWED[group ?? "all"]} ${limitFor(limit)}`,
-}));
-
-export async function listOrders(
-  context: Context,
-  userId: string,
-  { role, group, cursor, limit }: Listed,
-): Promise<Page<Order>> {
-  const [lastAt, lastId = NIL] = readCursor(cursor, orderKey) ?? [];
-  const since = shift(context.clock.now(), -UPCOMING_GRACE);
-  const rows = await pageOfOrders(
-    context.database.db,
-    { role, group, limit },
-    { userId, since, lastAt, lastId },
-  );
-  return toPage(
-    rows.map((row) => seenBy(role, toOrder(context, row))),
-    limit,
-    (order) => [group === "upcoming" ? order.show.startsAt : order.createdAt, order.id],
-  );
 }

@@ -1,4 +1,5 @@
-import type { EventStatus, Language, Point } from "@repasse/domain";
+import type { DateStatus, EventStatus, Language, Point } from "@repasse/domain";
+import { sql } from "drizzle-orm";
 import {
   doublePrecision,
   index,
@@ -44,6 +45,8 @@ export const events = pgTable("events", {
   imageUrl: text(),
   ticketTypes: text().array().notNull(),
   status: text().$type<EventStatus>().notNull().default("on_sale"),
+  note: text(),
+  typeNotes: jsonb().$type<Record<string, string>>().notNull().default({}),
   searchText: text().notNull(),
 });
 
@@ -55,10 +58,19 @@ export const eventDates = pgTable(
       .references(() => events.id),
     id: text().notNull(),
     startsAt: moment().notNull(),
+    endsAt: moment(),
+    closesAt: moment()
+      .notNull()
+      .generatedAlwaysAs(sql`coalesce(ends_at, starts_at)`),
+    label: text(),
+    status: text().$type<DateStatus>().notNull().default("on_sale"),
   },
   (table) => [
     primaryKey({ columns: [table.eventId, table.id] }),
     index().on(table.startsAt, table.eventId),
+    index()
+      .on(table.endsAt)
+      .where(sql`ends_at is not null`),
   ],
 );
 

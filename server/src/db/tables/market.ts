@@ -1,6 +1,7 @@
-import type { HistoryCause, ListingState, OrderStatus } from "@repasse/domain";
+import type { DeliveryPromise, HistoryCause, ListingState, OrderStatus } from "@repasse/domain";
 import { sql } from "drizzle-orm";
 import {
+  bigint,
   boolean,
   check,
   foreignKey,
@@ -29,7 +30,12 @@ export const listings = pgTable(
     quantityTotal: smallint().notNull(),
     quantityReserved: smallint().notNull().default(0),
     quantitySold: smallint().notNull().default(0),
+    quantityRefunded: smallint().notNull().default(0),
     unitPriceCents: integer().notNull(),
+    delivery: text().$type<DeliveryPromise>().notNull().default("before_show"),
+    details: text(),
+    /** When its date started as it was listed, if the date has moved since. */
+    formerStartsAt: moment(),
     state: text().$type<ListingState>().notNull().default("active"),
     // Indexes name this, not the counts, so that most reservations touch no listing index.
     onOffer: boolean()
@@ -53,15 +59,23 @@ export const listings = pgTable(
     index("listings_on_offer")
       .on(table.eventId, table.dateId, table.unitPriceCents, table.id)
       .where(sql`on_offer`),
-    index("listings_on_offer_by_sector")
-      .on(table.eventId, table.dateId, table.sectorId, table.unitPriceCents, table.id)
+    index("listings_on_offer_by_kind")
+      .on(
+        table.eventId,
+        table.dateId,
+        table.sectorId,
+        table.ticketType,
+        table.unitPriceCents,
+        table.id,
+      )
       .where(sql`on_offer`),
+    index("listings_by_date").on(table.eventId, table.dateId),
     index("listings_by_seller").on(table.sellerId, table.createdAt, table.id),
   ],
 );
 
 /**
- * The tickets on offer in a sector are the sum of its parts. A trigger on `listings` adds each
+ * The tickets of one type in a sector are the sum of its parts. A trigger on `listings` adds each
  * change to a part that nobody has locked, or to a new one, so that no write waits for another.
  */
 export const offerCounts = pgTable(
@@ -70,11 +84,17 @@ export const offerCounts = pgTable(
     eventId: text().notNull(),
     dateId: text().notNull(),
     sectorId: text().notNull(),
+    ticketType: text().notNull().default(""),
     part: rowNumber(),
+    /** On offer. */
     tickets: integer().notNull(),
+    /** In unpaid holds. */
+    held: integer().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.eventId, table.dateId, table.sectorId, table.part] })],
 );
+
+const isOpen = sql`status in ('reserved', 'paid', 'delivered', 'disputed')`;
 
 export const orders = pgTable(
   "orders",
@@ -96,18 +116,44 @@ export const orders = pgTable(
     /** Which of the buyer's few open holds this is. Its unique index is what limits them. */
     holdSlot: smallint().notNull(),
     idempotencyKey: text(),
+    /** Null marks an order stored by 0.1.0, which keeps that release's terms. */
+    delivery: text().$type<DeliveryPromise>(),
+    details: text(),
     deliveryEmail: text(),
+    formerDeliveryEmail: text(),
+    buyerNote: text(),
+    /** Set only if the tickets went to the former address. */
+    deliveredTo: text(),
     deliveryNote: text(),
+    deliveryNoteRemoved: boolean().notNull().default(false),
     reportReason: text(),
+    sellerReply: text(),
+    rulingMessage: text(),
+    /** The date's start and venue as they were bought, each only if it has changed since. */
+    formerStartsAt: moment(),
+    formerVenueId: text(),
     paymentToken: text().notNull().unique(),
     paymentRef: text(),
     pixCode: text(),
-    /** The hold ended early, so its charge can still be paid until the bank removes it. */
+    /** The page was opened, and the bank gave no code. */
+    codeMissed: boolean().notNull().default(false),
+    /** The bank has said that the charge was not paid. */
+    unpaidConfirmed: boolean().notNull().default(false),
+    /** The hold has ended, and its charge is yet to be settled with the bank. */
     chargeToRemove: boolean().notNull().default(false),
-    /** A sweep has claimed the order until then. */
+    /** Its date was cancelled after it completed, and the outcome turns on its payout. */
+    cancellationPending: boolean().notNull().default(false),
+    /** A sweep is working on the order until then. Nothing to do with a buyer's claim. */
     claimedUntil: moment(),
     reservedUntil: moment().notNull(),
+    /** When the hold ended unpaid, if that counts against its buyer. */
+    abandonedAt: moment(),
+    paidAt: moment(),
+    emailCorrectedAt: moment(),
+    deliverBy: moment(),
     deliveredAt: moment(),
+    /** The buyer's latest claim. */
+    claimedAt: moment(),
     createdAt: moment().notNull(),
   },
   (table) => [
@@ -121,18 +167,30 @@ export const orders = pgTable(
     index("orders_by_buyer").on(table.buyerId, table.createdAt, table.id),
     index("orders_by_seller").on(table.sellerId, table.createdAt, table.id),
     index("orders_by_listing").on(table.listingId),
-    index("orders_to_send")
-      .on(table.sellerId)
-      .where(sql`status = 'paid'`),
+    index("orders_open_by_seller")
+      .on(table.sellerId, table.status, table.deliverBy, table.id)
+      .where(isOpen),
+    index("orders_funded_by_buyer")
+      .on(table.buyerId)
+      .where(sql`status in ('paid', 'delivered', 'disputed')`),
+    index("orders_abandoned_by_buyer")
+      .on(table.buyerId, table.eventId, table.abandonedAt)
+      .where(sql`abandoned_at is not null`),
+    index("orders_abandoned")
+      .on(table.abandonedAt)
+      .where(sql`abandoned_at is not null`),
     index("orders_holds")
       .on(table.reservedUntil)
       .where(sql`status = 'reserved'`),
     index("orders_delivered")
       .on(table.deliveredAt)
       .where(sql`status = 'delivered'`),
-    index("orders_open")
-      .on(table.eventId, table.status, table.dateId)
-      .where(sql`status in ('reserved', 'paid', 'delivered', 'disputed')`),
+    index("orders_open_by_date")
+      .on(table.eventId, table.dateId, table.status, table.reservedUntil)
+      .where(isOpen),
+    index("orders_cancellation_pending")
+      .on(table.eventId)
+      .where(sql`cancellation_pending`),
     index("orders_charges_to_remove")
       .on(table.reservedUntil)
       .where(sql`charge_to_remove`),
@@ -155,3 +213,10 @@ export const orderHistory = pgTable(
   },
   (table) => [primaryKey({ columns: [table.orderId, table.position] })],
 );
+
+/** The payouts that each seller has been sent, kept by a trigger on `transfers`. */
+export const payoutTotals = pgTable("payout_totals", {
+  sellerId: userId().primaryKey(),
+  sales: integer().notNull(),
+  cents: bigint({ mode: "number" }).notNull(),
+});

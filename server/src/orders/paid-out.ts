@@ -1,0 +1,25 @@
+import { sql } from "drizzle-orm";
+import { dateIsCancelled } from "../catalogue/on-sale";
+import { joinDate } from "../catalogue/show";
+import { only, query, type Tx } from "../db/database";
+import { lowerFlag, raiseFlag } from "../journal/flags";
+import { payoutStage } from "../ledger/state";
+
+/** The `from` and `where` that find, as `o`, what still stands completed on cancelled dates. */
+export const completedOnCancelledDates = (eventId: string) => sql`
+  from listings l ${joinDate("l")} join orders o on o.listing_id = l.id
+  where l.event_id = ${eventId} and ${dateIsCancelled} and o.status in ('completed', 'disputed')`;
+
+/** Keeps the event's one item on the operator's list true: its orders whose payouts had gone. */
+export async function reportPaidOut(tx: Tx, eventId: string, now: Date): Promise<void> {
+  const { orders, amountCents } = only(
+    await query<{ orders: number; amountCents: number }>(
+      tx,
+      sql`select count(*)::int as orders, coalesce(sum(o.total_cents), 0)::float8 as "amountCents"
+        ${completedOnCancelledDates(eventId)} and ${payoutStage} = 'gone'`,
+    ),
+  );
+  const kind = "paid_out_on_cancelled_event";
+  if (orders === 0) await lowerFlag(tx, kind, eventId, now);
+  else await raiseFlag(tx, kind, { eventId, amountCents, details: { orders } }, now);
+}
