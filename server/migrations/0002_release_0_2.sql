@@ -64,6 +64,11 @@ CREATE TABLE "movements" (
 	CONSTRAINT "movements_payment_id_position_pk" PRIMARY KEY("payment_id","position")
 );
 --> statement-breakpoint
+CREATE TABLE "send_slots" (
+	"slot" integer PRIMARY KEY NOT NULL,
+	"taken_until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "transfer_pause" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"paused_at" timestamp (3) with time zone NOT NULL
@@ -182,6 +187,7 @@ DROP INDEX "orders_open";--> statement-breakpoint
 DROP INDEX "transfer_attempts_one_live";--> statement-breakpoint
 DROP INDEX "transfers_one_payout";--> statement-breakpoint
 DROP INDEX "transfers_one_per_payment";--> statement-breakpoint
+DROP INDEX "transfers_due";--> statement-breakpoint
 DROP INDEX "orders_hold_slot";--> statement-breakpoint
 DROP INDEX "orders_holds";--> statement-breakpoint
 DROP INDEX "orders_delivered";--> statement-breakpoint
@@ -282,6 +288,7 @@ CREATE INDEX "orders_open_by_date" ON "orders" USING btree ("event_id","date_id"
 CREATE INDEX "orders_cancellation_pending" ON "orders" USING btree ("event_id") WHERE cancellation_pending;--> statement-breakpoint
 CREATE UNIQUE INDEX "transfer_attempts_one_open" ON "transfer_attempts" USING btree ("transfer_id") WHERE state = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "transfers_one_of_each_kind" ON "transfers" USING btree ("payment_id","kind") WHERE status <> 'void';--> statement-breakpoint
+CREATE INDEX "transfers_due_by_route" ON "transfers" USING btree ("route","due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "transfers_early" ON "transfers" USING btree ("recipient_id") WHERE counts_as_early;--> statement-breakpoint
 CREATE INDEX "transfers_to_check" ON "transfers" USING btree ("check_at") WHERE check_at is not null;--> statement-breakpoint
 CREATE INDEX "transfers_debts" ON "transfers" USING btree ("recipient_id") WHERE debt_status is not null;--> statement-breakpoint

@@ -54,6 +54,44 @@ export const TRANSFER_ACTIONS = [
 ] as const;
 export type TransferAction = (typeof TRANSFER_ACTIONS)[number];
 
+export const transferSchema = z.object({
+  id: z.string(),
+  kind: z.enum(TRANSFER_KINDS),
+  reason: z.enum(TRANSFER_REASONS),
+  orderId: z.string(),
+  recipientId: z.string(),
+  amountCents: cents,
+  /** What has gone and stayed. Less than the amount if part of it came back. */
+  sentCents: cents,
+  /** `void`: it will never be sent. */
+  status: z.enum(["pending", "paid", "failed", "void"]),
+  state: z.enum(TRANSFER_STATES),
+  holdReasons: z.array(z.enum(HOLD_REASONS)),
+  trouble: z.enum(TRANSFER_TROUBLES).nullable(),
+  /** The bank's own account of the trouble. */
+  troubleDetail: z.string().nullable(),
+  /** The bank's refusals since the key was last saved. */
+  attempts: z.int(),
+  /** A request was sent whose outcome nobody knows. Check the statement before paying by hand. */
+  mayHaveGone: z.boolean(),
+  /** The recipient's present key. */
+  pixKey: z.string().nullable(),
+  providerRef: z.string().nullable(),
+  takenAt: timestamp.nullable(),
+  paidAt: timestamp.nullable(),
+  /** What the operator may do with it now. */
+  actions: z.array(z.enum(TRANSFER_ACTIONS)),
+  /** A payout whose Pix was forced back, and which could be made the seller's debt. */
+  chargeableCents: cents,
+});
+export type Transfer = z.infer<typeof transferSchema>;
+
+export const settlementSchema = z.object({
+  endToEndId: typedText()
+    .transform(cleanCode)
+    .pipe(z.string().regex(/^[A-Za-z0-9]{32}$/, "An end-to-end id has 32 letters and digits.")),
+});
+
 export const moneyNoteSchema = z.object({ note: optionalText(MAX_NOTE_LENGTH) });
 
 export const pauseSchema = z.object({ pausedAt: timestamp.nullable() });
@@ -93,6 +131,16 @@ export const isBalanced = (totals: Totals) =>
     totals.feeCents +
     totals.heldCents -
     totals.lossCents;
+
+export const auditSchema = z.object({
+  problems: z.array(z.object({ check: z.string(), subject: z.string(), message: z.string() })),
+  /** The bank's list has been read up to here. */
+  reconciledUntil: timestamp,
+  /** Since when no refund or payout is sent. */
+  pausedAt: timestamp.nullable(),
+  totals: totalsSchema,
+});
+export type Audit = z.infer<typeof auditSchema>;
 
 export const MOVEMENT_KINDS = [
   "payment",

@@ -1,4 +1,4 @@
-import { REPORT_WINDOW, shift } from "@repasse/domain";
+import { CLAIM_WINDOW, shift } from "@repasse/domain";
 import { sql, type SQL } from "drizzle-orm";
 import { only, query, type Db, type Tx } from "../db/database";
 import { array } from "../db/fragments";
@@ -7,7 +7,7 @@ import { liftHolds } from "./holds";
 /** Joins its date, as `d`, to an order named `o`. */
 export const joinDate = sql`join event_dates d on d.event_id = o.event_id and d.id = o.date_id`;
 
-export const takesClaims = (now: Date) => sql`d.closes_at > ${shift(now, -REPORT_WINDOW)}`;
+export const takesClaims = (now: Date) => sql`d.closes_at > ${shift(now, -CLAIM_WINDOW)}`;
 
 /** A payout is early until its order's time for claims has passed and no claim is open. */
 export const isEarly = (now: Date) => sql`(${takesClaims(now)} or o.status = 'disputed')`;

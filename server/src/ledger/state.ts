@@ -12,17 +12,18 @@ export const hasOpenAttempt = sql`exists (
 /** The bank or the operator may be paying it at this moment. */
 export const isUnderWay = sql`(t.taken_at is not null or ${hasOpenAttempt})`;
 
-/** The one definition of a `TransferState`. */
-export const transferState = sql`case
+/** The state that keeps it from being sent, or null if none does. */
+export const obstacle = sql`case
   when t.status in ('paid', 'void') then t.status
   when t.taken_at is not null then 'taken'
-  when t.stalled_since is not null then 'stalled'
   when t.holds <> '{}' then 'held'
   when t.status = 'failed' then case t.route when 'key' then 'failed' else 'by_hand' end
   when t.route = 'key' and (select pix_key from users where id = t.recipient_id) is null
-    then 'needs_key'
-  when t.due_at is null then 'by_hand'
-  else 'queued' end`;
+    then 'needs_key' end`;
+
+/** The one definition of a `TransferState`. A stall comes first, since its attempt may be open. */
+export const transferState = sql`case when t.stalled_since is not null then 'stalled'
+  else coalesce(${obstacle}, case when t.due_at is null then 'by_hand' else 'queued' end) end`;
 
 /**
  * The `PayoutStage` of an order named `o`. It changes only under the order's lock, so it can be

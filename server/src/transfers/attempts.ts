@@ -1,190 +1,145 @@
-import { hash } from "node:crypto";
-import { hasPassed, HOUR, MINUTE, nextTryAt, SECOND, shift } from "@repasse/domain";
+import { hasPassed, MINUTE, SECOND, shift, type TransferState } from "@repasse/domain";
+import type { TransferTrouble } from "@repasse/domain/operator";
 import { and, eq, sql } from "drizzle-orm";
-import type { SendResult } from "../bank/bank";
 import type { Context } from "../context";
-import { only, type Db, type Tx } from "../db/database";
-import { payments, transferAttempts, transfers, users } from "../db/schema";
-import { trimRefund } from "../ledger/owed";
-
-export type TransferRow = typeof transfers.$inferSelect;
-export type Attempt = typeof transferAttempts.$inferSelect;
+import { only, query, type Db } from "../db/database";
+import { transferAttempts, transfers } from "../db/schema";
+import { postMovements } from "../ledger/movements";
+import { transfersArePaused } from "../ledger/pause";
+import { trimRefund } from "../ledger/returns";
+import {
+  changeTransfer,
+  isOpenAttemptOf,
+  NO_TROUBLE,
+  type Attempt,
+  type TransferRow,
+} from "../ledger/rows";
+import { obstacle } from "../ledger/state";
+import { notifyTransfers } from "../notices/notify";
+import { withTransferLocked } from "./locked";
 
 const OUTAGE_PAUSE = 5 * MINUTE;
-const PROCESSING_PAUSE = 30 * SECOND;
-/** How long a request that got no answer is assumed to be able to reach the bank still. */
-const IN_FLIGHT_LIMIT = HOUR;
+export const PROCESSING_PAUSE = 30 * SECOND;
 
-export const lockTransfer = async (tx: Tx, id: string): Promise<TransferRow | undefined> =>
-  (await tx.select().from(transfers).where(eq(transfers.id, id)).for("no key update"))[0];
-
-export const changeTransfer = (db: Db, id: string, changes: Partial<TransferRow>) =>
-  db.update(transfers).set(changes).where(eq(transfers.id, id));
-
-export const isOpenAttemptOf = (transferId: string) =>
-  and(eq(transferAttempts.transferId, transferId), eq(transferAttempts.state, "open"));
-
-/** Whether it can go out now, or must wait for a key or for the operator. */
-export const canBeSent = ({ bank }: Context, transfer: TransferRow, pixKey: string | null) =>
-  !transfer.heldAt &&
-  !transfer.takenAt &&
-  (transfer.route === "return" || (bank.sendsPayouts && pixKey !== null));
-
-/** Not random, so that the bank knows a repeat made by a database restored from a backup. */
-async function nextAttemptId(tx: Tx, { id, paymentId, kind, route }: TransferRow) {
-  const earlier = await tx.$count(transferAttempts, eq(transferAttempts.transferId, id));
-  return hash("sha256", [paymentId, kind, route, earlier].join(" ")).slice(0, 32);
+interface Readiness {
+  obstacle: TransferState | null;
+  isPaused: boolean;
+  /** A refund of which some has already gone back by other means. */
+  isOvertaken: boolean;
+  isOldOrder: boolean;
+  pixKey: string | null;
 }
 
-/** Commits the intent to send. Null if the transfer must wait, or is no longer this worker's. */
-export function openAttempt(context: Context, claimed: TransferRow): Promise<Attempt | null> {
-  const now = context.clock.now();
-  return context.database.transaction(async (tx) => {
-    // The lock keeps the key from being copied out of an account that is being deleted.
-    const { pixKey } = only(
-      await tx
-        .select({ pixKey: users.pixKey })
-        .from(users)
-        .where(eq(users.id, claimed.recipientId))
-        .for("share"),
-    );
-    let transfer = await lockTransfer(tx, claimed.id);
-    if (transfer && (await isOvertaken(tx, transfer))) {
-      await trimRefund(tx, transfer.paymentId);
-      transfer = await lockTransfer(tx, claimed.id);
-    }
-    if (transfer?.status !== "pending" || transfer.dueAt?.getTime() !== claimed.dueAt?.getTime())
+export async function readReadiness({ bank }: Context, db: Db, transfer: TransferRow) {
+  const facts = only(
+    await query<Readiness>(
+      db,
+      sql`
+        select ${obstacle} as obstacle, ${transfersArePaused} as "isPaused",
+          t.kind = 'refund' and t.amount_cents > p.amount_cents - p.returned_cents as "isOvertaken",
+          o.delivery is null as "isOldOrder", u.pix_key as "pixKey"
+        from transfers t join payments p on p.end_to_end_id = t.payment_id
+        join orders o on o.id = t.order_id join users u on u.id = t.recipient_id
+        where t.id = ${transfer.id}`,
+    ),
+  );
+  const mustWait = facts.obstacle !== null || (transfer.route === "key" && !bank.sendsPayouts);
+  return { ...facts, mustWait };
+}
+
+/**
+ * Commits the intent to send under this id. Null if the transfer must wait, which takes it off the
+ * queue, or is no longer this worker's.
+ */
+export const openAttempt = (context: Context, claimed: TransferRow, id: string | undefined) =>
+  withTransferLocked(context, claimed, async ({ tx, now }, transfer): Promise<Attempt | null> => {
+    if (transfer.status !== "pending" || transfer.dueAt?.getTime() !== claimed.dueAt?.getTime())
       return null;
-    if (!canBeSent(context, transfer, pixKey)) {
-      await changeTransfer(tx, transfer.id, { dueAt: null, stalledSince: null });
+    const ready = await readReadiness(context, tx, transfer);
+    if (ready.mustWait) {
+      await changeTransfer(tx, transfer.id, {
+        ...(transfer.stalledSince && NO_TROUBLE),
+        dueAt: null,
+      });
+      if (ready.obstacle === "needs_key")
+        await notifyTransfers(tx, "waits_for_key", [transfer.id], now);
       return null;
     }
+    if (!id || ready.isPaused || ready.isOvertaken) {
+      await changeTransfer(tx, transfer.id, { dueAt: now });
+      if (!ready.isOvertaken) return null;
+      await trimRefund(tx, transfer.paymentId, now);
+      await postMovements(tx, [transfer.paymentId], "bank_return", now);
+      return null;
+    }
+
+    const intent = {
+      transferId: transfer.id,
+      state: "open" as const,
+      pixKey: transfer.route === "key" ? ready.pixKey : null,
+      amountCents: transfer.amountCents - transfer.sentCents,
+      acknowledged: false,
+      blame: null,
+      failureReason: null,
+      restsUntil: null,
+      unansweredAt: now,
+      startedAt: now,
+    };
     const [attempt] = await tx
       .insert(transferAttempts)
-      .values({
-        id: await nextAttemptId(tx, transfer),
-        transferId: transfer.id,
-        route: transfer.route,
-        pixKey: transfer.route === "key" ? pixKey : null,
-        amountCents: transfer.amountCents,
-        unansweredAt: now,
-        startedAt: now,
+      .values({ id, route: transfer.route, ...intent })
+      .onConflictDoUpdate({
+        target: transferAttempts.id,
+        set: { ...intent, workerNumber: nextWorker },
+        setWhere: sql`${transferAttempts.state} = 'failed' and not ${transferAttempts.isSpent}`,
       })
-      .onConflictDoNothing()
       .returning();
     return attempt ?? null;
   });
-}
 
-/** A refund of which some, or all, has already gone back by other means. */
-async function isOvertaken(db: Db, { kind, paymentId, amountCents }: TransferRow) {
-  if (kind !== "refund") return false;
-  const pix = only(await db.select().from(payments).where(eq(payments.endToEndId, paymentId)));
-  return amountCents === 0 || amountCents > pix.amountCents - pix.returnedCents;
-}
+const nextWorker = sql`${transferAttempts.workerNumber} + 1`;
 
 /** Takes over an attempt whose outcome nobody has yet learnt. */
 export async function resumeAttempt(db: Db, transferId: string): Promise<Attempt | undefined> {
-  const workerNumber = sql`${transferAttempts.workerNumber} + 1`;
-  return (
-    await db
-      .update(transferAttempts)
-      .set({ workerNumber })
-      .where(isOpenAttemptOf(transferId))
-      .returning()
-  )[0];
+  const taken = db.update(transferAttempts).set({ workerNumber: nextWorker });
+  return (await taken.where(isOpenAttemptOf(transferId)).returning())[0];
 }
 
-const markUnanswered = (db: Db, attempt: Attempt, unansweredAt: Date) =>
-  db
-    .update(transferAttempts)
-    .set({ unansweredAt })
-    .where(
-      and(
-        eq(transferAttempts.id, attempt.id),
-        eq(transferAttempts.workerNumber, attempt.workerNumber),
-      ),
-    )
-    .returning();
+/** The attempt, while it is open and no other worker has taken it over. */
+export const isStillOurs = (attempt: Attempt) =>
+  and(
+    isOpenAttemptOf(attempt.transferId),
+    eq(transferAttempts.id, attempt.id),
+    eq(transferAttempts.workerNumber, attempt.workerNumber),
+  );
 
-/** Commits the intent to send an attempt again. False if it should no longer go out. */
-export function renewAttempt({ database, clock }: Context, attempt: Attempt): Promise<boolean> {
-  return database.transaction(async (tx) => {
-    const transfer = await lockTransfer(tx, attempt.transferId);
-    if (!transfer || transfer.heldAt || (await isOvertaken(tx, transfer))) return false;
-    return (await markUnanswered(tx, attempt, clock.now())).length > 0;
+export const markUnanswered = (db: Db, attempt: Attempt, unansweredAt: Date) =>
+  db.update(transferAttempts).set({ unansweredAt }).where(isStillOurs(attempt)).returning();
+
+/** Commits the intent to send an attempt again. False if it should not go out now. */
+export const renewAttempt = (context: Context, claimed: TransferRow, attempt: Attempt) =>
+  withTransferLocked(context, claimed, async ({ tx, now }, transfer) => {
+    const { mustWait, isPaused, isOvertaken } = await readReadiness(context, tx, transfer);
+    const isResting = attempt.restsUntil && !hasPassed(attempt.restsUntil, now);
+    if (mustWait || isPaused || isOvertaken || isResting) return false;
+    return (await markUnanswered(tx, attempt, now)).length > 0;
   });
-}
 
 /** No try is used: the trouble is the bank's or the operator's, not the recipient's. */
 export async function postpone(
-  { database, clock }: Context,
+  db: Db,
   transferId: string,
-  pause = OUTAGE_PAUSE,
+  now: Date,
+  trouble: TransferTrouble,
+  troubleDetail: string | null = null,
 ) {
-  const now = clock.now();
-  await database.db
+  await db
     .update(transfers)
     .set({
-      dueAt: shift(now, pause),
+      dueAt: shift(now, trouble === "bank_processing" ? PROCESSING_PAUSE : OUTAGE_PAUSE),
       stalledSince: sql`coalesce(${transfers.stalledSince}, ${now})`,
+      trouble,
+      troubleDetail,
     })
-    .where(and(eq(transfers.id, transferId), eq(transfers.status, "pending")));
-}
-
-/** A refund that the bank won't make goes to the buyer's own key, with a fresh set of tries. */
-function afterRefusal(transfer: TransferRow, isFinal: boolean, now: Date): Partial<TransferRow> {
-  const refusals = transfer.refusals + 1;
-  const dueAt = nextTryAt(refusals, now);
-  if (transfer.route === "return" && (isFinal || !dueAt))
-    return { route: "key", refusals: 0, dueAt: now };
-  return { refusals, dueAt, status: dueAt ? "pending" : "failed" };
-}
-
-export function blockedReason(result: SendResult): string | undefined {
-  if (result.state === "blocked") return result.reason;
-  return result.state === "failed" ? result.blockedBy : undefined;
-}
-
-export async function recordResult(context: Context, attempt: Attempt, result: SendResult) {
-  if (result.state === "processing") {
-    await context.database.db
-      .update(transferAttempts)
-      .set({ acknowledged: true })
-      .where(eq(transferAttempts.id, attempt.id));
-    return postpone(context, attempt.transferId, PROCESSING_PAUSE);
-  }
-  // Being turned down speaks for that request alone. An earlier one with this id may yet land.
-  const isTurnedDown = result.state === "refused" || result.state === "blocked";
-  const mayYetLand =
-    attempt.workerNumber > 1 &&
-    !hasPassed(shift(attempt.unansweredAt, IN_FLIGHT_LIMIT), context.clock.now());
-  if (isTurnedDown && mayYetLand) {
-    await markUnanswered(context.database.db, attempt, attempt.unansweredAt);
-    return postpone(context, attempt.transferId);
-  }
-
-  const isOperatorsFault = blockedReason(result) !== undefined;
-  await context.database.transaction(async (tx) => {
-    const transfer = await lockTransfer(tx, attempt.transferId);
-    const isDone = result.state === "done";
-    const [closed] = await tx
-      .update(transferAttempts)
-      .set({ state: isDone ? "done" : "failed" })
-      .where(
-        and(
-          eq(transferAttempts.id, attempt.id),
-          eq(transferAttempts.state, "open"),
-          // If another worker has taken it over, that one's request may yet go through.
-          isDone ? undefined : eq(transferAttempts.workerNumber, attempt.workerNumber),
-        ),
-      )
-      .returning();
-    if (!transfer || !closed || isOperatorsFault) return;
-    const changes: Partial<TransferRow> = isDone
-      ? { status: "paid", providerRef: result.reference, dueAt: null, heldAt: null }
-      : afterRefusal(transfer, result.state === "refused", context.clock.now());
-    await changeTransfer(tx, transfer.id, { ...changes, stalledSince: null });
-  });
-  if (isOperatorsFault) await postpone(context, attempt.transferId);
+    .where(sql`id = ${transferId} and status = 'pending' and taken_at is null`);
 }

@@ -1,130 +1,146 @@
-import { found, invalid, Refusal } from "@repasse/domain";
-import type { Transfer } from "@repasse/domain/operator";
-import { eq, sql, type SQL } from "drizzle-orm";
+import { DAY, hasPassed, invalid, Refusal, shift } from "@repasse/domain";
 import { nullIfUnavailable } from "../bank/bank";
 import type { Context } from "../context";
-import { only, type Db, type Tx } from "../db/database";
 import { violatedUniqueIndex } from "../db/errors";
-import { transferAttempts, transfers, users } from "../db/schema";
-import { recordAction } from "../journal/actions";
+import { transferAttempts } from "../db/schema";
 import { lowerFlag } from "../journal/flags";
+import { postMovements } from "../ledger/movements";
+import { reviewPayee } from "../ledger/payee";
+import { settlePayoutAgainstRefund } from "../ledger/refunded-payouts";
+import { trimRefund } from "../ledger/returns";
+import {
+  changeTransfer,
+  findOpenAttempt,
+  FINISHED,
+  isOpenAttemptOf,
+  isStillOwed,
+  type Attempt,
+  type TransferRow,
+} from "../ledger/rows";
 import { checkReturns } from "../payments/returns";
-import { changeTransfer, isOpenAttemptOf, lockTransfer, type TransferRow } from "./attempts";
-import { trimRefund } from "../ledger/owed";
+import { actOnTransfer, type Signature } from "./acting";
+import { readReadiness } from "./attempts";
+import { callsFor } from "./bank-calls";
+import { askBank, attemptsOf } from "./bank-records";
+import { afterUnpaidEnd, IN_FLIGHT_LIMIT, mayYetLand, recordOutcome } from "./results";
+import { firstCheckAt, recordSent } from "./sent";
 
-export async function selectTransfers(db: Db, where: SQL): Promise<Transfer[]> {
-  const rows = await db
-    .select({
-      id: transfers.id,
-      kind: transfers.kind,
-      orderId: transfers.orderId,
-      recipientId: transfers.recipientId,
-      amountCents: transfers.amountCents,
-      status: transfers.status,
-      attempts: transfers.refusals,
-      pixKey: users.pixKey,
-      providerRef: transfers.providerRef,
-      takenAt: transfers.takenAt,
-    })
-    .from(transfers)
-    .innerJoin(users, eq(users.id, transfers.recipientId))
-    .where(where)
-    .orderBy(transfers.createdAt);
-  return rows.map((row) => ({ ...row, takenAt: row.takenAt?.toISOString() ?? null }));
+/** A Pix takes seconds. One that the bank has called "processing" for this long is stuck. */
+const PROCESSING_LIMIT = DAY;
+
+/** Learns what became of an open attempt. Says whether the bank is still working on it. */
+async function lookUp(context: Context, transfer: TransferRow, attempt: Attempt) {
+  const { database, clock } = context;
+  const record = await callsFor(context.bank, transfer, attempt).read().catch(nullIfUnavailable);
+  const now = clock.now();
+  if (record?.state === "processing")
+    return !hasPassed(shift(attempt.startedAt, PROCESSING_LIMIT), now);
+  if (record) {
+    await recordOutcome(context, transfer, attempt, record);
+  } else if (hasPassed(shift(attempt.startedAt, IN_FLIGHT_LIMIT), now)) {
+    // Each repeat that gets no answer would put off the taking by another hour.
+    const restsUntil = shift(now, DAY);
+    await database.db
+      .update(transferAttempts)
+      .set({ restsUntil })
+      .where(isOpenAttemptOf(transfer.id));
+  }
+  return false;
 }
 
-const isUnfinished = ({ status }: TransferRow) => status === "pending" || status === "failed";
-
-export const isBeingSent = async (tx: Tx, transferId: string) =>
-  (await tx.$count(transferAttempts, isOpenAttemptOf(transferId))) > 0;
-
-function actOnTransfer(
-  { database, clock }: Context,
-  action: string,
-  transferId: string,
-  act: (tx: Tx, transfer: TransferRow, now: Date) => Promise<unknown>,
-): Promise<Transfer> {
-  return database.transaction(async (tx) => {
-    const now = clock.now();
-    // A row's second update rechecks its foreign keys, which would lock the user out of order.
-    await tx.execute(
-      sql`select from users where id = (select recipient_id from transfers where id = ${transferId}) for share`,
-    );
-    const transfer = found(await lockTransfer(tx, transferId));
-    await act(tx, transfer, now);
-    await recordAction(tx, { action, subject: transferId, orderId: transfer.orderId, at: now });
-    return only(await selectTransfers(tx, eq(transfers.id, transferId)));
-  });
+/** A bank that is out of reach stops nothing, since that is one reason to work by hand. */
+async function isMovingAtBank(context: Context, transfer: TransferRow) {
+  const { db } = context.database;
+  const open = await findOpenAttempt(db, transfer.id);
+  if (open && (await lookUp(context, transfer, open))) return true;
+  const { isOldOrder } = await readReadiness(context, db, transfer);
+  const history = { ...transfer, attempts: await attemptsOf(db, transfer), isOldOrder };
+  return (await askBank(context, history).catch(nullIfUnavailable))?.underWay !== undefined;
 }
 
-/** Null if the bank is out of reach, which is one reason to work by hand. */
-async function lookForReturns(context: Context, transferId: string) {
-  const [transfer] = await context.database.db
-    .select()
-    .from(transfers)
-    .where(eq(transfers.id, transferId));
-  return checkReturns(context, found(transfer)).catch(nullIfUnavailable);
-}
-
-/** Stops the automatic tries. Only one operator can take it, so that only one pays it. */
-export async function takeTransfer(context: Context, transferId: string) {
-  const returns = await lookForReturns(context, transferId);
-  return actOnTransfer(context, "take_transfer", transferId, async (tx, transfer, now) => {
-    const isFree =
-      isUnfinished(transfer) && !transfer.heldAt && !transfer.takenAt && !returns?.isUnderWay;
-    if (!isFree || (await isBeingSent(tx, transferId))) throw new Refusal("transfer_not_free");
-    await trimRefund(tx, transfer.paymentId);
-    await changeTransfer(tx, transferId, { takenAt: now, dueAt: null, stalledSince: null });
+/**
+ * Stops the automatic tries. Only one operator can take it, so that only one pays it. A stuck
+ * attempt is closed, and its id is used again if the transfer is handed back.
+ */
+export async function takeTransfer(context: Context, target: TransferRow, signature: Signature) {
+  const isMoving = await isMovingAtBank(context, target);
+  const record = { ...signature, action: "take_transfer" };
+  return actOnTransfer(context, target, record, async ({ tx, now }, transfer) => {
+    const open = await findOpenAttempt(tx, transfer.id);
+    const isBusy = open ? mayYetLand(open, now) : transfer.holds.length > 0;
+    if (!isStillOwed(transfer) || transfer.takenAt || isBusy || isMoving)
+      throw new Refusal("transfer_not_free");
+    await tx.update(transferAttempts).set({ state: "failed" }).where(isOpenAttemptOf(transfer.id));
+    await trimRefund(tx, transfer.paymentId, now);
+    await changeTransfer(tx, transfer.id, {
+      takenAt: now,
+      dueAt: null,
+      stalledSince: null,
+      ...(open && { checkAt: firstCheckAt(now) }),
+    });
+    if (transfer.holds.includes("debt")) await reviewPayee(tx, transfer.recipientId, now);
+    await postMovements(tx, [transfer.paymentId], "bank_return", now);
   });
 }
 
 function checkTaken(transfer: TransferRow) {
-  if (!isUnfinished(transfer)) throw new Refusal("transfer_not_free");
+  if (!isStillOwed(transfer)) throw new Refusal("transfer_not_free");
   if (!transfer.takenAt) throw new Refusal("transfer_not_taken");
 }
 
-/** For a transfer that was taken and then not paid by hand after all. */
-export const handBackTransfer = (context: Context, transferId: string) =>
-  actOnTransfer(context, "hand_back_transfer", transferId, async (tx, transfer, now) => {
-    checkTaken(transfer);
-    await changeTransfer(tx, transferId, {
-      takenAt: null,
-      dueAt: transfer.status === "pending" ? now : null,
-    });
-    await trimRefund(tx, transfer.paymentId);
-  });
+/** For a transfer that was taken, and that the statement shows was not paid after all. */
+export const handBackTransfer = (context: Context, target: TransferRow, signature: Signature) =>
+  actOnTransfer(
+    context,
+    target,
+    { ...signature, action: "hand_back_transfer" },
+    async (locked, transfer) => {
+      checkTaken(transfer);
+      const dueAt = transfer.status === "pending" ? locked.now : null;
+      await changeTransfer(locked.tx, transfer.id, { takenAt: null, dueAt });
+      await afterUnpaidEnd(locked, transfer);
+    },
+  );
 
 const badReference = (message: string) =>
   invalid({ endToEndId: "invalid" }, { endToEndId: message });
 
 /**
- * Records a payment made in the bank's own app. An id that starts with D is a return of the Pix
+ * Records a payment that the statement shows. An id that starts with D is a return of the Pix
  * itself, which is on the books as such, so the refund shrinks by it in place of being paid.
  */
-export async function settleTransfer(context: Context, transferId: string, endToEndId: string) {
+export async function settleTransfer(
+  context: Context,
+  target: TransferRow,
+  signature: Signature,
+  endToEndId: string,
+) {
   const isReturn = endToEndId.startsWith("D");
-  const returns = isReturn ? await lookForReturns(context, transferId) : null;
+  const returns = isReturn ? await checkReturns(context, target).catch(nullIfUnavailable) : null;
+  const record = { ...signature, action: "settle_transfer" };
 
-  return actOnTransfer(context, "settle_transfer", transferId, async (tx, transfer, now) => {
+  return actOnTransfer(context, target, record, async ({ tx, now }, transfer, { pixKey }) => {
     if (transfer.providerRef === endToEndId) return;
     checkTaken(transfer);
-    if (!isReturn) {
-      return changeTransfer(tx, transferId, {
+    const amountCents = transfer.amountCents - transfer.sentCents;
+    if (isReturn) {
+      const returned = returns?.done.find(({ reference }) => reference === endToEndId);
+      if (transfer.kind !== "refund" || returned?.amountCents !== amountCents)
+        throw badReference("The bank shows no finished return with this id and this amount.");
+      await changeTransfer(tx, transfer.id, {
+        ...FINISHED,
         status: "paid",
+        paidAt: now,
         providerRef: endToEndId,
-        heldAt: null,
+        amountCents: transfer.sentCents,
       });
+      for (const kind of ["forced_return", "partial_return", "found_at_bank"] as const)
+        await lowerFlag(tx, kind, transfer.orderId, now);
+    } else {
+      await recordSent(tx, transfer, { amountCents, reference: endToEndId, pixKey }, now);
     }
-    const returned = returns?.done.find(({ reference }) => reference === endToEndId);
-    if (transfer.kind !== "refund" || returned?.amountCents !== transfer.amountCents) {
-      throw badReference("The bank shows no finished return with this id and this amount.");
-    }
-    await changeTransfer(tx, transferId, {
-      status: "paid",
-      providerRef: endToEndId,
-      amountCents: 0,
-    });
-    await lowerFlag(tx, "forced_return", transfer.orderId, now);
+    await settlePayoutAgainstRefund(tx, transfer, now);
+    await postMovements(tx, [transfer.paymentId], transfer.kind, now, endToEndId);
   }).catch((error: unknown) => {
     throw violatedUniqueIndex(error)
       ? badReference("Another transfer was settled with this id.")

@@ -1,19 +1,66 @@
-import { settlementSchema, transferSchema } from "@repasse/domain/operator";
+import {
+  debtSettlementSchema,
+  moneyNoteSchema,
+  pauseSchema,
+  settlementSchema,
+  transferSchema,
+} from "@repasse/domain/operator";
 import { recordParams, replies, type Routes } from "../http/routes";
+import { findPayoutOf, findTransfer } from "./acting";
 import { handBackTransfer, settleTransfer, takeTransfer } from "./by-hand";
+import {
+  chargeSeller,
+  releaseTransfer,
+  retryTransfer,
+  setPause,
+  settleDebt,
+  withdrawRefund,
+} from "./decisions";
 
-const oneTransfer = { params: recordParams, response: replies(transferSchema) };
+const body = moneyNoteSchema.nullish();
+const oneTransfer = { params: recordParams, body, response: replies(transferSchema) };
+
+const PLAIN_ACTIONS = [
+  ["transfers/:id/take", findTransfer, takeTransfer],
+  ["transfers/:id/hand-back", findTransfer, handBackTransfer],
+  ["transfers/:id/retry", findTransfer, retryTransfer],
+  ["transfers/:id/release", findTransfer, releaseTransfer],
+  ["transfers/:id/withdraw", findTransfer, withdrawRefund],
+  ["orders/:id/release", findPayoutOf, releaseTransfer],
+  ["orders/:id/debt", findPayoutOf, chargeSeller],
+] as const;
 
 export const transferRoutes: Routes = async (app, { context }) => {
-  app.post("/operator/transfers/:id/take", { schema: oneTransfer }, ({ params }) =>
-    takeTransfer(context, params.id),
-  );
-  app.post("/operator/transfers/:id/hand-back", { schema: oneTransfer }, ({ params }) =>
-    handBackTransfer(context, params.id),
-  );
+  for (const [path, find, act] of PLAIN_ACTIONS) {
+    app.post(`/operator/${path}`, { schema: oneTransfer }, async ({ params, body, operator }) =>
+      act(context, await find(context, params.id), { operatorId: operator.id, note: body?.note }),
+    );
+  }
+
   app.post(
     "/operator/transfers/:id/settle",
     { schema: { ...oneTransfer, body: settlementSchema } },
-    ({ params, body }) => settleTransfer(context, params.id, body.endToEndId),
+    async ({ params, body, operator }) => {
+      const transfer = await findTransfer(context, params.id);
+      return settleTransfer(context, transfer, { operatorId: operator.id }, body.endToEndId);
+    },
   );
+
+  app.post(
+    "/operator/orders/:id/debt/settle",
+    { schema: { ...oneTransfer, body: debtSettlementSchema } },
+    async ({ params, body: { outcome, note }, operator }) => {
+      const payout = await findPayoutOf(context, params.id);
+      return settleDebt(context, payout, { operatorId: operator.id, note }, outcome);
+    },
+  );
+
+  for (const verb of ["pause", "resume"] as const) {
+    app.post(
+      `/operator/transfers/${verb}`,
+      { schema: { body, response: replies(pauseSchema) } },
+      ({ body, operator }) =>
+        setPause(context, verb, { operatorId: operator.id, note: body?.note }),
+    );
+  }
 };

@@ -76,8 +76,8 @@ export const transfers = pgTable(
       .on(table.paymentId, table.kind)
       .where(sql`status <> 'void'`),
     index().on(table.orderId),
-    index("transfers_due")
-      .on(table.dueAt)
+    index("transfers_due_by_route")
+      .on(table.route, table.dueAt)
       .where(sql`due_at is not null`),
     index("transfers_unfinished")
       .on(table.recipientId)
@@ -135,6 +135,13 @@ export const transferAttempts = pgTable(
 export const transferPause = pgTable("transfer_pause", {
   id: boolean().primaryKey().default(true),
   pausedAt: moment().notNull(),
+});
+
+/** A row for each payout that some process is sending, since a bank may take only so many at once. */
+export const sendSlots = pgTable("send_slots", {
+  slot: integer().primaryKey(),
+  /** Then it is free again, in case its process has died. */
+  takenUntil: moment().notNull(),
 });
 
 /** The columns of the books. The three before the loss are what is held. */

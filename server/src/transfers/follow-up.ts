@@ -1,0 +1,72 @@
+import { DAY, HOUR, SECOND, shift } from "@repasse/domain";
+import { and, eq, sql } from "drizzle-orm";
+import { nullIfUnavailable } from "../bank/bank";
+import type { Context } from "../context";
+import { transfers } from "../db/schema";
+import type { TransferRow } from "../ledger/rows";
+import type { Sweep } from "../sweeps/sweep";
+import { readReadiness } from "./attempts";
+import { attemptsOf, findUnrecorded } from "./bank-records";
+import { withTransferLocked } from "./locked";
+import { recordCameBack } from "./sent";
+
+const AT_ONCE = 4;
+/** A Pix can be sent back for this long. */
+const RETURN_WINDOW = 90 * DAY;
+
+/** Daily for a week, then weekly. */
+function nextCheckAt({ paidAt, createdAt }: TransferRow, now: Date): Date | null {
+  const age = now.getTime() - (paidAt ?? createdAt).getTime();
+  return age > RETURN_WINDOW ? null : shift(now, age < 7 * DAY ? DAY : 7 * DAY);
+}
+
+async function check(context: Context, transfer: TransferRow) {
+  const { db } = context.database;
+  const attempts = await attemptsOf(db, transfer);
+  const own = attempts.filter(
+    ({ transferId, route }) => transferId === transfer.id && route === "key",
+  );
+  const sent = own.filter(({ state }) => state === "done");
+  for (const attempt of sent) {
+    const record = await context.bank.readPayout(attempt.id);
+    if (record?.state !== "done" || record.returnedCents <= attempt.returnedCents) continue;
+    await withTransferLocked(context, transfer, (locked, current) =>
+      recordCameBack(locked, current, attempt, record.returnedCents),
+    );
+  }
+  // It ended without the bank's word on it, so the bank may have a payout that we lack.
+  if (sent.length === 0) {
+    const { isOldOrder } = await readReadiness(context, db, transfer);
+    await findUnrecorded(context, { ...transfer, attempts, isOldOrder });
+  }
+  return { isOver: own.length === 0 };
+}
+
+/** Asks about money that has gone, since the callback that says it came back may be lost. */
+export const followUpTransfers: Sweep<TransferRow> = {
+  name: "sent transfers",
+  pause: 5 * SECOND,
+  concurrency: AT_ONCE,
+
+  async claim({ database, clock, bank }) {
+    if (!bank.sendsPayouts) return [];
+    const now = clock.now();
+    return database.db
+      .update(transfers)
+      .set({ checkAt: shift(now, HOUR) })
+      .where(
+        sql`id = any (array(select id from transfers where check_at <= ${now}
+          order by check_at limit ${sql.raw(String(4 * AT_ONCE))} for no key update skip locked))`,
+      )
+      .returning();
+  },
+
+  async handle(context, transfer) {
+    const checked = await check(context, transfer).catch(nullIfUnavailable);
+    if (!checked || !transfer.checkAt) return;
+    await context.database.db
+      .update(transfers)
+      .set({ checkAt: checked.isOver ? null : nextCheckAt(transfer, context.clock.now()) })
+      .where(and(eq(transfers.id, transfer.id), eq(transfers.checkAt, transfer.checkAt)));
+  },
+};
