@@ -131,6 +131,7 @@ CREATE TABLE "outgoing_mail" (
 	"notice_id" bigint,
 	"address" text,
 	"count" integer,
+	"claimed_at" timestamp (3) with time zone,
 	"failures" integer DEFAULT 0 NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
@@ -179,6 +180,18 @@ CREATE TABLE "sandbox"."bank_failed_payouts" (
 	"request_id" text PRIMARY KEY NOT NULL,
 	"reference" text NOT NULL,
 	"amount_cents" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sandbox"."mail_faults" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"down" boolean NOT NULL,
+	"rejected_hashes" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sandbox"."mail_messages" (
+	"position" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "sandbox"."mail_messages_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"recipient_hash" text NOT NULL,
+	"content" "bytea" NOT NULL
 );
 --> statement-breakpoint
 DROP INDEX "listings_on_offer_by_sector";--> statement-breakpoint
@@ -271,10 +284,12 @@ CREATE INDEX "code_requests_expires_at_index" ON "code_requests" USING btree ("e
 CREATE INDEX "mailed_codes_user_id_index" ON "mailed_codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "mailed_codes_expires_at_index" ON "mailed_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "notices_by_user" ON "notices" USING btree ("user_id","read","at","id");--> statement-breakpoint
+CREATE INDEX "notices_at_index" ON "notices" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "outgoing_mail_due" ON "outgoing_mail" USING btree ("priority","due_at","id");--> statement-breakpoint
 CREATE INDEX "outgoing_mail_user_id_index" ON "outgoing_mail" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reminders_due_at_index" ON "reminders" USING btree ("due_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "operators_email" ON "operators" USING btree ("email") WHERE removed_at is null;--> statement-breakpoint
+CREATE INDEX "mail_messages_recipient_hash_position_index" ON "sandbox"."mail_messages" USING btree ("recipient_hash","position");--> statement-breakpoint
 ALTER TABLE "flags" ADD CONSTRAINT "flags_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "event_dates_ends_at_index" ON "event_dates" USING btree ("ends_at") WHERE ends_at is not null;--> statement-breakpoint

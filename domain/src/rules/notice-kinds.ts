@@ -24,6 +24,7 @@ export const ORDER_NOTICES = {
   date_moved: ["buyer", "seller"],
   date_cancelled: ["buyer", "seller"],
   date_cancelled_after_payout: ["buyer", "seller"],
+  refunded_after_payout: ["buyer", "seller"],
 } as const satisfies Record<string, readonly Role[]>;
 export type OrderNoticeKind = keyof typeof ORDER_NOTICES;
 

@@ -75,6 +75,3 @@ export type ForgotInput = z.input<typeof forgotSchema>;
 
 export const confirmEmailSchema = z.object({ code: requiredLine(40).transform(plainResetCode) });
 export type ConfirmEmailInput = z.input<typeof confirmEmailSchema>;
-
-export const mailStatusSchema = z.object({ sendsMail: z.boolean() });
-export type MailStatus = z.infer<typeof mailStatusSchema>;

@@ -1,31 +1,18 @@
-import { randomInt } from "node:crypto";
-import {
-  HOUR,
-  invalid,
-  plainResetCode,
-  Refusal,
-  shift,
-  type passwordResetSchema,
-  type Session,
-} from "@repasse/domain";
+import { invalid, Refusal, shift, type passwordResetSchema, type Session } from "@repasse/domain";
 import type { ResetCode } from "@repasse/domain/operator";
-import { and, eq, gt } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { z } from "zod";
+import { sha256 } from "../base/secrets";
 import type { Context } from "../context";
 import type { Tx } from "../db/database";
 import { resetCodes, sessions, users } from "../db/schema";
 import { recordAction } from "../journal/actions";
-import { sha256 } from "../base/secrets";
-import { hashPassword } from "../sign-in/passwords";
-import { admit } from "./sign-in";
+import { notifyPasswordChanged, queueCode } from "../notices/account-mail";
+import { CODE_LIFETIMES, findMailedCode, mayResetByMail, newCode } from "../notices/codes";
+import { hashNewPassword } from "../sign-in/passwords";
 import { countTry, eraseTries } from "../sign-in/throttle";
-
-const CODE_LIFETIME = HOUR;
-// No 0, O, 1, I or L, which are easily misread.
-const ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
-
-const newGroup = () =>
-  Array.from({ length: 4 }, () => ALPHABET[randomInt(ALPHABET.length)]).join("");
+import { confirmAddress } from "./confirm-email";
+import { openSession } from "./sign-in";
 
 async function lockByEmail(tx: Tx, email: string) {
   const [user] = await tx
@@ -36,14 +23,15 @@ async function lockByEmail(tx: Tx, email: string) {
   return user?.id;
 }
 
-/** A new code replaces the account's earlier one. */
+/** For an operator to pass on. It replaces the one that they issued before. */
 export async function issueResetCode(
   { database, clock }: Context,
   email: string,
+  operatorId: string | null = null,
 ): Promise<ResetCode> {
   const now = clock.now();
-  const code = [newGroup(), newGroup(), newGroup()].join("-");
-  const stored = { codeHash: sha256(plainResetCode(code)), expiresAt: shift(now, CODE_LIFETIME) };
+  const { code, codeHash } = newCode();
+  const stored = { codeHash, expiresAt: shift(now, CODE_LIFETIMES.reset_code) };
   await database.transaction(async (tx) => {
     const userId = await lockByEmail(tx, email);
     if (!userId) throw new Refusal("not_found");
@@ -51,9 +39,36 @@ export async function issueResetCode(
       .insert(resetCodes)
       .values({ userId, ...stored })
       .onConflictDoUpdate({ target: resetCodes.userId, set: stored });
-    await recordAction(tx, { action: "issue_reset_code", subject: userId, at: now });
+    await recordAction(tx, { action: "issue_reset_code", operatorId, subject: userId, at: now });
   });
   return { email, code, expiresAt: stored.expiresAt.toISOString() };
+}
+
+/** Does the same work for any address. Whose it is, and what to send, is decided by the mail sweep. */
+export async function askForResetCode(context: Context, email: string, address: string) {
+  await countTry(context, { kind: "forgot_from_address", address });
+  await context.database.transaction((tx) =>
+    queueCode(tx, "reset_code", email, context.clock.now()),
+  );
+}
+
+/** Accepts the operator's code, or the latest mailed one. The latter proves the address too. */
+async function checkCode(tx: Tx, userId: string, code: string, now: Date) {
+  const issued = await tx
+    .select()
+    .from(resetCodes)
+    .where(
+      and(
+        eq(resetCodes.userId, userId),
+        eq(resetCodes.codeHash, sha256(code)),
+        sql`expires_at > ${now}`,
+      ),
+    );
+  if (issued.length > 0) return true;
+  const mailed = await findMailedCode(tx, "reset_code", code, now);
+  if (mailed?.userId !== userId || !(await mayResetByMail(tx, userId))) return false;
+  await confirmAddress(tx, mailed, now);
+  return true;
 }
 
 export async function resetPassword(
@@ -62,28 +77,20 @@ export async function resetPassword(
   address: string,
 ): Promise<Session> {
   await countTry(context, { kind: "sign_in_from_address", address });
+  const passwordHash = await hashNewPassword(password);
   await countTry(context, { kind: "reset_code", subject: email, address });
-  const passwordHash = await hashPassword(password);
   const now = context.clock.now();
-  const wrongCode = invalid({ code: "reset_code_wrong" });
 
   return context.database.transaction(async (tx) => {
     const userId = await lockByEmail(tx, email);
-    if (!userId) throw wrongCode;
-    const used = await tx
-      .delete(resetCodes)
-      .where(
-        and(
-          eq(resetCodes.userId, userId),
-          eq(resetCodes.codeHash, sha256(code)),
-          gt(resetCodes.expiresAt, now),
-        ),
-      )
-      .returning();
-    if (used.length === 0) throw wrongCode;
-    await tx.update(users).set({ passwordHash }).where(eq(users.id, userId));
+    if (!userId || !(await checkCode(tx, userId, code, now))) {
+      throw invalid({ code: "reset_code_wrong" });
+    }
+    await tx.update(users).set({ passwordHash, passwordResetAt: now }).where(eq(users.id, userId));
+    await tx.delete(resetCodes).where(eq(resetCodes.userId, userId));
     await tx.delete(sessions).where(eq(sessions.userId, userId));
     await eraseTries(tx, [email, userId]);
-    return admit(tx, userId, now);
+    await notifyPasswordChanged(tx, userId, now);
+    return openSession(context, tx, userId);
   });
 }

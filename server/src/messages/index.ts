@@ -1,3 +1,4 @@
 import type { Subject } from "../subject";
+import { sendOtherMail, sendUrgentMail } from "./send";
 
-export const messagesSubject: Subject = {};
+export const messagesSubject: Subject = { sweeps: () => [sendUrgentMail, sendOtherMail] };

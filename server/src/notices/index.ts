@@ -1,3 +1,9 @@
 import type { Subject } from "../subject";
+import { dropOldNotices } from "./expiry";
+import { sendReminders } from "./reminders";
+import { noticeRoutes } from "./routes";
 
-export const noticesSubject: Subject = {};
+export const noticesSubject: Subject = {
+  signedIn: [noticeRoutes],
+  sweeps: () => [sendReminders, dropOldNotices],
+};

@@ -1,8 +1,8 @@
 import { DAY, HOUR, REPORT_WINDOW, type ReminderKind } from "@repasse/domain";
-import { sql, type SQL } from "drizzle-orm";
+import { sql, type Placeholder, type SQL } from "drizzle-orm";
 
 const interval = (milliseconds: number) => `interval '${milliseconds} milliseconds'`;
-const deliverBy = "coalesce(o.deliver_by, d.starts_at)";
+const deliverBy = "o.deliver_by";
 const reportBy = `o.delivered_at + ${interval(REPORT_WINDOW)}`;
 
 /** Each reminder is true from `from` until `until`, while the order has one of its statuses. */
@@ -29,7 +29,7 @@ export const joinReminders = sql.raw(`
   join lateral (values ${rows.join(", ")}) r (kind, true_from, true_until, fits) on r.fits`);
 
 /** Books a look at each of these orders for when its next reminder comes. */
-export const scheduleReminders = (areTheOrders: SQL, now: Date) => sql`
+export const scheduleReminders = (areTheOrders: SQL, now: Date | Placeholder) => sql`
   insert into reminders (order_id, due_at)
   select o.id, min(r.true_from) from orders o ${joinReminders}
   where ${areTheOrders} and r.true_from > ${now} group by o.id order by o.id

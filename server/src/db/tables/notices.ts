@@ -31,7 +31,10 @@ export const notices = pgTable(
     read: boolean().notNull().default(false),
     at: moment().notNull(),
   },
-  (table) => [index("notices_by_user").on(table.userId, table.read, table.at, table.id)],
+  (table) => [
+    index("notices_by_user").on(table.userId, table.read, table.at, table.id),
+    index().on(table.at),
+  ],
 );
 
 export type CodePurpose = "reset_code" | "confirm_email";
@@ -53,6 +56,8 @@ export const outgoingMail = pgTable(
     address: text(),
     /** How many items or problems an operator is told of. */
     count: integer(),
+    /** When a process took it, by the database's own clock. */
+    claimedAt: moment(),
     failures: integer().notNull().default(0),
     dueAt: moment().notNull(),
     createdAt: moment().notNull(),
@@ -85,7 +90,7 @@ export const mailedCodes = pgTable(
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
 
-/** The codes asked for in the last hour, for each mailbox and each network address. */
+/** The codes asked for in the last hour, for each mailbox. */
 export const codeRequests = pgTable(
   "code_requests",
   { askerHash: text().notNull(), expiresAt: moment().notNull() },

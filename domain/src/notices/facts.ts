@@ -1,0 +1,31 @@
+import type { Language } from "../language";
+import { writtenDate } from "../look/dates";
+import { formatMoney } from "../rules/money";
+import type { NoticeKind } from "../rules/notice-kinds";
+import type { UserNotice } from "../schemas/notices";
+
+/** A notice's facts as text, in the reader's language and the venue's time. */
+export function writeFacts({ show, order, amountCents }: UserNotice, language: Language) {
+  const time = (moment: string | null | undefined) =>
+    moment && show ? writtenDate(moment, show.timeZone, language).dayTime : "";
+  const wasMoved = Boolean(order?.formerStartsAt) && order?.formerStartsAt !== show?.startsAt;
+  return {
+    isBuyer: order?.role === "buyer",
+    qty: order?.qty ?? 0,
+    amount: formatMoney(amountCents ?? 0, language),
+    total: formatMoney(order?.totalCents ?? 0, language),
+    venue: show?.venueName ?? "",
+    starts: time(show?.startsAt),
+    formerStart: wasMoved ? time(order?.formerStartsAt) : "",
+    deliverBy: time(order?.deliverBy),
+    reportBy: time(order?.reportBy),
+    claimUntil: time(order?.claimUntil),
+  };
+}
+export type NoticeFacts = ReturnType<typeof writeFacts>;
+
+/** For each kind, its title and the one thing to know or do next. */
+export type NoticeWording<Kind extends NoticeKind> = Record<
+  Kind,
+  (facts: NoticeFacts) => [title: string, body: string]
+>;

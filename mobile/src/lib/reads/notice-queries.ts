@@ -1,0 +1,17 @@
+import { alertSchema, noticeSchema, type TicketAlert } from "@repasse/domain";
+import { peek, put } from "@/lib/cache/store";
+import { api } from "@/lib/client";
+import { pageSchemaOf, paged } from "./pages";
+import { kept, single } from "./queries";
+
+export const noticeQueries = {
+  notices: () => kept(paged(["notices"], noticeSchema, (cursor) => api.listNotices({ cursor }))),
+  alerts: () => single(["alerts"], pageSchemaOf(alertSchema), api.listAlerts),
+};
+
+/** Shows a saved or removed alert at once, ahead of the next read. */
+export function showAlert(eventId: string, alert: TicketAlert | null) {
+  const query = noticeQueries.alerts();
+  const others = peek(query)?.items.filter((known) => known.eventId !== eventId) ?? [];
+  put(query, { items: alert ? [alert, ...others] : others, nextCursor: null });
+}
