@@ -97,7 +97,7 @@ export interface Bank {
     description: string;
   }): Promise<Charge>;
   readCharge(txid: string): Promise<Charge | null>;
-  /** Resolves to the charge as it stands once nobody can pay it: removed, expired or paid. */
+  /** Resolves to the charge as it stands once it is removed or paid. */
   removeCharge(txid: string): Promise<Charge | null>;
 
   readPix(endToEndId: string): Promise<ReceivedPix | null>;

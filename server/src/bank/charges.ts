@@ -1,7 +1,5 @@
 import { generatePixPayload } from "@brazilian-utils/brazilian-utils/generate-pix-payload";
-import { hasPassed } from "@repasse/domain";
 import type { z } from "zod";
-import type { Clock } from "../base/clock";
 import { writeAmount } from "./amounts";
 import type { Bank, Charge } from "./bank";
 import type { SendToBank } from "./http";
@@ -26,7 +24,6 @@ const shorten = (text: string) => text.slice(0, MAX_TEXT_LENGTH).replace(/[\ud80
 export function chargeCalls(
   call: SendToBank,
   settings: BankSettings,
-  clock: Clock,
 ): Pick<Bank, "createCharge" | "readCharge" | "removeCharge"> {
   const urlOf = (txid: string) => under(settings.baseUrl, "cob", txid);
 
@@ -80,8 +77,7 @@ export function chargeCalls(
       // Even a removal that worked proves nothing: a paid charge can stay active for an hour.
       const record = await find(txid);
       if (!record) return null;
-      const hasExpired = record.expiresAt && hasPassed(record.expiresAt, clock.now());
-      if (failure && !record.isClosed && !hasExpired) throw failure;
+      if (failure && !record.isClosed) throw failure;
       return toCharge(txid, record);
     },
   };

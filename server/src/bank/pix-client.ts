@@ -11,7 +11,7 @@ import { webhookCalls } from "./webhook";
 export function createPixBank(settings: BankSettings, clock: Clock): Bank {
   const { call, close } = openSession(settings, clock);
   return {
-    ...chargeCalls(call, settings, clock),
+    ...chargeCalls(call, settings),
     ...receivedPixCalls(call, settings),
     ...webhookCalls(call, settings),
     ...sendingCalls(call, settings),

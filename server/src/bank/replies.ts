@@ -1,4 +1,3 @@
-import { SECOND, shift } from "@repasse/domain";
 import { z } from "zod";
 import { amountInCents } from "./amounts";
 import { sumOfFinished, type PixReturn, type ReceivedPix, type TransferRecord } from "./bank";
@@ -80,15 +79,13 @@ export const pixSchema = z
 export const chargeSchema = z
   .object({
     status: z.string(),
-    calendario: ifReadable(z.object({ criacao: moment, expiracao: z.coerce.number().positive() })),
     pixCopiaECola: ifReadable(identifier),
     location: ifReadable(identifier),
     loc: ifReadable(z.object({ location: identifier })),
     pix: listOf(pixSchema),
   })
-  .transform(({ status, calendario, pixCopiaECola, location, loc, pix }) => ({
+  .transform(({ status, pixCopiaECola, location, loc, pix }) => ({
     isClosed: status === "CONCLUIDA" || status.startsWith("REMOVIDA") || pix.length > 0,
-    expiresAt: calendario && shift(calendario.criacao, calendario.expiracao * SECOND),
     pixCode: pixCopiaECola,
     location: location ?? loc?.location,
     pix,

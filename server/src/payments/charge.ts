@@ -4,7 +4,10 @@ import { BankUnavailable } from "../bank/bank";
 import type { Context } from "../context";
 import { query } from "../db/database";
 import { iso } from "../db/fragments";
+import { hotStatement } from "../db/hot";
 import { joinShow } from "../catalogue/show";
+import { summariseTransfers, transfersColumn, type TransferFacts } from "../ledger/summary";
+import { recordPix } from "./record";
 import { txidOf } from "./txid";
 
 export interface Bill extends Pick<
@@ -23,24 +26,43 @@ export const isPayable = (bill: Bill, now: Date) =>
 export const millisecondsLeft = ({ reservedUntil }: Pick<Order, "reservedUntil">, now: Date) =>
   Math.max(0, Date.parse(reservedUntil) - now.getTime());
 
+const selectAndOpen = hotStatement<{ token: string; now: Date }, Bill>(
+  "open bill",
+  ({ token, now }) => sql`
+    with opened as (
+      update orders set payment_ref = replace(id::text, '-', '')
+      where id = (select id from orders where payment_token = ${token})
+        and payment_ref is null and status = 'reserved' and reserved_until > ${now}
+      returning id)
+    select o.id, o.status, o.qty, o.total_cents as "totalCents", o.pix_code as "pixCode",
+      ${iso("o.reserved_until")} as "reservedUntil", e.name as "eventName", s.name as "sectorName",
+      exists (select from opened) as "isFirstOpen"
+    from orders o join listings l on l.id = o.listing_id ${joinShow}
+    where o.payment_token = ${token}`,
+);
+
 /** Commits the txid before the bank hears of it, so that no charge exists that we don't know of. */
-export async function openBill({ database, clock }: Context, paymentToken: string): Promise<Bill> {
-  const [bill] = await query<Bill>(
-    database.db,
-    sql`
-      with opened as (
-        update orders set payment_ref = replace(id::text, '-', '')
-        where payment_token = ${paymentToken} and payment_ref is null
-          -- A case, so that the planner goes by the token and not through the index of all holds.
-          and case when status = 'reserved' then reserved_until > ${clock.now()} end
-        returning id)
-      select o.id, o.status, o.qty, o.total_cents as "totalCents", o.pix_code as "pixCode",
-        ${iso("o.reserved_until")} as "reservedUntil", e.name as "eventName", s.name as "sectorName",
-        exists (select from opened) as "isFirstOpen"
-      from orders o join listings l on l.id = o.listing_id ${joinShow}
-      where o.payment_token = ${paymentToken}`,
-  );
-  return found(bill);
+export const openBill = async ({ database, clock }: Context, token: string) =>
+  found((await selectAndOpen(database.db, { token, now: clock.now() }))[0]);
+
+const selectStatus = hotStatement<
+  { token: string },
+  Pick<Bill, "status" | "reservedUntil"> & { transfers: TransferFacts[] | null }
+>(
+  "bill status",
+  ({ token }) => sql`
+    select o.status, ${iso("o.reserved_until")} as "reservedUntil", ${transfersColumn}
+    from orders o where o.payment_token = ${token}`,
+);
+
+/** What an open page polls for. It never calls the bank. */
+export async function readBillStatus({ database, clock }: Context, token: string) {
+  const bill = found((await selectStatus(database.db, { token }))[0]);
+  return {
+    status: bill.status,
+    refundStatus: summariseTransfers(bill.transfers ?? [], bill.reservedUntil).refundStatus,
+    millisecondsLeft: millisecondsLeft(bill, clock.now()),
+  };
 }
 
 async function makeCharge({ bank, clock }: Context, bill: Bill) {
@@ -61,18 +83,20 @@ async function makeCharge({ bank, clock }: Context, bill: Bill) {
 /** The bill's Pix code, or null while the bank is out of reach. */
 export async function obtainPixCode(context: Context, bill: Bill): Promise<string | null> {
   if (bill.pixCode) return bill.pixCode;
-  try {
-    const { pixCode } = await makeCharge(context, bill);
-    const stored = await query(
-      context.database.db,
-      sql`update orders set pix_code = ${pixCode}
-        where id = ${bill.id} and status = 'reserved' and payment_ref is not null returning id`,
-    );
-    // If the hold ended meanwhile, nobody should be asked to pay for it.
-    return stored.length > 0 ? pixCode : null;
-  } catch (error) {
+  const charge = await makeCharge(context, bill).catch((error: unknown) => {
     if (!(error instanceof BankUnavailable)) throw error;
     context.log.warn({ err: error, orderId: bill.id }, "no charge was made");
     return null;
-  }
+  });
+  await recordPix(context, charge?.pix ?? []);
+
+  // A hold that got no code is not the buyer's fault, so fair use must not count it.
+  const given = sql`coalesce(pix_code, ${charge?.pixCode ?? null}::text)`;
+  const [stored] = await query<Pick<Bill, "pixCode">>(
+    context.database.db,
+    sql`update orders set pix_code = ${given}, code_missed = ${given} is null
+      where id = ${bill.id} and status = 'reserved' returning pix_code as "pixCode"`,
+  );
+  // If the hold ended meanwhile, nobody should be asked to pay for it.
+  return stored?.pixCode ?? null;
 }

@@ -1,10 +1,20 @@
 import type { Subject } from "../subject";
-import { lapseChargedHolds, removeCharges } from "./lapsed-holds";
-import { reconcile } from "./reconcile";
-import { callbackRoutes, paymentPageRoutes } from "./routes";
+import { callbackRoutes } from "./callback-routes";
+import { cancelRoute } from "./cancel-route";
+import { closeChargesOfEndedHolds } from "./close-charge";
+import { lapseChargedHolds } from "./lapsed-holds";
+import { paymentPageRoutes } from "./page/routes";
+import { reconcile, watchOpenCharges } from "./reconcile";
 import { keepWebhook } from "./webhook";
 
 export const paymentsSubject: Subject = {
+  signedIn: [cancelRoute],
   pages: [paymentPageRoutes, callbackRoutes],
-  sweeps: () => [keepWebhook(), lapseChargedHolds(), removeCharges, reconcile],
+  sweeps: () => [
+    keepWebhook(),
+    watchOpenCharges,
+    lapseChargedHolds(),
+    closeChargesOfEndedHolds,
+    reconcile,
+  ],
 };

@@ -1,87 +1,103 @@
 import { DAY, HOUR, MINUTE, SECOND, shift } from "@repasse/domain";
-import { and, eq, lte, sql } from "drizzle-orm";
-import type { ReceivedPix } from "../bank/bank";
+import { and, eq, gt, lte, or, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../context";
-import { only, type Db } from "../db/database";
+import type { Db } from "../db/database";
 import { reconciliations } from "../db/schema";
-import type { Sweep } from "../sweeps/sweep";
-import { findCharges, recordCharge } from "./record";
+import { chore, type Sweep } from "../sweeps/sweep";
+import { readPeriod } from "./read-period";
 
 type Progress = typeof reconciliations.$inferSelect;
+type Pass = Progress["pass"];
+
+/** How long a Pix can be taken back, and so the furthest back that we ever need to read. */
+const RETURN_WINDOW = 90 * DAY;
 
 /** Each pass reads on from where it last ended, less its overlap. */
-const PASSES: Record<Progress["pass"], { every: number; overlap: number; withReturns: boolean }> = {
-  recent: { every: 2 * MINUTE, overlap: 10 * MINUTE, withReturns: false },
+const PASSES: Record<Pass, { every: number; overlap: number }> = {
+  live: { every: 5 * SECOND, overlap: 20 * SECOND },
+  recent: { every: 2 * MINUTE, overlap: 10 * MINUTE },
   // A bank can list a Pix long after it settled.
-  late: { every: HOUR, overlap: 6 * HOUR, withReturns: false },
-  // The list goes by the time of the Pix, which can be taken back for 90 days.
-  returns: { every: DAY, overlap: 90 * DAY, withReturns: true },
+  late: { every: HOUR, overlap: 6 * HOUR },
+  // The list goes by the time of the Pix, not of its return.
+  returns: { every: DAY, overlap: RETURN_WINDOW },
 };
+const STEADY_PASSES: Pass[] = ["recent", "late", "returns"];
 
+/** A start may follow a restore or an outage, so the recent pass is due at once. */
 export async function beginReconciling(db: Db, now: Date) {
-  const passes = Object.keys(PASSES) as Progress["pass"][];
+  const passes = Object.keys(PASSES) as Pass[];
   await db
     .insert(reconciliations)
     .values(passes.map((pass) => ({ pass, readUntil: now, dueAt: shift(now, PASSES[pass].every) })))
-    .onConflictDoNothing();
+    .onConflictDoUpdate({
+      target: reconciliations.pass,
+      set: { dueAt: now },
+      setWhere: eq(reconciliations.pass, "recent"),
+    });
 }
 
-export const readReconciledUntil = async (db: Db) =>
-  only(await db.select().from(reconciliations).where(eq(reconciliations.pass, "recent"))).readUntil;
+/** A time further ahead than a pass ever waits was written by a wrong clock, and counts as due. */
+const isDue = (pass: Pass, now: Date) =>
+  or(
+    lte(reconciliations.dueAt, now),
+    gt(reconciliations.dueAt, shift(now, PASSES[pass].every + MINUTE)),
+  );
 
-/** Returns whether every Pix was recorded. One that fails doesn't hold up the others. */
-async function recordPage(context: Context, page: ReceivedPix[]): Promise<boolean> {
-  let isWhole = true;
-  for (const charge of await findCharges(
-    context,
-    page.map(({ txid }) => txid),
-  )) {
-    try {
-      await recordCharge(
-        context,
-        charge,
-        page.filter(({ txid }) => txid === charge.txid),
-      );
-    } catch (error) {
-      context.log.error({ err: error, orderId: charge.orderId }, "a Pix was not recorded");
-      isWhole = false;
-    }
+function claimPass({ database, clock }: Context, pass: Pass, onlyIf?: SQL) {
+  const now = clock.now();
+  return database.db
+    .update(reconciliations)
+    .set({ dueAt: shift(now, PASSES[pass].every) })
+    .where(and(eq(reconciliations.pass, pass), isDue(pass, now), onlyIf))
+    .returning();
+}
+
+function startOf({ pass, readUntil }: Progress, now: Date) {
+  const start = shift(readUntil, -PASSES[pass].overlap);
+  if (pass === "live") {
+    // It rests while nothing can be paid, and leaves older Pix to the recent pass.
+    const earliest = shift(now, -PASSES.recent.every);
+    return start > earliest && start < now ? start : earliest;
   }
-  return isWhole;
+  // A mark in the future has lost the point that was really reached.
+  return readUntil > shift(now, MINUTE) ? shift(now, -RETURN_WINDOW) : start;
+}
+
+async function runPass(context: Context, progress: Progress) {
+  const { database, clock } = context;
+  const end = clock.now();
+  const withReturns = progress.pass === "returns";
+  if (!(await readPeriod(context, startOf(progress, end), end, { withReturns }))) return;
+  await database.db
+    .update(reconciliations)
+    .set({ readUntil: sql`least(greatest(${reconciliations.readUntil}, ${end}), ${clock.now()})` })
+    .where(eq(reconciliations.pass, progress.pass));
 }
 
 /** Finds each payment or return whose callback never came, however long anything was down. */
 export const reconcile: Sweep<Progress> = {
   name: "reconciliation",
   pause: 10 * SECOND,
-  concurrency: Object.keys(PASSES).length,
-
-  async claim({ database: { db }, clock }) {
-    const now = clock.now();
-    const isDue = lte(reconciliations.dueAt, now);
-    const claims = (await db.select().from(reconciliations).where(isDue)).map(({ pass }) =>
-      db
-        .update(reconciliations)
-        .set({ dueAt: shift(now, PASSES[pass].every) })
-        .where(and(eq(reconciliations.pass, pass), isDue))
-        .returning(),
+  concurrency: STEADY_PASSES.length,
+  async claim(context) {
+    const now = context.clock.now();
+    const anyDue = STEADY_PASSES.map((pass) =>
+      and(eq(reconciliations.pass, pass), isDue(pass, now)),
     );
-    return (await Promise.all(claims)).flat();
+    const due = await context.database.db
+      .select()
+      .from(reconciliations)
+      .where(or(...anyDue));
+    return (await Promise.all(due.map(({ pass }) => claimPass(context, pass)))).flat();
   },
-
-  async handle(context, { pass, readUntil }) {
-    const { overlap, withReturns } = PASSES[pass];
-    const end = context.clock.now();
-    let isWhole = true;
-    for await (const page of context.bank.listPix(shift(readUntil, -overlap), end, {
-      withReturns,
-    })) {
-      isWhole = (await recordPage(context, page)) && isWhole;
-    }
-    if (!isWhole) return;
-    await context.database.db
-      .update(reconciliations)
-      .set({ readUntil: sql`greatest(${reconciliations.readUntil}, ${end})` })
-      .where(eq(reconciliations.pass, pass));
-  },
+  handle: runPass,
 };
+
+const someHoldHasACharge = sql`exists (
+  select from orders where status = 'reserved' and payment_ref is not null)`;
+
+/** Finds a lost callback's Pix in seconds. One listing serves every open page, in every process. */
+export const watchOpenCharges = chore("open charges", 2 * SECOND, async (context) => {
+  const [progress] = await claimPass(context, "live", someHoldHasACharge);
+  if (progress) await runPass(context, progress);
+});

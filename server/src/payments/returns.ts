@@ -1,56 +1,76 @@
-import { and, eq, inArray, lt, sql } from "drizzle-orm";
-import type { PixReturn, ReceivedPix } from "../bank/bank";
+import { canMove } from "@repasse/domain";
+import { and, eq, lt, ne } from "drizzle-orm";
+import { sumOfFinished, type PixReturn, type ReceivedPix } from "../bank/bank";
 import type { Context } from "../context";
-import { payments, transferAttempts } from "../db/schema";
+import { payments, transferAttempts, transfers } from "../db/schema";
 import { raiseFlag } from "../journal/flags";
-import { lockOrder } from "../orders/move";
-import { holdPayouts, trimRefund } from "../ledger/owed";
+import { applyReturn } from "../ledger/returns";
+import { notifyOrders } from "../notices/notify";
+import { lockOrder } from "../orders/lock";
+import { applyMove } from "../orders/move";
 
-async function returnsNotOurs({ database }: Context, pix: ReceivedPix): Promise<PixReturn[]> {
-  const live = pix.returns.filter(({ state }) => state !== "failed");
-  if (live.length === 0) return [];
-  // An attempt that we closed as failed is on no account of ours, whatever the bank did with it.
-  const ours = await database.db
-    .select({ id: transferAttempts.id })
+/** An attempt that we closed as failed is on no account of ours, whatever the bank did with it. */
+const ourRefundsOf = ({ database }: Context, paymentId: string) =>
+  database.db
+    .select({ id: transferAttempts.id, amountCents: transferAttempts.amountCents })
     .from(transferAttempts)
+    .innerJoin(transfers, eq(transfers.id, transferAttempts.transferId))
     .where(
       and(
-        inArray(
-          transferAttempts.id,
-          live.flatMap(({ id }) => id ?? []),
-        ),
-        sql`${transferAttempts.state} <> 'failed'`,
+        eq(transfers.paymentId, paymentId),
+        ne(transfers.status, "void"),
+        eq(transferAttempts.route, "return"),
+        ne(transferAttempts.state, "failed"),
       ),
     );
-  return live.filter(({ id }) => !ours.some((attempt) => attempt.id === id));
+
+async function returnsNotOurs(context: Context, pix: ReceivedPix): Promise<PixReturn[]> {
+  let others = pix.returns.filter(({ state }) => state !== "failed");
+  if (others.length === 0) return [];
+  for (const refund of await ourRefundsOf(context, pix.endToEndId)) {
+    // Some banks leave a return's id out, and then only its amount tells which is ours.
+    const ours =
+      others.find(({ id }) => id === refund.id) ??
+      others.find((one) => !one.id && !one.isForced && one.amountCents === refund.amountCents);
+    others = others.filter((one) => one !== ours);
+  }
+  return others;
+}
+
+function flagFor(done: PixReturn[], isWhole: boolean) {
+  if (!done.some(({ isForced }) => isForced)) return "found_at_bank";
+  return isWhole ? "forced_return" : "partial_return";
+}
+
+function bookReturns(context: Context, orderId: string, paymentId: string, done: PixReturn[]) {
+  const returnedCents = sumOfFinished(done);
+  return context.database.transaction(async (tx) => {
+    const order = await lockOrder(tx, orderId);
+    const [payment] = await tx
+      .update(payments)
+      .set({ returnedCents })
+      .where(and(eq(payments.endToEndId, paymentId), lt(payments.returnedCents, returnedCents)))
+      .returning();
+    if (!order || !payment) return;
+
+    const now = context.clock.now();
+    const isWhole = returnedCents >= payment.amountCents;
+    await raiseFlag(tx, flagFor(done, isWhole), { orderId, amountCents: returnedCents }, now);
+    await applyReturn(tx, { orderId, paymentId, reference: done.at(-1)?.reference }, now);
+    if (!payment.accepted || !canMove(order, "forced_return", now)) return;
+    if (isWhole) await applyMove(context, tx, order, "forced_return");
+    else await notifyOrders(tx, "pix_partly_returned", [orderId], now);
+  });
 }
 
 /**
- * Records money that went back without a refund of ours: forced by the bank, or sent by hand.
- * It is never refunded again, and the payout waits for the operator.
+ * Records money that went back without a refund on our books: forced by the bank, sent by hand, or
+ * lost in a restore. It is never refunded again.
  */
 export async function recordReturns(context: Context, orderId: string, pix: ReceivedPix) {
   const returns = await returnsNotOurs(context, pix);
   const done = returns.filter(({ state }) => state === "done");
-  const returnedCents = done.reduce((sum, { amountCents }) => sum + amountCents, 0);
-
-  if (returnedCents > 0) {
-    await context.database.transaction(async (tx) => {
-      await lockOrder(tx, orderId);
-      const [grown] = await tx
-        .update(payments)
-        .set({ returnedCents })
-        .where(
-          and(eq(payments.endToEndId, pix.endToEndId), lt(payments.returnedCents, returnedCents)),
-        )
-        .returning();
-      if (!grown) return;
-      const now = context.clock.now();
-      await raiseFlag(tx, "forced_return", orderId, now);
-      if (grown.accepted) await holdPayouts(tx, sql`select ${orderId}::uuid`, now);
-      await trimRefund(tx, pix.endToEndId);
-    });
-  }
+  if (done.length > 0) await bookReturns(context, orderId, pix.endToEndId, done);
   return { isUnderWay: returns.length > done.length, done };
 }
 

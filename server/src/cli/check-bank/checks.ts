@@ -94,7 +94,7 @@ export async function* askBank(session: BankSession, settings: BankSettings, pub
     const pages = receivedPixCalls(session.call, settings).listPix(shift(now, -HOUR), now);
     let count = 0;
     for await (const page of pages) count += page.length;
-    await chargeCalls(session.call, settings, systemClock).readCharge(unusedId());
+    await chargeCalls(session.call, settings).readCharge(unusedId());
     return ["ok", `The bank looks up charges and lists received Pix: ${count} in the last hour.`];
   });
   yield attempt("PIX_KEY", async () =>

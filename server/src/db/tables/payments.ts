@@ -26,7 +26,7 @@ export const payments = pgTable(
 
 /** How far each pass over the bank's list has read, and when it reads again. */
 export const reconciliations = pgTable("reconciliations", {
-  pass: text().$type<"recent" | "late" | "returns">().primaryKey(),
+  pass: text().$type<"live" | "recent" | "late" | "returns">().primaryKey(),
   readUntil: moment().notNull(),
   dueAt: moment().notNull(),
 });

@@ -40,7 +40,8 @@ button:active,a:active{filter:brightness(.9)}
 .qr{width:min(100%,220px);margin:auto;padding:6px;border:1px solid #E3E3E5;border-radius:16px}
 .qr svg{display:block;fill:#0C0C1B;background:#fff;shape-rendering:crispEdges;forced-color-adjust:none}
 .demo{padding:8px 12px;border-radius:12px;background:#FFF3DC;text-align:center}
-.demo a{display:flex;justify-content:center;align-items:center;min-height:44px;margin-bottom:-8px;color:#005BB8;font-size:1rem;font-weight:600}
+.demo a{margin-bottom:-8px}
+a{display:flex;justify-content:center;align-items:center;min-height:44px;color:#005BB8;font-size:1rem;font-weight:600}
 .notice{display:flex;align-items:center;gap:12px;padding:12px;border-radius:12px;background:#FFE9BF;color:#7A4300}
 .notice b{display:block;font-size:1rem;line-height:1.25;font-weight:600}
 .notice .icon{font-size:26px}

@@ -15,6 +15,23 @@ const en = {
   pixCode: "Pix code",
   demo: "Demo: the money is not real.",
   sandboxBank: "Pay at the sandbox bank",
+  tryAgain: "Try again",
+  toWallet: "Open my Wallet",
+  errors: {
+    notFound: {
+      title: "We can't find this payment",
+      detail: "The link may be incomplete. Open the order from your Wallet.",
+    },
+    tooOften: {
+      title: "This page was opened too many times",
+      detail: "It will load again by itself within a minute. A code that you copied still works.",
+    },
+    unavailable: {
+      title: "We can't load the payment right now",
+      detail:
+        "We'll try again in a few seconds. A code that you copied works until the time is up.",
+    },
+  },
   notices: {
     waiting: { title: "Waiting for your payment", detail: "This page updates by itself." },
     offline: {
@@ -54,6 +71,23 @@ const ptBR: PageTexts = {
   pixCode: "Código Pix",
   demo: "Demonstração: o dinheiro não é real.",
   sandboxBank: "Pagar no banco de testes",
+  tryAgain: "Tentar de novo",
+  toWallet: "Abrir minha Carteira",
+  errors: {
+    notFound: {
+      title: "Não encontramos este pagamento",
+      detail: "O link pode estar incompleto. Abra o pedido pela sua Carteira.",
+    },
+    tooOften: {
+      title: "Esta página foi aberta vezes demais",
+      detail: "Ela recarrega sozinha em até um minuto. O código que você copiou continua valendo.",
+    },
+    unavailable: {
+      title: "Não conseguimos carregar o pagamento agora",
+      detail:
+        "Vamos tentar de novo em instantes. O código que você copiou vale até o tempo acabar.",
+    },
+  },
   notices: {
     waiting: { title: "Aguardando seu pagamento", detail: "Esta página se atualiza sozinha." },
     offline: {

@@ -1,2 +1,0 @@
-export { renderPaymentPage, type PaymentPage } from "./render";
-export { PAYMENT_SCRIPT } from "./script";
