@@ -2,7 +2,7 @@ import { gzipSync } from "node:zlib";
 import { expect, test } from "vitest";
 import { see, startProduct } from "./support";
 
-const { open } = await startProduct({ samples: true });
+const { demo, open } = await startProduct({ samples: true });
 
 const kilobytes = (loads) => loads.reduce((total, { bytes }) => total + bytes, 0) / 1000;
 
@@ -21,15 +21,28 @@ test("a first visit reaches Home with one API request and few bytes", async () =
   const requests = [];
   page.on("request", (request) => requests.push(request));
   await page.goto("/");
-  await see(page, "Marina Solfar: Maré Tour");
+  await see(page, "Marina Solfar: Turnê Maré");
+  const beforeHome = requests.length;
   await page.waitForLoadState("networkidle");
 
   const loads = await Promise.all(requests.map(weigh));
-  const scripts = loads.filter(({ pathname }) => pathname.endsWith(".js"));
+  const scripts = loads.slice(0, beforeHome).filter(({ pathname }) => pathname.endsWith(".js"));
   const calls = loads.map(({ pathname }) => pathname).filter((path) => path.startsWith("/api/"));
   console.log(`Gzipped: ${kilobytes(scripts)} kB of JavaScript, ${kilobytes(loads)} kB in all`);
   expect(calls).toEqual(["/api/events"]);
   expect(kilobytes(scripts)).toBeGreaterThan(0);
-  expect(kilobytes(scripts)).toBeLessThanOrEqual(480);
+  expect(kilobytes(scripts)).toBeLessThanOrEqual(400);
   expect(kilobytes(loads)).toBeLessThanOrEqual(700);
+});
+
+test("a shared link asks for its show and its listings at once", async () => {
+  const { dates } = await demo.api("GET", "/events/mare-tour");
+  const page = await open({ path: null });
+  const asked = [];
+  await page.route("**/api/**", (route) => asked.push(new URL(route.request().url()).pathname));
+  await page.goto(`/e/mare-tour?date=${dates[0].id}`);
+  // No request is ever answered, so neither can have waited for the other.
+  await expect
+    .poll(() => asked.sort())
+    .toEqual(["/api/events/mare-tour", "/api/events/mare-tour/listings"]);
 });

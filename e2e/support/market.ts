@@ -4,12 +4,17 @@ import { STADIUM } from "../../server/src/sandbox/samples/layouts";
 
 export const PASSWORD = "correct horse battery";
 
+/** "front-pit" becomes "Front Pit". */
+const titleOf = (id) => id.replace("-", " ").replace(/\b\w/g, (letter) => letter.toUpperCase());
+
+/** The demo's stadium, with its sectors named in English. */
 export const VENUE = {
   id: "arena-sul",
   name: "Arena Sul",
   city: "São Paulo",
   timeZone: "America/Sao_Paulo",
   ...STADIUM,
+  sectors: STADIUM.sectors.map((sector) => ({ ...sector, name: titleOf(sector.id) })),
 };
 
 const unique = () => randomUUID().slice(0, 8);

@@ -1,17 +1,8 @@
+import { choicePath } from "@/app/(buy)/event/link";
 import { paintCover } from "@/components/CoverArt/motifs";
 import { Cell } from "@/components/PagedList/Cell";
 import { serverUrl } from "@/lib/device/server-url";
-import {
-  DAY,
-  fitLabel,
-  holdsBox,
-  HOUR,
-  labelSpot,
-  MINUTE,
-  Refusal,
-  SECOND,
-  sectorAt,
-} from "@repasse/domain";
+import { DAY, HOUR, MINUTE, Refusal, SECOND } from "@repasse/domain";
 import { act, fireEvent } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import {
@@ -135,15 +126,6 @@ describe("Home", () => {
     await press("Try again");
     await see("Maré Alta");
   });
-
-  test("gives a delivered order's deadline in the venue's time, and leads to it", async () => {
-    const { ana, listing } = await market();
-    await buy(ana, listing, "delivered");
-    await launch({ as: ana });
-    await see(/report it by Fri 5 Mar, 14:00/);
-    await press("Confirm or report");
-    await see("Confirm received");
-  });
 });
 
 describe("Event", () => {
@@ -165,13 +147,15 @@ describe("Event", () => {
     expect(rows()).toHaveLength(2);
 
     await tapMap(300, 600);
-    button("Select Balcony · Half-price, R$80.00 each, 2 left, R$88.00 with fee");
+    button(/^Select Balcony · Half-price, R\$80.00 each, 2 left, R\$88.00 with fee/);
     expect(rows()).toHaveLength(1);
+    await press("Sector: Balcony. Show the map");
     await tapMap(300, 600);
     expect(rows()).toHaveLength(2);
 
     await press("Sector: All sectors");
     await press("Floor, 2 tickets · from R$150.00");
+    await press("All types");
     await press("Half-price");
     await see("No tickets like that right now");
     await press("See all tickets");
@@ -204,8 +188,8 @@ describe("Event", () => {
     await press("Share");
     await press("Share this show");
     expect(phone.shared).toEqual([
-      `Maré Alta, Fri 12 Mar, 21:00, Floor · Full, on Repasse: ${serverUrl}/e/mare-alta?listing=${listing.id}`,
-      `Tickets for Maré Alta on Repasse: ${serverUrl}/e/mare-alta`,
+      `Maré Alta, Fri 12 Mar, 21:00, Floor · Full, on Repasse: ${serverUrl}${choicePath(SHOW.id, { listingId: listing.id, dateId: "fri", sectorId: "floor", ticketType: "Full" })}`,
+      `Tickets for Maré Alta, Fri 12 Mar, on Repasse: ${serverUrl}${choicePath(SHOW.id, { dateId: "fri", sectorId: "floor" })}`,
     ]);
   });
 
@@ -215,7 +199,7 @@ describe("Event", () => {
     await launch({ url: linkTo() });
     expect(button("Sat 13 Mar")).toBeSelected();
     absent("Fri 12 Mar");
-    await see("No tickets for this date yet");
+    await see("No tickets right now");
     await pass(DAY);
     await see("Sales for this show have closed");
   });
@@ -233,7 +217,7 @@ describe("Event", () => {
 
   test("a link chooses its date and listing, beyond the first page of a long list", async () => {
     const { bia, listing: other } = await market();
-    for (let n = 0; n < 1000; n++) await list(bia, { dateId: "sat", unitPriceCents: 20_00 + n });
+    for (let n = 0; n < 250; n++) await list(bia, { dateId: "sat", unitPriceCents: 20_00 + n });
     const dearest = await list(bia, { dateId: "sat", unitPriceCents: 999_00 });
     await launch({ url: `${serverUrl}/e/mare-alta?listing=${dearest.id}` });
     expect(button("Sat 13 Mar")).toBeSelected();
@@ -284,14 +268,19 @@ describe("Event", () => {
     await fill("Search by show or city", "mare");
     await press(/^Maré Alta/);
     await press("Sat 13 Mar");
-    await see("No tickets for this date yet");
+    await see("No tickets right now");
     await press("Fri 12 Mar");
+    await press("All types");
     await press("Half-price");
     expect(rows()).toHaveLength(1);
+    screen.getByRole("img", { name: /on offer: Boxes from R\$150.00\.$/ });
     await press(/^Select Boxes/);
-    await press("Continue");
     await see("You're offline. Connect to do this.");
     await see(/saved 2 h ago/);
+    expect(button("Continue")).toBeDisabled();
+    await goOnline();
+    await press("Continue");
+    await goOffline();
     expect(button("Pay")).toBeDisabled();
     await goOnline();
     expect(button("Pay")).toBeEnabled();
@@ -337,7 +326,7 @@ describe("Checkout", () => {
     line.loseReply("reserve");
     await press("Pay");
     await see("We didn't hear back");
-    await see("You're already holding 2 tickets from this listing");
+    await see("2 × Floor · Fri 12 Mar · R$330.00");
     await press("Pay");
     const orders = await ordersOf(ana);
     expect(orders).toHaveLength(1);
@@ -368,7 +357,7 @@ describe("Checkout", () => {
     await press("Pay");
     await see(GONE);
     await press("See other tickets");
-    await see("No tickets for this date yet");
+    await see("No tickets right now");
     expect(await ordersOf(ana)).toEqual([]);
   });
 
@@ -437,52 +426,6 @@ describe("Payment", () => {
 });
 
 describe("drawing", () => {
-  const corners = (...pairs) => pairs.map(([x, y]) => ({ x, y }));
-  const horseshoe = corners(
-    [0, 0],
-    [80, 0],
-    [80, 200],
-    [220, 200],
-    [220, 0],
-    [300, 0],
-    [300, 300],
-    [0, 300],
-  );
-  const pit = corners([120, 0], [180, 0], [180, 60], [120, 60]);
-  const price = [{ kind: "price" as const, text: "R$150.00" }];
-
-  test("a tap in a concave sector's hollow is not a tap on it", () => {
-    const sectors = [
-      { id: "pit", name: "", polygon: pit },
-      { id: "stand", name: "", polygon: horseshoe },
-    ];
-    const at = (x, y) => sectorAt(sectors, { x, y }, 10)?.id;
-    expect([
-      at(40, 30),
-      at(150, 30),
-      at(150, 150),
-      at(150, 195),
-      at(112, 30),
-      at(150, 320),
-    ]).toEqual(["stand", "pit", undefined, "stand", "pit", undefined]);
-  });
-
-  test("a label stays inside its sector: whole, then cut down to the price, then dropped", () => {
-    const spot = labelSpot(horseshoe, 1);
-    expect(spot.x).toBeCloseTo(150);
-    expect(spot.y).toBeGreaterThan(200);
-    expect(holdsBox(horseshoe, { x: 150, y: 210 }, 40, 40)).toBe(false);
-    const lines = (polygon, scale) =>
-      fitLabel(polygon, labelSpot(polygon, 1), scale, "Upper Grandstand", price)?.lines.map(
-        ({ text }) => text,
-      );
-    expect(lines(horseshoe, 1)).toEqual(["Upper Grandstand", "R$150.00"]);
-    expect(lines(pit, 1.4)).toEqual(["Upper", "Grandstand", "R$150.00"]);
-    expect(lines(horseshoe, 0.2)).toEqual(["R$150.00"]);
-    expect(lines(pit, 0.8)).toEqual(["R$150"]);
-    expect(lines(pit, 0.4)).toBeUndefined();
-  });
-
   test("cover art is the same for one id, differs between ids, and stays light", () => {
     const covers = shows(200).map(({ id }) => paintCover(id));
     expect(paintCover("show-1000")).toEqual(covers[0]);

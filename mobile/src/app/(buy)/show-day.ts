@@ -1,4 +1,4 @@
-import { DAY, hasPassed, shift } from "@repasse/domain";
+import { DAY, hasPassed, shift, timeBetween, type EventDate } from "@repasse/domain";
 import { formatDay, formatFullDay, formatTime } from "@/i18n/format";
 import { now } from "@/stores/clock";
 
@@ -10,3 +10,11 @@ export const showDay = (startsAt: string, timeZone: string) =>
 
 export const showDayTime = (startsAt: string, timeZone: string) =>
   `${showDay(startsAt, timeZone)}, ${formatTime(startsAt, timeZone)}`;
+
+/** "3-day pass · Fri 29 Jan – Sun 31 Jan". A night that ends after midnight is still one day. */
+export function dateName(date: EventDate, timeZone: string, writeStart = showDay) {
+  const { startsAt, endsAt, label } = date;
+  const lastDay = endsAt && timeBetween(startsAt, endsAt) > DAY && showDay(endsAt, timeZone);
+  const days = [writeStart(startsAt, timeZone), lastDay].filter(Boolean).join(" – ");
+  return label ? `${label} · ${days}` : days;
+}

@@ -15,7 +15,7 @@ import {
   View,
   type LayoutRectangle,
 } from "react-native";
-import { colors, radii, sizes, spacing } from "@/constants/theme";
+import { colors, radii, shadows, sizes, spacing } from "@/constants/theme";
 import { Icon, type IconName } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
@@ -24,7 +24,10 @@ interface Props {
   label: string;
   /** Leave it out for a chip that is an action, not a choice. */
   selected?: boolean;
+  /** Looks selected, for a chip that opens a list in which something is chosen. */
+  filled?: boolean;
   icon?: IconName;
+  iconAfter?: IconName;
   onPress: () => void;
   accessibilityLabel?: string;
 }
@@ -36,8 +39,8 @@ export const chosenState = (selected: boolean | undefined) =>
 /** Scrolls a chip's row to it. */
 const Reveal = createContext<((chip: LayoutRectangle) => void) | null>(null);
 
-export function Chip({ label, selected, icon, ...props }: Props) {
-  const color = selected ? "white" : "purple";
+export function Chip({ label, selected, filled = selected, icon, iconAfter, ...props }: Props) {
+  const color = filled ? "white" : "purple";
   const reveal = use(Reveal);
   const [place, setPlace] = useState<LayoutRectangle>();
   useEffect(() => {
@@ -51,11 +54,12 @@ export function Chip({ label, selected, icon, ...props }: Props) {
       onLayout={({ nativeEvent }) => setPlace(nativeEvent.layout)}
       style={styles.target}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, iconAfter && styles.tight, filled && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={colors[color]} />}
         <Text variant="label" color={color} style={styles.label}>
           {label}
         </Text>
+        {iconAfter && <Icon name={iconAfter} size={16} color={colors[color]} />}
       </View>
     </Touchable>
   );
@@ -72,6 +76,9 @@ export function ChipRow(props: { label: string; wrap?: boolean; children: ReactN
       }),
     [visibleWidth],
   );
+  const [scrolled, setScrolled] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const hasMore = contentWidth - scrolled > visibleWidth + 3 * spacing.lg;
 
   const chips = (
     <View role="group" aria-label={props.label} style={[styles.row, props.wrap && styles.wrap]}>
@@ -80,16 +87,25 @@ export function ChipRow(props: { label: string; wrap?: boolean; children: ReactN
   );
   if (props.wrap) return chips;
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.gutters}
-    >
-      <Reveal value={centre}>{chips}</Reveal>
-    </ScrollView>
+    <View style={styles.bleed}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.x)}
+        onContentSizeChange={setContentWidth}
+        contentContainerStyle={styles.gutters}
+      >
+        <Reveal value={centre}>{chips}</Reveal>
+      </ScrollView>
+      {hasMore && (
+        <View testID="more-chips" style={styles.more}>
+          <Icon name="chevron-right" size={16} />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -107,10 +123,20 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.white,
   },
+  tight: { gap: spacing.xs, paddingLeft: spacing.md, paddingRight: spacing.sm },
   selected: { borderColor: colors.blue, backgroundColor: colors.blue },
   label: { flexShrink: 1 },
   row: { flexDirection: "row", columnGap: spacing.sm },
   wrap: { flexWrap: "wrap" },
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  bleed: { justifyContent: "center", marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  more: {
+    position: "absolute",
+    right: spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.white,
+    pointerEvents: "none",
+    ...shadows.float,
+  },
   gutters: { paddingHorizontal: spacing.lg },
 });

@@ -13,6 +13,8 @@ interface Props<Item, Row> extends Omit<FlashListProps<Row>, "data"> {
   /** The rows, where they are not simply the read's items. */
   data?: readonly Row[];
   empty: ReactNode;
+  /** Stands under the last row, once there are no more to load. */
+  end?: ReactNode;
   gap?: number;
   ref?: Ref<FlashListRef<Row>>;
 }
@@ -22,29 +24,34 @@ export function PagedList<Item, Row extends { id: string } = Item & { id: string
   read,
   data,
   empty,
+  end,
   gap = spacing.md,
   ...list
 }: Props<Item, Row>) {
   const paddingBottom = useFootInset();
   const Gap = useCallback(() => <View style={{ height: gap }} />, [gap]);
+  const rows = data ?? (read.items as unknown as Row[]);
+
+  function foot() {
+    // Rows from elsewhere, such as a linked listing, may show before the list itself has come.
+    const awaitsList = rows.length > 0 && !read.data;
+    if (awaitsList) return <Loaded read={read}>{() => null}</Loaded>;
+    if (read.moreError) return <ErrorState error={read.moreError} onRetry={read.retryMore} />;
+    if (read.hasMore) return <LoadingState />;
+    return rows.length > 0 ? end : null;
+  }
+  const footer = foot();
+
   return (
     <View style={styles.bleed}>
       <FlashList
-        data={data ?? (read.items as unknown as Row[])}
+        data={rows}
         keyExtractor={(row) => row.id}
         CellRendererComponent={Cell}
         ItemSeparatorComponent={Gap}
         ListEmptyComponent={<Loaded read={read}>{() => empty}</Loaded>}
         ListHeaderComponentStyle={styles.header}
-        ListFooterComponent={
-          read.moreError ? (
-            <View style={{ marginTop: gap }}>
-              <ErrorState error={read.moreError} onRetry={read.retryMore} />
-            </View>
-          ) : read.loadingMore ? (
-            <LoadingState />
-          ) : null
-        }
+        ListFooterComponent={footer ? <View style={{ marginTop: gap }}>{footer}</View> : null}
         onEndReached={read.loadMore}
         onEndReachedThreshold={1}
         refreshing={read.refreshing}

@@ -15,7 +15,7 @@ import {
 import type { ZodType } from "zod";
 import { api } from "@/lib/client";
 import type { Query } from "@/lib/cache/store";
-import { eventListings, listing } from "./listing-queries";
+import { eventListings, listing, type ListingFilter } from "./listing-queries";
 import { paged } from "./pages";
 
 export { paged, type PagedQuery } from "./pages";
@@ -53,7 +53,13 @@ export const queries = {
     paged(["events", q], eventSummarySchema, (cursor) =>
       api.listEvents({ q: q || undefined, cursor }),
     ),
-  event: (id: string) => single(["event", id], eventDetailSchema, () => api.getEvent(id)),
+  /** The filter narrows its offers. */
+  event: (id: string, filter?: Pick<ListingFilter, "ticketType" | "minQty">) =>
+    single(
+      ["event", id, ...(filter ? [filter.ticketType, filter.minQty] : [])],
+      eventDetailSchema,
+      () => api.getEvent(id, filter),
+    ),
   eventListings,
   listing,
 

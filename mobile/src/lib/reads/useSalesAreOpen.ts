@@ -1,6 +1,6 @@
 import { now, useHasPassed } from "@/stores/clock";
-import { salesAreOpen, type SalesWindow } from "@repasse/domain";
+import { closesAt, salesAreOpen, type SalesWindow } from "@repasse/domain";
 
-/** Redraws when the show starts. */
+/** Redraws when the date closes. */
 export const useSalesAreOpen = (show: SalesWindow) =>
-  !useHasPassed(show.startsAt) && salesAreOpen(show, now());
+  !useHasPassed(closesAt(show)) && salesAreOpen(show, now());

@@ -1,20 +1,20 @@
-import type { Order } from "@repasse/domain";
+import { MINUTE, SECOND } from "@repasse/domain";
 import { openSection } from "@/lib/navigation/screens";
 import { Notice } from "@/components/Notice";
 import { WriteNotice } from "@/components/WriteButton";
 import { checkoutTexts } from "@/i18n/checkout";
-import { commonTexts } from "@/i18n/common";
 import { money } from "@/i18n/format";
-import { walletTexts } from "@/i18n/wallet";
-import type { Terms } from "../OrderTotal";
-import type { Checkout } from "./useCheckout";
+import { isRefusal } from "@/lib/api/failures";
+import type { Checkout, FullTerms } from "./useCheckout";
 
-export function ChangeNotice({ accepted, offered }: { accepted: Terms; offered: Terms }) {
+export function ChangeNotice(props: { accepted: FullTerms; offered: FullTerms; sending: string }) {
+  const { accepted, offered, sending } = props;
   const t = checkoutTexts();
   const sentences = [
     offered.unitPriceCents !== accepted.unitPriceCents &&
       t.newPrice(money(accepted.unitPriceCents), money(offered.unitPriceCents)),
     offered.qty < accepted.qty && t.fewerLeft(offered.qty, accepted.qty),
+    offered.delivery !== accepted.delivery && t.newDelivery(sending),
     t.notCharged,
   ];
   return (
@@ -24,21 +24,10 @@ export function ChangeNotice({ accepted, offered }: { accepted: Terms; offered: 
   );
 }
 
-export function HoldNotice({ hold, onResume }: { hold: Order; onResume: () => void }) {
-  return (
-    <Notice
-      tone="warning"
-      icon="clock"
-      title={checkoutTexts().alreadyHeld(commonTexts().tickets(hold.qty))}
-      action={{ label: walletTexts().resume, onPress: onResume }}
-    />
-  );
-}
-
 /** Why Pay failed, or can't be tapped now. */
 export function PayNotice({ checkout }: { checkout: Checkout }) {
   const t = checkoutTexts();
-  const { form, isUnanswered, hasTooManyHolds } = checkout;
+  const { form, isUnanswered, failure } = checkout;
   if (form.offline || !form.error) return <WriteNotice write={form} />;
   if (isUnanswered) {
     return (
@@ -47,6 +36,8 @@ export function PayNotice({ checkout }: { checkout: Checkout }) {
       </Notice>
     );
   }
+  const waitSeconds = isRefusal(failure, "hold_cooldown") && failure.details.retryAfterSeconds;
+  const hasTooManyHolds = isRefusal(failure, "too_many_holds");
   const openWallet = { label: t.openWallet, onPress: () => openSection("Wallet") };
   return (
     <Notice
@@ -55,7 +46,7 @@ export function PayNotice({ checkout }: { checkout: Checkout }) {
       icon="alert-circle"
       action={hasTooManyHolds ? openWallet : undefined}
     >
-      {form.error}
+      {waitSeconds ? t.cooldown(Math.ceil((waitSeconds * SECOND) / MINUTE)) : form.error}
     </Notice>
   );
 }

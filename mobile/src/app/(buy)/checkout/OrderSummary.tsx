@@ -1,8 +1,16 @@
-import { FEE_PERCENT, priceOrder, type EventDetail, type Listing } from "@repasse/domain";
+import {
+  FEE_PERCENT,
+  priceOrder,
+  type EventDate,
+  type EventDetail,
+  type Listing,
+} from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
 import { Fact } from "@/components/Fact";
+import { IconLine } from "@/components/IconLine";
+import { Notice } from "@/components/Notice";
 import { Text } from "@/components/Text";
 import { VenueMap } from "@/components/VenueMap";
 import { spacing } from "@/constants/theme";
@@ -10,11 +18,12 @@ import { checkoutTexts } from "@/i18n/checkout";
 import { money } from "@/i18n/format";
 import { EventHeading } from "../EventHeading";
 import type { Terms } from "../OrderTotal";
-import { showDayTime } from "../show-day";
+import { dateName, showDayTime } from "../show-day";
+import { typeNoteOf } from "../type-note";
 
 interface Props {
   event: EventDetail;
-  date: { startsAt: string };
+  date: EventDate;
   listing: Listing;
   terms: Terms;
 }
@@ -23,12 +32,13 @@ export function OrderSummary({ event, date, listing, terms: { qty, unitPriceCent
   const t = checkoutTexts();
   const { venue } = event;
   const sector = venue.sectors.find(({ id }) => id === listing.sectorId);
+  const typeNote = typeNoteOf(event, listing.ticketType);
   const { subtotalCents, feeCents, totalCents } = priceOrder(qty, unitPriceCents);
   return (
     <Card style={styles.card}>
       <EventHeading
         event={event}
-        detail={`${showDayTime(date.startsAt, venue.timeZone)} · ${venue.name}`}
+        detail={`${dateName(date, venue.timeZone, showDayTime)} · ${venue.name}`}
       />
       <Card outlined padding={spacing.md} style={styles.seat}>
         <View style={styles.map}>
@@ -39,6 +49,12 @@ export function OrderSummary({ event, date, listing, terms: { qty, unitPriceCent
           <Fact label={t.ticketType}>{listing.ticketType}</Fact>
         </View>
       </Card>
+      {listing.details ? <IconLine icon="map-pin">{listing.details}</IconLine> : null}
+      {typeNote ? (
+        <Notice tone="warning" icon="alert-triangle">
+          {typeNote}
+        </Notice>
+      ) : null}
       <View style={styles.lines}>
         <Line label={`${qty} × ${money(unitPriceCents)}`} cents={subtotalCents} />
         <Line label={t.fee(FEE_PERCENT)} cents={feeCents} />
@@ -65,7 +81,7 @@ function Line({ label, cents, isTotal }: { label: string; cents: number; isTotal
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   seat: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.lg },
-  map: { flexGrow: 3, flexBasis: 110 },
+  map: { flexGrow: 1, flexBasis: 110, maxWidth: 150 },
   facts: { flexGrow: 1, maxWidth: "100%", minWidth: 96, gap: spacing.md },
   lines: { gap: spacing.sm, marginTop: spacing.xs },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },

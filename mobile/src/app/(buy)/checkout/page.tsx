@@ -1,20 +1,19 @@
 import { Refusal, reservationSchema, type Order } from "@repasse/domain";
 import { useEffect, useRef } from "react";
-import { StyleSheet, View, type ScrollView } from "react-native";
+import { View, type ScrollView } from "react-native";
 import { openSection, type ScreenProps } from "@/lib/navigation/screens";
-import { Card } from "@/components/Card";
-import { Icon } from "@/components/Icon";
 import { Loaded } from "@/components/Loaded";
 import { Screen } from "@/components/Screen";
 import { EmptyState } from "@/components/States";
-import { Text } from "@/components/Text";
-import { TextField } from "@/components/TextField";
-import { colors, spacing } from "@/constants/theme";
 import { eventTexts } from "@/i18n/browsing";
 import { checkoutTexts } from "@/i18n/checkout";
 import { errorText } from "@/i18n/errors";
+import { promisedSending } from "../delivery-promise";
 import { OrderTotal } from "../OrderTotal";
-import { ChangeNotice, HoldNotice, PayNotice } from "./Notices";
+import { OwnHold } from "../OwnHold";
+import { DeliveryFields } from "./DeliveryFields";
+import { Guarantee } from "./Guarantee";
+import { ChangeNotice, PayNotice } from "./Notices";
 import { OrderSummary } from "./OrderSummary";
 import { useCheckout } from "./useCheckout";
 
@@ -39,7 +38,7 @@ export default function CheckoutPage(props: ScreenProps<"Checkout">) {
 function CheckoutScreen({ route: { params }, navigation }: ScreenProps<"Checkout">) {
   const t = checkoutTexts();
   const checkout = useCheckout(params, openPayment);
-  const { read, tickets, obstacle, offered, hasChanged, hold, form } = checkout;
+  const { read, tickets, obstacle, accepted, offered, hasChanged, hold, form } = checkout;
 
   /** However the payment page is closed, it uncovers the order, and under that the Wallet. */
   function openPayment({ id: orderId }: Order) {
@@ -60,11 +59,19 @@ function CheckoutScreen({ route: { params }, navigation }: ScreenProps<"Checkout
   }, [hasChanged]);
 
   const holdNotice = hold && !form.busy && (
-    <HoldNotice hold={hold} onResume={() => openPayment(hold)} />
+    <OwnHold hold={hold} onResume={() => openPayment(hold)} />
   );
 
   if (obstacle) {
     const eventId = tickets?.event.id ?? params.eventId;
+    const action =
+      obstacle === "account_suspended"
+        ? { label: t.getHelp, onPress: () => navigation.navigate("Help") }
+        : {
+            label: t.otherTickets,
+            onPress: () => navigation.popTo("Event", { eventId, dateId: tickets?.date.id }),
+          };
+    const isOwnDoing = hold && obstacle === "quantity_gone";
     return (
       <Screen step={2} title={t.title} read={read}>
         {holdNotice}
@@ -72,12 +79,9 @@ function CheckoutScreen({ route: { params }, navigation }: ScreenProps<"Checkout
           <EmptyState
             icon="alert-circle"
             tone="warning"
-            title={errorText(new Refusal(obstacle))}
-            message={t.notCharged}
-            action={{
-              label: t.otherTickets,
-              onPress: () => navigation.popTo("Event", { eventId, dateId: tickets?.date.id }),
-            }}
+            title={isOwnDoing ? t.alreadyHeld : errorText(new Refusal(obstacle))}
+            message={hold ? undefined : t.notCharged}
+            action={action}
           />
         </View>
       </Screen>
@@ -88,6 +92,14 @@ function CheckoutScreen({ route: { params }, navigation }: ScreenProps<"Checkout
     form.clearError();
     navigation.setParams(offered);
   }
+
+  const sending =
+    tickets &&
+    promisedSending(
+      offered.delivery ?? tickets.listing.delivery,
+      tickets.date,
+      tickets.event.venue.timeZone,
+    ).text;
 
   const footer = tickets && (
     <>
@@ -114,30 +126,13 @@ function CheckoutScreen({ route: { params }, navigation }: ScreenProps<"Checkout
       {holdNotice}
       <Loaded<unknown> read={read}>
         {() =>
-          tickets && (
+          tickets &&
+          sending && (
             <>
-              {hasChanged && <ChangeNotice accepted={params} offered={offered} />}
+              {hasChanged && <ChangeNotice {...{ accepted, offered, sending }} />}
               <OrderSummary {...tickets} terms={offered} />
-              <Card>
-                <TextField
-                  kind="email"
-                  icon="mail"
-                  label={t.email}
-                  hint={t.emailHint}
-                  trailing={<Icon name="edit-2" size={16} color={colors.muted} />}
-                  {...form.field("deliveryEmail")}
-                  readOnly={form.busy || checkout.isUnanswered}
-                  // Only the button pays, since it is what waits for a change to be accepted.
-                  onSubmitEditing={undefined}
-                  enterKeyHint="done"
-                />
-              </Card>
-              <View style={styles.guarantee}>
-                <Icon name="shield" size={24} color={colors.ink} />
-                <Text variant="label" style={styles.words}>
-                  {t.guarantee}
-                </Text>
-              </View>
+              <DeliveryFields event={tickets.event} checkout={checkout} />
+              <Guarantee sending={sending} />
             </>
           )
         }
@@ -145,13 +140,3 @@ function CheckoutScreen({ route: { params }, navigation }: ScreenProps<"Checkout
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  guarantee: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
-  words: { flex: 1 },
-});

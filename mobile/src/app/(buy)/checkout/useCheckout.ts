@@ -1,7 +1,8 @@
 import {
-  hasPassed,
   reservationSchema,
   salesAreOpen,
+  salesWindow,
+  type DeliveryPromise,
   type ErrorCode,
   type Order,
 } from "@repasse/domain";
@@ -10,7 +11,6 @@ import type { StackRoutes } from "@/lib/navigation/screens";
 import { queries } from "@/lib/reads/queries";
 import { put } from "@/lib/cache/store";
 import { useMe } from "@/lib/reads/useMe";
-import { usePagedRead } from "@/lib/reads/usePagedRead";
 import { useRead } from "@/lib/reads/useRead";
 import { api } from "@/lib/client";
 import { isOutcomeUnknown, isRefusal } from "@/lib/api/failures";
@@ -19,10 +19,13 @@ import { useForm } from "@/lib/forms/useForm";
 import { now } from "@/stores/clock";
 import { useUserId } from "@/stores/session";
 import type { Terms } from "../OrderTotal";
+import { useOwnHolds } from "../useOwnHolds";
+
+export type FullTerms = Terms & { delivery?: DeliveryPromise };
 
 /** The route holds the terms that the buyer has seen and accepted. No others are ever sent. */
-export function useCheckout(accepted: StackRoutes["Checkout"], onReserved: (order: Order) => void) {
-  const { listingId, qty, unitPriceCents } = accepted;
+export function useCheckout(route: StackRoutes["Checkout"], onReserved: (order: Order) => void) {
+  const { listingId, qty, unitPriceCents } = route;
   const userId = useUserId();
   const me = useMe();
   const listingRead = useRead(queries.listing(listingId));
@@ -30,7 +33,9 @@ export function useCheckout(accepted: StackRoutes["Checkout"], onReserved: (orde
   const [listing, setListing] = useState(listingRead.data);
   if (listingRead.data && listingRead.data !== listing) setListing(listingRead.data);
   const eventRead = useRead(listing ? queries.event(listing.eventId) : null);
-  const upcoming = usePagedRead(queries.orders({ role: "buyer", group: "upcoming" }));
+  const { holds } = useOwnHolds(route.eventId);
+  const delivery = route.delivery ?? listing?.delivery;
+  const accepted: FullTerms = { qty, unitPriceCents, delivery };
 
   // One key for the whole visit: however often Pay is tapped, it makes one order at most.
   const [key, setKey] = useState(newKey);
@@ -39,7 +44,7 @@ export function useCheckout(accepted: StackRoutes["Checkout"], onReserved: (orde
 
   const form = useForm({
     schema: reservationSchema,
-    initial: { listingId, qty, unitPriceCents, deliveryEmail: me.data?.email ?? "" },
+    initial: { listingId, ...accepted, deliveryEmail: me.data?.email ?? "", buyerNote: "" },
     send: (reservation) => api.reserve(reservation, key),
     onDone(order) {
       put(queries.order(order.id), order);
@@ -57,17 +62,22 @@ export function useCheckout(accepted: StackRoutes["Checkout"], onReserved: (orde
   function findObstacle(): ErrorCode | null {
     // Only the same request again can tell whether the order was made.
     if (isUnanswered || form.busy) return null;
+    if (me.data?.suspended) return "account_suspended";
     if (listing?.sellerId === userId) return "own_listing";
-    if (event && date && !salesAreOpen({ eventStatus: event.status, ...date }, now())) {
+    if (event && date && !salesAreOpen(salesWindow(event, date), now())) {
       return "sales_closed";
     }
     return !listingRead.data && isRefusal(listingRead.error, "not_found") ? "quantity_gone" : null;
   }
 
-  const offered: Terms =
+  const offered: FullTerms =
     listing && !isUnanswered && !form.busy
-      ? { qty: Math.min(qty, listing.quantityAvailable), unitPriceCents: listing.unitPriceCents }
-      : { qty, unitPriceCents };
+      ? {
+          qty: Math.min(qty, listing.quantityAvailable),
+          unitPriceCents: listing.unitPriceCents,
+          delivery: listing.delivery,
+        }
+      : accepted;
 
   return {
     read: {
@@ -76,17 +86,16 @@ export function useCheckout(accepted: StackRoutes["Checkout"], onReserved: (orde
     },
     tickets: event && date && listing && { event, date, listing },
     obstacle: findObstacle(),
+    accepted,
     offered,
-    hasChanged: offered.qty !== qty || offered.unitPriceCents !== unitPriceCents,
+    hasChanged:
+      offered.qty !== qty ||
+      offered.unitPriceCents !== unitPriceCents ||
+      offered.delivery !== delivery,
     /** An unpaid order for this listing, perhaps from a try whose reply never came. */
-    hold: upcoming.items.find(
-      (order) =>
-        order.listingId === listingId &&
-        order.status === "reserved" &&
-        !hasPassed(order.reservedUntil, now()),
-    ),
+    hold: holds.find((order) => order.listingId === listingId),
     isUnanswered,
-    hasTooManyHolds: isRefusal(failure, "too_many_holds"),
+    failure,
     form,
   };
 }

@@ -1,67 +1,98 @@
-import type { EventDetail } from "@repasse/domain";
-import { useState } from "react";
+import type { Offer, Sector } from "@repasse/domain";
+import { StyleSheet } from "react-native";
 import { Chip, ChipRow } from "@/components/Chip";
-import { eventTexts } from "@/i18n/browsing";
-import { showDay, showDayTime } from "../show-day";
-import { SectorDialog } from "./SectorDialog";
-import type { TicketChoice } from "./useTicketChoice";
+import { Text } from "@/components/Text";
+import { eventTexts, homeTexts } from "@/i18n/browsing";
+import { commonTexts } from "@/i18n/common";
+import { money } from "@/i18n/format";
+import { dateName, showDayTime } from "../show-day";
+import { typeNoteOf } from "../type-note";
+import { ChoiceChip } from "./ChoiceChip";
+import { MIN_QUANTITIES } from "./useShowFilter";
+import type { EventPart } from "./useTicketChoice";
 
-interface Props {
-  event: EventDetail;
-  choice: TicketChoice;
-}
-
-export function DateChips({ event: { venue }, choice: { dates, filter, narrow } }: Props) {
-  const days = new Set(dates.map(({ startsAt }) => showDay(startsAt, venue.timeZone)));
-  const format = days.size < dates.length ? showDayTime : showDay;
+export function DateChips({ event: { venue }, choice: { dates, filter, narrow } }: EventPart) {
+  const t = eventTexts();
+  const names = new Set(dates.map((date) => dateName(date, venue.timeZone)));
+  const writeStart = names.size < dates.length ? showDayTime : undefined;
   return (
-    <ChipRow label={eventTexts().date}>
-      {dates.map(({ id, startsAt }) => (
-        <Chip
-          key={id}
-          label={format(startsAt, venue.timeZone)}
-          selected={id === filter.dateId}
-          onPress={() => narrow({ dateId: id })}
-        />
-      ))}
+    <ChipRow label={t.date}>
+      {dates.map((date) => {
+        const name = dateName(date, venue.timeZone, writeStart);
+        return (
+          <Chip
+            key={date.id}
+            label={date.status === "cancelled" ? `${name} · ${t.cancelledTag}` : name}
+            selected={date.id === filter.dateId}
+            onPress={() => narrow({ dateId: date.id })}
+          />
+        );
+      })}
     </ChipRow>
   );
 }
 
-export function FilterChips({ event, choice: { filter, offers, narrow } }: Props) {
+/** The map as a list, cheapest first: for screen readers, and for sectors too small to tap. */
+function sectorOptions(sectors: Sector[], offers: Offer[]) {
+  return sectors
+    .map(({ id, name }) => {
+      const offer = offers.find(({ sectorId }) => sectorId === id);
+      const detail = offer
+        ? `${commonTexts().tickets(offer.available)} · ${homeTexts().from} ${money(offer.lowestPriceCents)}`
+        : eventTexts().sectorEmpty;
+      return { value: id, name, detail, cents: offer?.lowestPriceCents ?? Number.MAX_SAFE_INTEGER };
+    })
+    .sort((a, b) => a.cents - b.cents);
+}
+
+export function FilterChips({ event, choice, isMapFolded }: EventPart & { isMapFolded: boolean }) {
   const t = eventTexts();
-  const [isChoosingSector, setChoosingSector] = useState(false);
+  const { filter, offers, narrow, listings, rows } = choice;
   const { sectors } = event.venue;
   const sectorName = sectors.find(({ id }) => id === filter.sectorId)?.name;
   return (
-    <>
-      <ChipRow label={t.filters}>
-        <Chip
-          icon="chevron-down"
+    <ChipRow wrap label={t.filters}>
+      {!isMapFolded && (
+        <ChoiceChip
           label={sectorName ?? t.sectors}
           accessibilityLabel={t.sectorFilter(sectorName ?? t.allSectors)}
-          onPress={() => setChoosingSector(true)}
-        />
-        {[undefined, ...event.ticketTypes].map((ticketType) => (
-          <Chip
-            key={ticketType ?? ""}
-            label={ticketType ?? t.allTypes}
-            selected={ticketType === filter.ticketType}
-            onPress={() => narrow({ ticketType })}
-          />
-        ))}
-      </ChipRow>
-      {isChoosingSector && (
-        <SectorDialog
-          {...{ sectors, offers }}
-          selectedId={filter.sectorId}
-          onClose={() => setChoosingSector(false)}
-          onChoose={(sectorId) => {
-            narrow({ sectorId });
-            setChoosingSector(false);
-          }}
+          title={t.chooseSector}
+          options={[{ name: t.allSectors }, ...sectorOptions(sectors, offers)]}
+          value={filter.sectorId}
+          onChoose={(sectorId) => narrow({ sectorId })}
         />
       )}
-    </>
+      <ChoiceChip
+        label={filter.minQty ? commonTexts().tickets(filter.minQty) : t.quantity}
+        title={t.howMany}
+        options={[
+          { name: t.anyQuantity },
+          ...MIN_QUANTITIES.map((value) => ({ value, name: commonTexts().tickets(value) })),
+        ]}
+        value={filter.minQty}
+        onChoose={(minQty) => narrow({ minQty })}
+      />
+      <ChoiceChip
+        label={filter.ticketType ?? t.anyType}
+        title={t.chooseType}
+        options={[
+          { name: t.allTypes },
+          ...event.ticketTypes.map((value) => ({
+            value,
+            name: value,
+            detail: typeNoteOf(event, value),
+          })),
+        ]}
+        value={filter.ticketType}
+        onChoose={(ticketType) => narrow({ ticketType })}
+      />
+      {isMapFolded && listings.data && !listings.hasMore && (
+        <Text color="purple" style={styles.count}>
+          {t.listings(rows.length)}
+        </Text>
+      )}
+    </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({ count: { marginLeft: "auto", alignSelf: "center" } });

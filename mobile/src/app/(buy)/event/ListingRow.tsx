@@ -2,20 +2,25 @@ import { priceOrder, type Listing } from "@repasse/domain";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { IconLine } from "@/components/IconLine";
 import { Tag } from "@/components/StatusChip";
 import { Stepper } from "@/components/Stepper";
 import { Strong, Text } from "@/components/Text";
 import { colors, radii, sizes, spacing } from "@/constants/theme";
 import { eventTexts, homeTexts } from "@/i18n/browsing";
 import { money } from "@/i18n/format";
+import type { promisedSending } from "../delivery-promise";
 
 interface Props {
   listing: Listing;
   title: string;
+  sending: ReturnType<typeof promisedSending>;
+  typeNote?: string;
   /** 0 unless this is the chosen listing. */
   qty: number;
   isOwn: boolean;
   isLinked: boolean;
+  onSelect: () => void;
   onQuantity: (qty: number) => void;
   onShare: () => void;
 }
@@ -24,7 +29,8 @@ interface Props {
 const WIDTH_FOR_ONE_LINE = 290;
 const PADDING = spacing.md - 2;
 
-export function ListingRow({ listing, title, qty, isOwn, isLinked, onQuantity, onShare }: Props) {
+export function ListingRow(props: Props) {
+  const { listing, title, sending, typeNote, qty, isOwn, isLinked, onQuantity, onShare } = props;
   const t = eventTexts();
   const { width, fontScale } = useWindowDimensions();
   const price = money(listing.unitPriceCents);
@@ -32,6 +38,7 @@ export function ListingRow({ listing, title, qty, isOwn, isLinked, onQuantity, o
   const left = t.left(listing.quantityAvailable);
   const isChosen = qty > 0;
   const tag = isOwn ? t.yourListing : isLinked && t.fromLink;
+  const promise = t.sent(sending.text);
   const summary = [title, `${price} ${t.each}`, left, withFee, tag].filter(Boolean).join(", ");
 
   const words = (
@@ -48,6 +55,14 @@ export function ListingRow({ listing, title, qty, isOwn, isLinked, onQuantity, o
       </View>
     </>
   );
+  const details = listing.details && <IconLine icon="map-pin">{listing.details}</IconLine>;
+  const delivery = sending.countsFromPayment ? (
+    <IconLine icon="zap" color="green" variant="label">
+      {promise}
+    </IconLine>
+  ) : (
+    <IconLine icon="calendar">{promise}</IconLine>
+  );
   const isStacked = width / fontScale < WIDTH_FOR_ONE_LINE;
   const card = { testID: `listing-${listing.id}`, padding: PADDING };
 
@@ -56,21 +71,29 @@ export function ListingRow({ listing, title, qty, isOwn, isLinked, onQuantity, o
     return (
       <Card
         {...card}
-        accessibilityLabel={`${t.select} ${summary}`}
-        onPress={() => onQuantity(1)}
-        style={[styles.card, isStacked ? styles.stackedBackwards : styles.lineBackwards]}
+        accessibilityLabel={[`${t.select} ${summary}`, listing.details, promise]
+          .filter(Boolean)
+          .join(", ")}
+        onPress={props.onSelect}
+        style={styles.card}
       >
-        <View style={styles.select}>
-          <Text variant="label" color="link">
-            {t.select}
-          </Text>
+        <View style={isStacked ? styles.stackedBackwards : styles.lineBackwards}>
+          <View style={styles.select}>
+            <Text variant="label" color="link">
+              {t.select}
+            </Text>
+          </View>
+          <View style={styles.words}>{words}</View>
         </View>
-        <View style={styles.words}>{words}</View>
+        <View style={styles.facts}>
+          {details}
+          {delivery}
+        </View>
       </Card>
     );
   }
 
-  const share = { small: true, icon: "share-2", onPress: onShare } as const;
+  const share = { small: true, icon: "share-2", label: t.share, onPress: onShare } as const;
   return (
     <Card {...card} style={[styles.card, isChosen && styles.chosen]}>
       <View style={isStacked ? styles.stacked : styles.line}>
@@ -92,13 +115,29 @@ export function ListingRow({ listing, title, qty, isOwn, isLinked, onQuantity, o
               onChange={onQuantity}
             />
           ) : (
-            <Button {...share} variant="secondary" label={t.share} />
+            <Button {...share} variant="secondary" />
           )}
         </View>
       </View>
-      {isChosen && (
-        <Button {...share} variant="link" label={t.shareListing} style={styles.shareLink} />
-      )}
+      <View style={styles.facts}>
+        {details}
+        {isChosen && typeNote ? (
+          <IconLine icon="alert-triangle" color="amber">
+            {typeNote}
+          </IconLine>
+        ) : null}
+        <View style={styles.line}>
+          {delivery}
+          {isChosen && (
+            <Button
+              {...share}
+              variant="link"
+              accessibilityLabel={t.shareListing}
+              style={styles.shareLink}
+            />
+          )}
+        </View>
+      </View>
     </Card>
   );
 }
@@ -122,11 +161,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.tint,
   },
-  shareLink: {
-    alignSelf: "flex-start",
-    maxWidth: "100%",
-    marginTop: -6,
-    marginBottom: -PADDING,
-    paddingHorizontal: spacing.xs,
-  },
+  facts: { gap: 2, marginTop: spacing.xs, marginLeft: spacing.xs },
+  shareLink: { marginLeft: "auto", marginVertical: -spacing.md, paddingHorizontal: spacing.xs },
 });

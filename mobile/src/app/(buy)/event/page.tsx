@@ -1,55 +1,50 @@
 import { useNavigation } from "@react-navigation/native";
+import type { EventDetail } from "@repasse/domain";
 import { useState } from "react";
-import { openSection, type ScreenProps, type StackRoutes } from "@/lib/navigation/screens";
 import { Loaded } from "@/components/Loaded";
+import { OfflineNotice } from "@/components/OfflineNotice";
 import { Screen } from "@/components/Screen";
 import { EmptyState } from "@/components/States";
 import { eventTexts } from "@/i18n/browsing";
 import { commonTexts } from "@/i18n/common";
+import { openSection, type ScreenProps, type StackRoutes } from "@/lib/navigation/screens";
+import { useOffline } from "@/stores/connection";
 import { EventHeading } from "../EventHeading";
 import { OrderTotal } from "../OrderTotal";
+import { PinnedHeading } from "./Header";
 import { Listings } from "./Listings";
 import { useTicketChoice } from "./useTicketChoice";
 
 export default function EventPage({ route: { params } }: ScreenProps<"Event">) {
-  // Checkout comes back here with new params when the tickets are gone, and the choice starts over.
-  const [visit, setVisit] = useState({ params, number: 0 });
-  if (visit.params !== params) setVisit({ params, number: visit.number + 1 });
-  return <EventScreen key={visit.number} link={visit.params} />;
+  return <EventScreen key={`${params.eventId} ${params.listingId}`} link={params} />;
 }
+
+const browse = () => ({ label: eventTexts().browse, onPress: () => openSection("Home") });
 
 function EventScreen({ link }: { link: StackRoutes["Event"] }) {
   const t = eventTexts();
   const navigation = useNavigation();
+  const offline = useOffline();
   const choice = useTicketChoice(link);
-  const { eventRead, date, selection } = choice;
+  const [isHeadingHidden, setHeadingHidden] = useState(false);
+  const { eventRead, listings, date, selection } = choice;
   const event = eventRead.data;
 
-  if (!event || !date) {
-    const browse = { label: t.browse, onPress: () => openSection("Home") };
+  if (!event || !date || choice.openDates.length === 0) {
     return (
       <Screen title={event ? undefined : commonTexts().screens.Event} read={eventRead}>
         <Loaded
           read={eventRead}
           notFound={
-            <EmptyState icon="search" title={t.notFound} message={t.notFoundHint} action={browse} />
+            <EmptyState
+              icon="search"
+              title={t.notFound}
+              message={t.notFoundHint}
+              action={browse()}
+            />
           }
         >
-          {(closed) => (
-            <>
-              <EventHeading
-                isTitle
-                event={closed}
-                detail={`${closed.venue.name}, ${closed.venue.city}`}
-              />
-              <EmptyState
-                icon="calendar"
-                title={closed.status === "cancelled" ? t.cancelled : t.over}
-                message={closed.status === "cancelled" ? t.cancelledHint : t.overHint}
-                action={browse}
-              />
-            </>
-          )}
+          {(closed) => <ClosedShow event={closed} />}
         </Loaded>
       </Screen>
     );
@@ -60,26 +55,53 @@ function EventScreen({ link }: { link: StackRoutes["Event"] }) {
     listingId: selection.listing.id,
     qty: selection.qty,
     unitPriceCents: selection.listing.unitPriceCents,
+    delivery: selection.listing.delivery,
   };
   const total = order && (
-    <OrderTotal
-      terms={order}
-      next={{
-        label: t.continue,
-        iconAfter: "arrow-right",
-        onPress: () => navigation.navigate("Checkout", order),
-      }}
-    />
+    <>
+      <OfflineNotice />
+      <OrderTotal
+        terms={order}
+        next={{
+          label: t.continue,
+          iconAfter: "arrow-right",
+          disabled: offline,
+          onPress: () => navigation.navigate("Checkout", order),
+        }}
+      />
+    </>
   );
 
   return (
     <Screen
       step={1}
+      pinned={isHeadingHidden ? <PinnedHeading {...{ event, date }} /> : undefined}
       scroll={false}
-      read={choice.listings.data ? choice.listings : eventRead}
+      read={listings.data && !eventRead.error ? listings : eventRead}
       footer={total}
     >
-      <Listings {...{ event, choice }} startsAt={date.startsAt} linkedId={link.listingId} />
+      <Listings
+        {...{ event, date, choice }}
+        linkedId={link.listingId}
+        onHeadingHidden={setHeadingHidden}
+      />
     </Screen>
+  );
+}
+
+function ClosedShow({ event }: { event: EventDetail }) {
+  const t = eventTexts();
+  const isCancelled =
+    event.status === "cancelled" || event.dates.every(({ status }) => status === "cancelled");
+  return (
+    <>
+      <EventHeading isTitle event={event} detail={`${event.venue.name}, ${event.venue.city}`} />
+      <EmptyState
+        icon="calendar"
+        title={isCancelled ? t.cancelled : t.over}
+        message={isCancelled ? t.cancelledHint : t.overHint}
+        action={browse()}
+      />
+    </>
   );
 }

@@ -1,88 +1,76 @@
-import { MINUTE, Refusal, salesAreOpen, type Listing } from "@repasse/domain";
-import { useEffect, useEffectEvent, useState } from "react";
-import type { StackRoutes } from "@/lib/navigation/screens";
+import { Refusal, SECOND, type EventDate, type EventDetail, type Listing } from "@repasse/domain";
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from "react";
 import { errorText } from "@/i18n/errors";
-import { queries } from "@/lib/reads/queries";
-import { invalidate, peek, prefetch, put } from "@/lib/cache/store";
-import { useFilteredRead } from "@/lib/reads/useFilteredRead";
-import { useCached, useRead } from "@/lib/reads/useRead";
 import { isRefusal } from "@/lib/api/failures";
-import { useNow } from "@/stores/clock";
+import { invalidate, peek, prefetch, put } from "@/lib/cache/store";
+import type { StackRoutes } from "@/lib/navigation/screens";
+import { passesFilter, type ListingFilter } from "@/lib/reads/listing-queries";
+import { queries } from "@/lib/reads/queries";
+import { useFilteredRead } from "@/lib/reads/useFilteredRead";
+import { useRead } from "@/lib/reads/useRead";
 import { useUserId } from "@/stores/session";
 import { showToast } from "@/stores/toast";
-
-export interface Filter {
-  dateId?: string;
-  sectorId?: string;
-  ticketType?: string;
-}
-
-const passes = (listing: Listing, { dateId, sectorId, ticketType }: Filter) =>
-  listing.dateId === dateId &&
-  listing.sectorId === (sectorId ?? listing.sectorId) &&
-  listing.ticketType === (ticketType ?? listing.ticketType);
+import { useOwnHolds } from "../useOwnHolds";
+import { useOffers } from "./useOffers";
+import { useShowFilter } from "./useShowFilter";
 
 const DATES_STORED = 4;
+const POLL_MS = 30 * SECOND;
 
 /** The event, the filter, the listings that pass it, and the one that the buyer has chosen. */
 export function useTicketChoice(link: StackRoutes["Event"]) {
   const { eventId, listingId: linkedId } = link;
   const userId = useUserId();
-  const now = useNow(MINUTE / 4);
-  const eventRead = useRead(queries.event(eventId));
-  const event = eventRead.data;
+  // Everything is read again with the list, so that the map and the rows never disagree.
+  const along = [link.dateId, link.sectorId, link.ticketType, link.minQty].join();
+  const inStep = { along, pollMs: POLL_MS };
 
-  const [choice, setChoice] = useState(linkedId ? { listingId: linkedId, qty: 1 } : null);
-  const chosenRead = useRead(choice && queries.listing(choice.listingId));
-  const ofThisEvent = (listing?: Listing) => (listing?.eventId === eventId ? listing : undefined);
-  const chosen = ofThisEvent(chosenRead.data);
-  const linked = ofThisEvent(useCached(linkedId ? queries.listing(linkedId) : null)?.data);
+  const eventRead = useRead(queries.event(eventId), inStep);
+  const linkRead = useRead(linkedId ? queries.listing(linkedId) : null, inStep);
+  const { setFilter, ...view } = useShowFilter(link, eventRead.data, linkRead);
+  const { filter, openDates } = view;
+  const { offers, read: offersRead } = useOffers(eventId, eventRead.data, filter, inStep);
+  const { holds, read: holdsRead } = useOwnHolds(eventId);
 
-  const [wanted, setWanted] = useState<Filter | null>(linkedId ? null : link);
-  if (!wanted && linked) setWanted({ dateId: linked.dateId, sectorId: linked.sectorId });
-  const awaitsLink = !wanted && chosenRead.loading;
-
-  const dates =
-    event?.dates.filter(({ startsAt }) =>
-      salesAreOpen({ eventStatus: event.status, startsAt }, now),
-    ) ?? [];
-  const date = dates.find(({ id }) => id === wanted?.dateId) ?? dates[0];
-  const filter: Filter = {
-    dateId: date?.id,
-    sectorId: event?.venue.sectors.find(({ id }) => id === wanted?.sectorId)?.id,
-    ticketType: event?.ticketTypes.find((type) => type === wanted?.ticketType),
-  };
-
-  const listingsBy = (by: Filter) =>
-    date && !awaitsLink ? queries.eventListings(eventId, by) : null;
-  const listings = useFilteredRead(
-    listingsBy(filter),
-    listingsBy({ dateId: date?.id }),
-    (listing) => passes(listing, filter),
-  );
+  const listingsBy = (by: ListingFilter) => (by.dateId ? queries.eventListings(eventId, by) : null);
+  const passes = useCallback((listing: Listing) => passesFilter(listing, filter), [filter]);
+  const wholeDate = listingsBy({ dateId: filter.dateId });
+  const listings = useFilteredRead(listingsBy(filter), wholeDate, passes, inStep);
 
   // A show that was opened once should work offline, and that includes its nearest other dates.
   const storeDates = useEffectEvent(() => {
-    for (const { id } of dates.slice(0, DATES_STORED)) {
+    for (const { id } of openDates.slice(0, DATES_STORED)) {
       const query = queries.eventListings(eventId, { dateId: id });
       if (!peek(query)) void prefetch(query);
     }
   });
+  const isShown = listings.fresh && eventRead.fresh;
   useEffect(() => {
-    if (listings.fresh) storeDates();
-  }, [listings.fresh]);
+    if (isShown) storeDates();
+  }, [isShown]);
+
+  const [choice, setChoice] = useState(linkedId ? { listingId: linkedId, qty: 1 } : null);
+  const chosenRead = useRead(choice && queries.listing(choice.listingId), inStep);
+  const ofThisEvent = (listing?: Listing) => (listing?.eventId === eventId ? listing : undefined);
+  const chosen = ofThisEvent(chosenRead.data);
+  const linked = ofThisEvent(linkRead.data);
 
   // A linked listing stands first, so it is found at once however many cheaper ones there are.
-  const rows = [
-    ...(linked && passes(linked, filter) ? [linked] : []),
-    ...listings.items.filter(({ id }) => id !== linked?.id),
-  ].map((listing) => (listing.id === chosen?.id ? chosen : listing));
+  const rows = useMemo(
+    () =>
+      [...(linked ? [linked] : []), ...listings.items.filter(({ id }) => id !== linked?.id)]
+        .map((listing) => (listing.id === chosen?.id ? chosen : listing))
+        .filter((listing) => view.isDateOpen && passes(listing)),
+    [linked, chosen, listings.items, passes, view.isDateOpen],
+  );
 
   const [losses, setLosses] = useState(0);
   const isGone = chosenRead.data ? !chosen : isRefusal(chosenRead.error, "not_found");
-  if (choice && isGone && date) {
+  const areHoldsKnown = !userId || holdsRead.fresh || holdsRead.error;
+  if (choice && isGone && view.date && areHoldsKnown) {
     setChoice(null);
-    setLosses(losses + 1);
+    const isHeldByUser = holds.some(({ listingId }) => listingId === choice.listingId);
+    if (view.isDateOpen && !isHeldByUser) setLosses(losses + 1);
   }
   useEffect(() => {
     if (losses === 0) return;
@@ -90,30 +78,40 @@ export function useTicketChoice(link: StackRoutes["Event"]) {
     invalidate();
   }, [losses]);
 
-  const buyable = choice && chosen && chosen.sellerId !== userId && passes(chosen, filter);
+  const isBuyable = choice && chosen && chosen.sellerId !== userId && rows.includes(chosen);
+  const reads = [eventRead, offersRead, listings, linkRead, chosenRead, holdsRead];
   return {
+    ...view,
     eventRead,
     listings,
     rows,
-    dates,
-    date,
-    filter,
-    offers: event?.offers.filter(({ dateId }) => dateId === date?.id) ?? [],
-    selection: buyable
+    offers,
+    holds,
+    /** Why the linked listing is not shown, if it may yet come. */
+    linkError: linkRead.data || isRefusal(linkRead.error, "not_found") ? null : linkRead.error,
+    selection: isBuyable
       ? { listing: chosen, qty: Math.min(choice.qty, chosen.quantityAvailable) }
       : null,
-    narrow(change: Filter) {
+    narrow(change: ListingFilter) {
       const next = { ...filter, ...change };
-      setWanted(next);
-      if (chosen && !passes(chosen, next)) setChoice(null);
+      setFilter(next);
+      if (chosen && !passesFilter(chosen, next)) setChoice(null);
+      else if (choice && change.minQty) setChoice({ ...choice, qty: change.minQty });
     },
     /** A quantity of 0 lets go of the listing. */
     choose(listing: Listing, qty: number) {
       if (listing.id !== chosen?.id) put(queries.listing(listing.id), listing);
       setChoice(qty > 0 ? { listingId: listing.id, qty } : null);
     },
-    refresh: () => Promise.all([eventRead, listings, chosenRead].map((read) => read.refresh())),
+    refresh: async () => void (await Promise.all(reads.map((read) => read.refresh()))),
   };
 }
 
 export type TicketChoice = ReturnType<typeof useTicketChoice>;
+
+/** What each part of the screen is drawn from. */
+export interface EventPart {
+  event: EventDetail;
+  date: EventDate;
+  choice: TicketChoice;
+}

@@ -7,8 +7,8 @@ import { EmptyState } from "@/components/States";
 import { TextField } from "@/components/TextField";
 import { homeTexts } from "@/i18n/browsing";
 import { useMe } from "@/lib/reads/useMe";
-import { DeliveredBanner } from "./DeliveredBanner";
 import { EventCard } from "./EventCard";
+import { NeedsYou } from "./NeedsYou";
 import { useEventSearch } from "./useEventSearch";
 
 const MAX_SEARCH_LENGTH = 100;
@@ -22,7 +22,7 @@ export default function HomePage() {
 
   const header = (
     <>
-      {me.data && <DeliveredBanner user={me.data} />}
+      <NeedsYou />
       <ScreenTitle title={t.title} />
       <TextField
         hideLabel

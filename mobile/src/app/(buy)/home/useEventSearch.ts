@@ -1,5 +1,5 @@
-import { matchesSearch, searchWords } from "@repasse/domain";
-import { useEffect, useState } from "react";
+import { matchesSearch, searchWords, type EventSummary } from "@repasse/domain";
+import { useCallback, useEffect, useState } from "react";
 import { queries } from "@/lib/reads/queries";
 import { useFilteredRead } from "@/lib/reads/useFilteredRead";
 
@@ -7,17 +7,15 @@ const TYPING_PAUSE = 250;
 
 /** The cache answers each keystroke; the server is asked once the typing pauses. */
 export function useEventSearch(typed: string) {
-  const wanted = searchWords(typed).join(" ");
-  const [asked, setAsked] = useState(wanted);
+  // Punctuation alone has no words, and is passed on to find nothing.
+  const wanted = searchWords(typed)?.join(" ") ?? typed.trim();
+  const [settled, setSettled] = useState(wanted);
   useEffect(() => {
-    const timer = setTimeout(setAsked, TYPING_PAUSE, wanted);
+    const timer = setTimeout(setSettled, TYPING_PAUSE, wanted);
     return () => clearTimeout(timer);
   }, [wanted]);
 
-  const read = useFilteredRead(
-    asked === wanted ? queries.events(asked) : null,
-    queries.events(),
-    (event) => matchesSearch(event, wanted),
-  );
-  return { read, isSearching: wanted !== "" };
+  const matches = useCallback((event: EventSummary) => matchesSearch(event, wanted), [wanted]);
+  const query = settled === wanted ? queries.events(wanted) : null;
+  return { read: useFilteredRead(query, queries.events(), matches), isSearching: wanted !== "" };
 }
