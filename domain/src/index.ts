@@ -41,3 +41,7 @@ export * from "./schemas/listings";
 export * from "./schemas/notices";
 export * from "./schemas/orders";
 export * from "./schemas/transfers";
+export * from "./story/order-story";
+export * from "./story/situation";
+export * from "./story/story-faults";
+export * from "./story/transfer-stage";

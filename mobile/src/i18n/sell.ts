@@ -1,4 +1,4 @@
-import type { ListingStatus, PixKeyType } from "@repasse/domain";
+import type { DeliveryPromise, ListingGroup, ListingStatus, PixKeyType } from "@repasse/domain";
 import { counted, defineTexts } from "./language";
 
 /** Listings and payout settings. */
@@ -18,7 +18,16 @@ export const sellTexts = defineTexts({
     available: (count: number) => `${count} available`,
     sold: (count: number) => `${count} sold`,
     reserved: (count: number) => `${count} reserved`,
+    refunded: (count: number) => `${count} refunded`,
+    held: "Awaiting payment",
+    noneLeft: "None on sale",
     each: "each",
+    groups: { current: "Current", past: "Past" } satisfies Record<ListingGroup, string>,
+    search: "Search my listings",
+    noPastListings: "No past listings",
+    noMatches: "No listing matches",
+    suspended:
+      "Your account is suspended. Your listings are off sale, your payouts are held, and your buyers can cancel.",
 
     whichShow: "Which show are your tickets for?",
     noShows: "No show found",
@@ -29,16 +38,35 @@ export const sellTexts = defineTexts({
     sector: "Sector",
     type: "Ticket type",
     quantity: "Quantity",
-    committed: (count: number) => `Includes ${count} sold or reserved`,
+    committed: (count: number) => `Includes ${count} sold, reserved or refunded`,
     price: "Price per ticket",
-    priceExample: "150.00",
-    inReais: "In reais (R$).",
+    inReais: "In reais, such as 150.00.",
+    lowest: (price: string) => `Lowest on offer for this sector and type: ${price}`,
+    noOffers: "No ticket is on offer for this sector and type.",
+    details: "Row and seats (optional)",
+    detailsHint: (limit: number) =>
+      `Such as "Row F, seats 11–12, together". Up to ${limit} characters.`,
+    delivery: "When will you send the tickets?",
+    promises: {
+      within_24h: "Within 24 h of payment",
+      before_show: "By the day before the show",
+    } satisfies Record<DeliveryPromise, string>,
+    deliveryHint: "Buyers see this promise, and can cancel for a refund if you're late.",
+    howToTransfer: "How these tickets are transferred",
     priceHint: (price: string, withFee: string) =>
       `${price} each. Buyers pay ${withFee} with the fee.`,
     youReceive: "You receive",
     ifAllSell: (count: number) => (count === 1 ? "for 1 ticket" : `if all ${count} sell`),
     paidWhen: "You're paid by Pix when the buyer confirms, or 72 h after you deliver.",
-    ordersKeepPrice: "A new price doesn't change orders already made.",
+    earlyLimit: (limit: string, left: string) =>
+      `We pay up to ${limit} before your shows, of which you have ${left} left. A payout that would pass that waits until 72 h after its show.`,
+    paidAfterShow: "You're paid by Pix 72 h after the show, once buyers can no longer claim.",
+    ordersKeepPrice: "Changes here don't affect orders already made.",
+    closedListing: "Sales for this date have closed, so the listing can't be changed.",
+    refundedStayOff: (count: number) =>
+      `${counted(count, "refunded ticket doesn't", "refunded tickets don't")} go back on sale automatically. If you still have ${count === 1 ? "it, list it" : "them, list them"} again.`,
+    listAgain: "List again",
+    seeSales: "See this listing's sales",
     choicesMissing: "Choose the date, sector and type above.",
     publish: "Publish listing",
     published: "Your listing is on sale.",
@@ -52,13 +80,14 @@ export const sellTexts = defineTexts({
       message: "Its tickets come off sale. Your past sales stay as they are.",
       yes: "Delete",
     },
+    pauseInstead: "Pause it instead",
+    inUse: "This listing has orders under way, so it can't be deleted yet.",
     deleted: "Listing deleted.",
     gone: "This listing no longer exists",
 
     keyMissing: "Add your Pix key, so that we can pay you.",
-    transferFailed: "A payment to your Pix key failed. Check the key and save it to try again.",
-    addKey: "Add Pix key",
-    checkKey: "Check Pix key",
+    transferRefused:
+      "The bank refused a payment to your Pix key. Check the key and save it to try again.",
     keyIntro: "Your payouts go to this Pix key.",
     keyType: "Key type",
     keyTypes: {
@@ -72,6 +101,15 @@ export const sellTexts = defineTexts({
     password: "Current password",
     passwordHint: "Needed, because this decides where your money goes.",
     saveKey: "Save Pix key",
+    useOwn: { email: "Use my e-mail", phone: "Use my phone" },
+    keyQuestion: {
+      title: "Is this your Pix key?",
+      message: "Read it through. Money sent to someone else's key can't be taken back.",
+      yes: "Yes, save it",
+      no: "Correct it",
+    },
+    keyWaits: (time: string) =>
+      `This key was saved just after a password reset, so it gets no money for about ${time} more.`,
     keySaved: "Pix key saved.",
   },
   "pt-BR": {
@@ -84,7 +122,16 @@ export const sellTexts = defineTexts({
     available: (count) => counted(count, "disponível", "disponíveis"),
     sold: (count) => counted(count, "vendido", "vendidos"),
     reserved: (count) => counted(count, "reservado", "reservados"),
+    refunded: (count) => counted(count, "reembolsado", "reembolsados"),
+    held: "Aguardando pagamento",
+    noneLeft: "Nenhum à venda",
     each: "cada",
+    groups: { current: "Atuais", past: "Anteriores" },
+    search: "Buscar nos meus anúncios",
+    noPastListings: "Nenhum anúncio anterior",
+    noMatches: "Nenhum anúncio encontrado",
+    suspended:
+      "Sua conta está suspensa. Seus anúncios saíram de venda, seus pagamentos estão retidos e seus compradores podem cancelar.",
 
     whichShow: "Para qual show são seus ingressos?",
     noShows: "Nenhum show encontrado",
@@ -96,15 +143,31 @@ export const sellTexts = defineTexts({
     type: "Tipo de ingresso",
     quantity: "Quantidade",
     committed: (count) =>
-      `Inclui ${counted(count, "vendido ou reservado", "vendidos ou reservados")}`,
+      `Inclui ${counted(count, "vendido, reservado ou reembolsado", "vendidos, reservados ou reembolsados")}`,
     price: "Preço por ingresso",
-    priceExample: "150,00",
-    inReais: "Em reais (R$).",
+    inReais: "Em reais, como 150,00.",
+    lowest: (price) => `Menor preço à venda neste setor e tipo: ${price}`,
+    noOffers: "Não há ingressos à venda neste setor e tipo.",
+    details: "Fileira e assentos (opcional)",
+    detailsHint: (limit) => `Como "Fileira F, assentos 11–12, juntos". Até ${limit} caracteres.`,
+    delivery: "Quando você vai enviar os ingressos?",
+    promises: { within_24h: "Até 24 h após o pagamento", before_show: "Até a véspera do show" },
+    deliveryHint: "Quem compra vê esta promessa e pode cancelar com reembolso se você atrasar.",
+    howToTransfer: "Como estes ingressos são transferidos",
     priceHint: (price, withFee) => `${price} cada. Quem compra paga ${withFee} com a taxa.`,
     youReceive: "Você recebe",
     ifAllSell: (count) => (count === 1 ? "por 1 ingresso" : `se vender os ${count}`),
     paidWhen: "Você recebe por Pix quando o comprador confirmar, ou 72 h após a entrega.",
-    ordersKeepPrice: "Um novo preço não muda os pedidos já feitos.",
+    earlyLimit: (limit, left) =>
+      `Adiantamos até ${limit} antes dos seus shows, e você ainda tem ${left}. Um pagamento que passar disso espera até 72 h depois do show.`,
+    paidAfterShow:
+      "Você recebe por Pix 72 h depois do show, quando os compradores não podem mais reclamar.",
+    ordersKeepPrice: "As alterações não mudam os pedidos já feitos.",
+    closedListing: "As vendas desta data foram encerradas, e o anúncio não pode ser alterado.",
+    refundedStayOff: (count) =>
+      `${counted(count, "ingresso reembolsado não volta", "ingressos reembolsados não voltam")} à venda automaticamente. Se ainda ${count === 1 ? "estiver" : "estiverem"} com você, anuncie de novo.`,
+    listAgain: "Anunciar de novo",
+    seeSales: "Ver as vendas deste anúncio",
     choicesMissing: "Escolha acima a data, o setor e o tipo.",
     publish: "Publicar anúncio",
     published: "Seu anúncio está à venda.",
@@ -119,14 +182,14 @@ export const sellTexts = defineTexts({
       message: "Os ingressos saem de venda. Suas vendas anteriores continuam como estão.",
       yes: "Excluir",
     },
+    pauseInstead: "Pausar o anúncio",
+    inUse: "Este anúncio tem pedidos em andamento e ainda não pode ser excluído.",
     deleted: "Anúncio excluído.",
     gone: "Este anúncio não existe mais",
 
     keyMissing: "Cadastre sua chave Pix para podermos pagar você.",
-    transferFailed:
-      "Um pagamento para sua chave Pix falhou. Confira a chave e salve para tentar de novo.",
-    addKey: "Cadastrar chave Pix",
-    checkKey: "Conferir chave Pix",
+    transferRefused:
+      "O banco recusou um pagamento para sua chave Pix. Confira a chave e salve para tentar de novo.",
     keyIntro: "Seus pagamentos vão para esta chave Pix.",
     keyType: "Tipo de chave",
     keyTypes: { cpf: "CPF", email: "E-mail", phone: "Celular", random: "Aleatória" },
@@ -135,6 +198,15 @@ export const sellTexts = defineTexts({
     password: "Senha atual",
     passwordHint: "Necessária, porque isto decide para onde vai seu dinheiro.",
     saveKey: "Salvar chave Pix",
+    useOwn: { email: "Usar meu e-mail", phone: "Usar meu celular" },
+    keyQuestion: {
+      title: "Esta é a sua chave Pix?",
+      message: "Confira com calma. Dinheiro enviado para a chave de outra pessoa não volta.",
+      yes: "Sim, salvar",
+      no: "Corrigir",
+    },
+    keyWaits: (time) =>
+      `Esta chave foi salva logo após redefinir a senha, e só recebe daqui a cerca de ${time}.`,
     keySaved: "Chave Pix salva.",
   },
 });

@@ -27,21 +27,27 @@ export const ticketTexts = defineTexts({
     byOurTeam: "by our team",
     timesOf: (city: string) => `All times are local to ${city}.`,
 
-    confirm: "Confirm received",
-    confirmQuestion: {
-      title: "Did you get the ticket?",
-      message:
-        "Confirming releases the money to the seller and can't be undone. Check the ticket first.",
-      yes: "Yes, release the money",
-      no: "Not yet",
+    payout: "Payout",
+    due: (time: string) => `due ${time}`,
+    changed: "This order has changed.",
+    unknownStatus: "Updated",
+
+    showCancelled: "This show was cancelled",
+    movedFrom: "Date moved from",
+    venueWas: "Venue changed from",
+    until: (time: string) => `until ${time}`,
+
+    notes: {
+      buyer: { delivery: "The seller's note", report: "Your report", reply: "The seller's reply" },
+      seller: { delivery: "Your note", report: "The buyer's report", reply: "Your reply" },
     },
-    report: "Report problem",
-    reportQuestion: {
-      title: "Report a problem",
-      message: "We keep holding your money while our team looks into it.",
-      yes: "Send report",
+    buyerNote: "Name or CPF for the transfer",
+    noteRemoved: {
+      buyer: "The seller's note was removed when they deleted their account.",
+      seller: "Your note was removed when the buyer deleted their account.",
     },
-    reportReason: "What went wrong?",
+    ruling: "From our team",
+    support: "Contact support",
 
     onOffer: "Bringing a friend? On offer now",
     nothingOnOffer: "No other tickets are on offer for this date right now.",
@@ -74,21 +80,31 @@ export const ticketTexts = defineTexts({
     byOurTeam: "da nossa equipe",
     timesOf: (city) => `Todos os horários são locais: ${city}.`,
 
-    confirm: "Confirmar recebimento",
-    confirmQuestion: {
-      title: "Você recebeu o ingresso?",
-      message:
-        "Confirmar libera o dinheiro para o vendedor e não pode ser desfeito. Confira o ingresso antes.",
-      yes: "Sim, liberar o dinheiro",
-      no: "Ainda não",
+    payout: "Pagamento",
+    due: (time) => `previsto: ${time}`,
+    changed: "Este pedido mudou.",
+    unknownStatus: "Atualizado",
+
+    showCancelled: "Este show foi cancelado",
+    movedFrom: "A data mudou: era",
+    venueWas: "O local mudou: era",
+    until: (time) => `até ${time}`,
+
+    notes: {
+      buyer: {
+        delivery: "Recado do vendedor",
+        report: "Seu relato",
+        reply: "Resposta do vendedor",
+      },
+      seller: { delivery: "Seu recado", report: "Relato do comprador", reply: "Sua resposta" },
     },
-    report: "Relatar problema",
-    reportQuestion: {
-      title: "Relatar um problema",
-      message: "Seu dinheiro continua retido enquanto nossa equipe analisa o caso.",
-      yes: "Enviar relato",
+    buyerNote: "Nome ou CPF para a transferência",
+    noteRemoved: {
+      buyer: "O recado do vendedor foi removido quando ele excluiu a conta.",
+      seller: "Seu recado foi removido quando o comprador excluiu a conta.",
     },
-    reportReason: "O que deu errado?",
+    ruling: "Da nossa equipe",
+    support: "Falar com o suporte",
 
     onOffer: "Vai levar alguém? À venda agora",
     nothingOnOffer: "Não há outros ingressos à venda para esta data agora.",

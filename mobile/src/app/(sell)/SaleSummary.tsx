@@ -1,28 +1,32 @@
 import { ShowRow } from "@/components/ShowRow";
-import { StatusChip } from "@/components/StatusChip";
-import { Strong, Text } from "@/components/Text";
-import { money } from "@/i18n/format";
+import { StatusChip, Tag } from "@/components/StatusChip";
 import { salesTexts } from "@/i18n/sales";
-import { isOneOf, priceOrder, UNDONE_STATUSES, type Order } from "@repasse/domain";
+import { priceOrder, type Order, type OrderStory } from "@repasse/domain";
 
 export function SaleHeading({ sale }: { sale: Order }) {
   return (
-    <ShowRow
-      of={sale}
-      detail={`${sale.qty} × ${sale.show.sectorName} · ${sale.ticketType}`}
-      tag={<StatusChip status={sale.status} />}
-    />
+    <ShowRow of={sale} detail={`${sale.qty} × ${sale.show.sectorName} · ${sale.ticketType}`} />
   );
 }
 
-/** What the seller gets, which leaves out the buyer's fee. */
-export function SaleAmount({ sale }: { sale: Order }) {
-  const t = salesTexts();
-  const amount = money(priceOrder(sale.qty, sale.unitPriceCents).subtotalCents);
-  if (isOneOf(UNDONE_STATUSES, sale.status)) return <Text color="muted">{t.noPayout(amount)}</Text>;
-  return (
-    <Text color="muted">
-      {t.yourPayout} <Strong color="purple">{amount}</Strong>
-    </Text>
+/** To a seller, "Paid" alone would read as their own payout. */
+export function SaleStatus({ sale: { status } }: { sale: Order }) {
+  return status === "paid" ? (
+    <Tag label={salesTexts().buyerPaid} tone="info" icon="credit-card" />
+  ) : (
+    <StatusChip status={status} />
   );
+}
+
+/** The sale's amount, less the buyer's fee. It is called a payout only while one is to come. */
+export function saleAmount(sale: Order, { happened }: OrderStory) {
+  const t = salesTexts();
+  const cents = priceOrder(sale.qty, sale.unitPriceCents).subtotalCents;
+  const unpaid = (label: string) => ({ label, cents, isPayout: false });
+  if (sale.status === "reserved") return unpaid(t.notPaidYet);
+  if (sale.status === "cancelled") return unpaid(t.notPaid);
+  if (sale.status === "refunded" || happened === "show_cancelled") {
+    return unpaid(sale.payoutStatus === "paid" ? t.paidToYou : t.noPayout);
+  }
+  return { label: t.yourPayout, cents, isPayout: true };
 }

@@ -4,42 +4,32 @@ import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { colors, spacing } from "@/constants/theme";
 import { walletTexts } from "@/i18n/wallet";
-import { useHasPassed } from "@/stores/clock";
 import { useOffline } from "@/stores/connection";
 import { useNavigation } from "@react-navigation/native";
 import type { Order } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
 
-/** The time left to pay for a reserved order, and the way back to its payment page. */
+/** The time left to pay for a hold that can still be paid, and the way back to its payment page. */
 export function HoldActions({ order }: { order: Order }) {
   const t = walletTexts();
   const navigation = useNavigation();
   const offline = useOffline();
-  const hasLapsed = useHasPassed(order.reservedUntil);
 
   return (
     <View style={styles.row}>
       <View style={styles.clock}>
         <Icon name="clock" color={colors.amber} />
         <Text color="amber" style={styles.words}>
-          {hasLapsed ? (
-            t.timeIsUp
-          ) : (
-            <>
-              <Countdown until={order.reservedUntil} /> {t.leftToPay}
-            </>
-          )}
+          <Countdown until={order.reservedUntil} /> {t.leftToPay}
         </Text>
       </View>
-      {!hasLapsed && (
-        <Button
-          small
-          label={t.resume}
-          disabled={offline}
-          onPress={() => navigation.navigate("Payment", { orderId: order.id })}
-          style={styles.resume}
-        />
-      )}
+      <Button
+        small
+        label={t.resume}
+        disabled={offline}
+        onPress={() => navigation.navigate("Payment", { orderId: order.id })}
+        style={styles.resume}
+      />
     </View>
   );
 }

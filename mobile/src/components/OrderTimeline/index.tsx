@@ -1,12 +1,12 @@
 import { Spread } from "@/components/Spread";
 import { Icon } from "@/components/Icon";
-import { STATUS_LOOKS } from "@/components/StatusChip";
+import { statusLook, statusName } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
 import { colors, spacing, tones } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
 import { formatDayTime, formatTime, isPhonesTime } from "@/i18n/format";
 import { ticketTexts } from "@/i18n/ticket";
-import type { Order, OrderStatus, Role } from "@repasse/domain";
+import type { Order, OrderStatus, OrderStory, StagedTransfer } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
 
 interface Step {
@@ -16,44 +16,64 @@ interface Step {
   status?: OrderStatus;
 }
 
-function stepsToCome({ status, reservedUntil, show }: Order, role: Role): Step[] {
+function payoutStep({ stage, paidAt, dueAt }: StagedTransfer, timeZone: string): Step {
+  const label = ticketTexts().payout;
+  if (paidAt) return { label, when: formatDayTime(paidAt, timeZone), status: "completed" };
+  const isDue = dueAt && (stage === "show" || stage === "new_key");
+  return { label, when: isDue ? ticketTexts().due(formatDayTime(dueAt, timeZone)) : "" };
+}
+
+function stepsAfter({ status, show }: Order, { role, next, transfers }: OrderStory): Step[] {
   const t = ticketTexts();
   const names = commonTexts().status;
-  const paid = { label: names.paid, when: t.by(formatTime(reservedUntil, show.timeZone)) };
   const delivered = { label: names.delivered, when: t.awaited[role].delivered };
   const completed = { label: names.completed, when: t.awaited[role].completed };
-  const after: Partial<Record<OrderStatus, Step[]>> = {
-    reserved: [paid, delivered, completed],
-    paid: [delivered, completed],
-    delivered: [completed],
-    disputed: [{ label: t.decision, when: t.byOurTeam }],
-  };
-  return after[status] ?? [];
+  switch (next?.step) {
+    case "pay":
+      return [
+        { label: names.paid, when: t.by(formatTime(next.at, show.timeZone)) },
+        delivered,
+        completed,
+      ];
+    case "deliver":
+    case "refund_if_undelivered":
+      return [delivered, completed];
+    case "confirm":
+      return [completed];
+    case "review":
+    case "refund_decision":
+      return [{ label: t.decision, when: t.byOurTeam }];
+    case "refund":
+      return [{ label: names.refunded, when: "" }];
+    default:
+      return role === "seller" && status === "completed"
+        ? transfers.map((payout) => payoutStep(payout, show.timeZone))
+        : [];
+  }
 }
 
 /** What has happened to an order, and what is still to come for this party. */
-export function OrderTimeline({ order, party }: { order: Order; party: Role }) {
+export function OrderTimeline({ order, story }: { order: Order; story: OrderStory }) {
   const taken = order.timeline.map(({ status, at }): Step => {
-    const when = formatDayTime(at, order.show.timeZone);
-    return { label: commonTexts().status[status], when, status };
+    return { label: statusName(status), when: formatDayTime(at, order.show.timeZone), status };
   });
-  const steps = [...taken, ...stepsToCome(order, party)];
-  const current = taken.length - 1;
+  const steps = [...taken, ...stepsAfter(order, story)];
+  const current = steps.filter(({ status }) => status).length - 1;
 
   return (
     <View style={styles.timeline}>
       <View role="list" testID="timeline">
         {steps.map(({ label, when, status }, index) => {
           const isLast = index === steps.length - 1;
-          const look = status && index === current ? STATUS_LOOKS[status] : null;
+          const look = status && index === current ? statusLook(status) : null;
           const accent = look && { color: tones[look.tone].text };
           const variant = look ? "label" : "body";
           return (
-            <View key={label} role="listitem" accessible style={styles.step}>
+            <View key={index} role="listitem" accessible style={styles.step}>
               <View style={styles.rail}>
                 {!status ? (
                   <View style={[styles.dot, styles.toCome]} />
-                ) : accent && !isLast ? (
+                ) : accent && !isLast && status !== "completed" ? (
                   <View style={[styles.dot, styles.current, { borderColor: accent.color }]} />
                 ) : (
                   <View style={[styles.dot, { backgroundColor: accent?.color ?? colors.green }]}>

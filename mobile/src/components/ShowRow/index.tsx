@@ -12,7 +12,7 @@ interface Props {
   of: { eventId: string; show: Show };
   detail: string;
   /** Its status chip. */
-  tag: ReactNode;
+  tag?: ReactNode;
   /** False under a larger picture. */
   thumbnail?: boolean;
 }
@@ -29,7 +29,9 @@ export function ShowRow({ of: { eventId, show }, detail, tag, thumbnail = true }
         <Spread style={styles.foot}>
           <View style={styles.lines}>
             <Text variant="caption" color="muted">
-              {formatDayTime(show.startsAt, show.timeZone)}
+              {[show.dateLabel, formatDayTime(show.startsAt, show.timeZone)]
+                .filter(Boolean)
+                .join(" · ")}
             </Text>
             <Text variant="caption" color="muted">
               {detail}

@@ -2,10 +2,14 @@ import type { OrderStatus } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
 import { radii, spacing, tones, type Tone } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
+import { ticketTexts } from "@/i18n/ticket";
+import { lookUp } from "@/lib/orders/look-up";
 import { Icon, type IconName } from "../Icon";
 import { Text } from "../Text";
 
-export const STATUS_LOOKS: Record<OrderStatus, { tone: Tone; icon: IconName }> = {
+type Look = { tone: Tone; icon: IconName };
+
+const LOOKS: Record<OrderStatus, Look> = {
   reserved: { tone: "warning", icon: "clock" },
   paid: { tone: "info", icon: "credit-card" },
   delivered: { tone: "purple", icon: "mail" },
@@ -14,6 +18,12 @@ export const STATUS_LOOKS: Record<OrderStatus, { tone: Tone; icon: IconName }> =
   cancelled: { tone: "neutral", icon: "x" },
   refunded: { tone: "teal", icon: "rotate-ccw" },
 };
+
+export const statusLook = (status: OrderStatus) =>
+  lookUp(LOOKS, status, { tone: "neutral", icon: "info" });
+
+export const statusName = (status: OrderStatus) =>
+  lookUp(commonTexts().status, status, ticketTexts().unknownStatus);
 
 export function Tag({ label, tone, icon }: { label: string; tone: Tone; icon?: IconName }) {
   const { text: color, ground } = tones[tone];
@@ -28,7 +38,7 @@ export function Tag({ label, tone, icon }: { label: string; tone: Tone; icon?: I
 }
 
 export function StatusChip({ status }: { status: OrderStatus }) {
-  return <Tag label={commonTexts().status[status]} {...STATUS_LOOKS[status]} />;
+  return <Tag label={statusName(status)} {...statusLook(status)} />;
 }
 
 const styles = StyleSheet.create({

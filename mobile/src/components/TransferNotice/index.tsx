@@ -1,19 +1,41 @@
 import { Notice } from "@/components/Notice";
-import { sellTexts } from "@/i18n/sell";
-import { needsPixKey, TRANSFER_LOOKS, type TransferStage } from "@/lib/orders/transfer-stage";
+import { Strong } from "@/components/Text";
+import { typography } from "@/constants/theme";
+import { formatDayTime, money } from "@/i18n/format";
+import { transferTexts } from "@/i18n/ticket-money";
+import { TRANSFER_LOOKS } from "@/lib/orders/transfer-look";
 import { useNavigation } from "@react-navigation/native";
-import type { ComponentProps } from "react";
+import { wantsPixKey, type StagedTransfer } from "@repasse/domain";
+import { Text as Span } from "react-native";
+import { transferSentences } from "./sentences";
 
-/** Where a payout or refund stands, with the way to the Pix key if that is what holds it up. */
-export function TransferNotice(props: { stage: TransferStage } & ComponentProps<typeof Notice>) {
-  const { stage, ...notice } = props;
-  const t = sellTexts();
+/** One payout or refund, with the way to the Pix key if that is what holds it up. */
+export function TransferNotice(props: { transfer: StagedTransfer; timeZone: string }) {
+  const { transfer, timeZone } = props;
+  const { stage, kind, dueAt, endToEndId } = transfer;
+  const t = transferTexts();
   const navigation = useNavigation();
   const fix = {
-    label: stage === "key" ? t.addKey : t.checkKey,
+    label: stage === "needs_key" ? t.addKey : t.checkKey,
     onPress: () => navigation.navigate("PayoutSettings"),
   };
+
   return (
-    <Notice {...TRANSFER_LOOKS[stage]} action={needsPixKey(stage) ? fix : undefined} {...notice} />
+    <Notice
+      {...TRANSFER_LOOKS[stage]}
+      {...(transfer.debtCents > 0 && TRANSFER_LOOKS.failed)}
+      title={kind === "payout" ? t.payout[stage] : t.refundOf(money(transfer.amountCents))}
+      action={wantsPixKey(stage) ? fix : undefined}
+    >
+      {dueAt && (stage === "show" || stage === "new_key") && (
+        <Strong
+          style={typography.subheading}
+        >{`${t.due(formatDayTime(dueAt, timeZone))}\n`}</Strong>
+      )}
+      {transferSentences(transfer, timeZone)}
+      {stage === "paid" && endToEndId && (
+        <Span selectable style={typography.caption}>{`\n${t.reference(endToEndId)}`}</Span>
+      )}
+    </Notice>
   );
 }

@@ -1,12 +1,21 @@
 import { errorText } from "@/i18n/errors";
 import { useUserId } from "@/stores/session";
 import { showToast } from "@/stores/toast";
-import { isOneOf, OPEN_STATUSES, Refusal, SECOND, type Order, type Role } from "@repasse/domain";
+import {
+  isOneOf,
+  OPEN_STATUSES,
+  orderSchema,
+  Refusal,
+  SECOND,
+  type Order,
+  type Role,
+} from "@repasse/domain";
 import { isRefusal } from "@/lib/api/failures";
 import type { WriteOptions } from "@/lib/forms/useWrite";
 import { queries } from "@/lib/reads/queries";
 import { put } from "@/lib/cache/store";
-import { useCached, useRead, type Read } from "@/lib/reads/useRead";
+import { pageSchemaOf } from "@/lib/reads/pages";
+import { useCached, useCachedUnder, useRead, type Read } from "@/lib/reads/useRead";
 
 /** How often to ask again about these orders, while any of them can still change. */
 export function pollingFor(orders: Order[]): number | undefined {
@@ -23,14 +32,10 @@ export function pollingFor(orders: Order[]): number | undefined {
 export function useOrder(orderId: string, role: Role): Read<Order> {
   const userId = useUserId();
   const own = useCached(queries.order(orderId));
-  const lists = [
-    useCached(queries.orders({ group: "upcoming" })),
-    useCached(queries.orders({ group: "past" })),
-    useCached(queries.orders({ role: "seller" })),
-  ];
+  const lists = useCachedUnder("orders/", pageSchemaOf(orderSchema));
   const listed = lists.flatMap((list) => {
-    const data = list?.data.items.find(({ id }) => id === orderId);
-    return list && data ? { data, savedAt: list.savedAt } : [];
+    const data = list.data.items.find(({ id }) => id === orderId);
+    return data ? { data, savedAt: list.savedAt } : [];
   });
   // A timeline only grows, so its length orders the copies even if the clock was corrected.
   const [newest] = [...(own ? [own] : []), ...listed].sort(

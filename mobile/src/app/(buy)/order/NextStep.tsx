@@ -1,103 +1,82 @@
 import { Button } from "@/components/Button";
 import { Deadline } from "@/components/Deadline";
 import { HoldActions } from "@/components/HoldActions";
+import { MailWarning } from "@/components/MailWarning";
 import { Notice } from "@/components/Notice";
-import { STATUS_LOOKS } from "@/components/StatusChip";
-import { Strong } from "@/components/Text";
+import { OfflineNotice } from "@/components/OfflineNotice";
+import { OrderNotes } from "@/components/OrderNotes";
 import { TransferNotice } from "@/components/TransferNotice";
 import { spacing } from "@/constants/theme";
-import { money } from "@/i18n/format";
 import { purchaseTexts } from "@/i18n/purchase";
-import { transferStage } from "@/lib/orders/transfer-stage";
-import { useSalesAreOpen } from "@/lib/reads/useSalesAreOpen";
-import { useHasPassed } from "@/stores/clock";
+import { purchaseActionTexts } from "@/i18n/purchase-actions";
 import { useNavigation } from "@react-navigation/native";
-import { isOneOf, undeliveredDeadline, UNDONE_STATUSES, type Order } from "@repasse/domain";
+import type { Order, OrderStory, StoryAction } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
+import { Cancel } from "./Cancel";
 import { ConfirmOrReport } from "./ConfirmOrReport";
-import { GiveUp } from "./GiveUp";
+import { Correction } from "./Correction";
+import { OrderAgain } from "./OrderAgain";
+import { Protection } from "./Protection";
+import { Standing } from "./Standing";
 
-/** Why the order stands as it does. For a ticket on its way, that ends in where it goes. */
-function Reason({ order: { status, timeline, deliveryEmail, refundStatus } }: { order: Order }) {
-  const t = purchaseTexts();
-  const isEmailed = isOneOf(["paid", "delivered", "completed"], status);
-  return (
-    <Notice icon={isEmailed ? "mail" : STATUS_LOOKS[status].icon}>
-      {t.causes[timeline.at(-1)?.cause ?? "reservation"]}
-      {isEmailed && <Strong>{`\n${deliveryEmail}`}</Strong>}
-      {status === "cancelled" && refundStatus === "none" && ` ${t.notCharged}`}
-    </Notice>
-  );
-}
+const WRITES: readonly StoryAction[] = [
+  "give_up",
+  "correct_email",
+  "edit_note",
+  "confirm",
+  "claim",
+];
 
-/** What happens next and by when, and what the buyer can do about it. */
-export function NextStep({ order }: { order: Order }) {
+/** What has happened, what comes next and by when, and what the buyer can do about it. */
+export function NextStep({ order, story }: { order: Order; story: OrderStory }) {
   const t = purchaseTexts();
   const navigation = useNavigation();
-  const { status, show, eventId, dateId } = order;
-  const refund = transferStage(order.refundStatus, order.refundWaitsFor);
-  const isOnSale = useSalesAreOpen(show);
-  const hasStarted = useHasPassed(show.startsAt);
-  const support = { label: t.getHelp, onPress: () => navigation.navigate("Help") };
+  const { id, eventId, dateId } = order;
+  const { timeZone } = order.show;
+  const { next, cancelCause } = story;
+  const can = (action: StoryAction) => story.actions.includes(action);
 
   return (
     <View style={styles.stack}>
-      <Reason order={order} />
-      {order.deliveryNote && (
-        <Notice tone="purple" icon="message-circle" title={t.sellersNote}>
-          {order.deliveryNote}
+      <Standing order={order} story={story} />
+      <OrderNotes order={order} party="buyer" />
+      {story.transfers.map((transfer, index) => (
+        <TransferNotice key={index} transfer={transfer} timeZone={timeZone} />
+      ))}
+      {(cancelCause === "date_moved" || cancelCause === "seller_suspended") && (
+        <Notice tone="info" icon="rotate-ccw">
+          {t.mayCancel[cancelCause]}
         </Notice>
       )}
-      {order.reportReason && (
-        <Notice tone="neutral" icon="flag" title={t.yourReport}>
-          {order.reportReason}
-        </Notice>
-      )}
-      {refund && (
-        <TransferNotice stage={refund} title={t.refundOf(money(order.refundCents))}>
-          {status !== "refunded" && `${t.strayPayment} `}
-          {t.refund[refund]}
-        </TransferNotice>
+      {next?.step === "deliver" && (
+        <Deadline words={can("cancel") ? t.due : t.deliver} at={next.at} timeZone={timeZone} />
       )}
 
-      {status === "reserved" && (
-        <>
-          <HoldActions order={order} />
-          <GiveUp orderId={order.id} />
-        </>
+      {WRITES.some(can) && <OfflineNotice />}
+      {can("pay") && <HoldActions order={order} />}
+      {can("give_up") && <Cancel orderId={id} cause={cancelCause} />}
+      {can("cancel") && <Cancel orderId={id} cause={cancelCause} />}
+      {can("confirm") && <ConfirmOrReport orderId={id} />}
+      {(can("correct_email") || can("edit_note")) && (
+        <Correction order={order} withEmail={can("correct_email")} />
       )}
-      {status === "paid" && (
-        <>
-          {hasStarted ? (
-            <Notice tone="warning" icon="clock" action={support}>
-              {t.overdue}
-            </Notice>
-          ) : (
-            <Notice tone="info" icon="bell-off">
-              {t.checkBack}
-            </Notice>
-          )}
-          <Deadline
-            words={t.refundIfUndelivered}
-            at={undeliveredDeadline(show.startsAt)}
-            timeZone={show.timeZone}
-          />
-        </>
-      )}
-      {status === "delivered" && <ConfirmOrReport order={order} />}
-      {status === "completed" && show.eventStatus === "cancelled" && (
-        <Notice tone="danger" icon="alert-triangle">
-          {t.showCancelled}
-        </Notice>
-      )}
-      {status === "disputed" && <Button variant="secondary" {...support} />}
-      {isOneOf(UNDONE_STATUSES, status) && isOnSale && (
+      {can("order_again") && <OrderAgain order={order} />}
+      {can("find_others") && (
         <Button
           variant="secondary"
-          label={t.findOthers}
+          label={purchaseActionTexts().findOthers}
           onPress={() => navigation.navigate("Event", { eventId, dateId })}
         />
       )}
+
+      {next?.step === "refund_if_undelivered" && (
+        <Deadline words={t.refundIfUndelivered} at={next.at} timeZone={timeZone} />
+      )}
+      {next?.step === "confirm" && <Deadline words={t.confirm} at={next.at} timeZone={timeZone} />}
+      {(next?.step === "claim" || next?.step === "claim_later") && (
+        <Protection order={order} canClaim={can("claim")} />
+      )}
+      {(order.status === "paid" || order.status === "delivered") && <MailWarning />}
     </View>
   );
 }

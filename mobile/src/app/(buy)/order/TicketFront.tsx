@@ -1,13 +1,16 @@
 import { CoverArt } from "@/components/CoverArt";
 import { Fact, FactRow } from "@/components/Fact";
 import { Icon, type IconName } from "@/components/Icon";
+import { OrderSupport } from "@/components/OrderSupport";
 import { OrderTimeline } from "@/components/OrderTimeline";
+import { ShowChange } from "@/components/ShowChange";
 import { StatusChip } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
 import { colors, spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
-import { formatFullDayTime, money } from "@/i18n/format";
+import { formatDayTime, formatFullDayTime, money } from "@/i18n/format";
 import { ticketTexts } from "@/i18n/ticket";
+import { useStory } from "@/lib/orders/useStory";
 import type { Order } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
 import { NextStep } from "./NextStep";
@@ -27,6 +30,12 @@ function IconLine({ icon, children }: { icon: IconName; children: string }) {
 export function TicketFront({ order }: { order: Order }) {
   const t = ticketTexts();
   const { show } = order;
+  const story = useStory(order, "buyer");
+  const when = [
+    show.dateLabel && `${show.dateLabel} ·`,
+    formatFullDayTime(show.startsAt, show.timeZone),
+    show.endsAt && t.until(formatDayTime(show.endsAt, show.timeZone)),
+  ];
   const isHold = order.status === "reserved";
   const head = (
     <>
@@ -38,14 +47,18 @@ export function TicketFront({ order }: { order: Order }) {
           <Text variant="heading" heading={2} style={styles.title}>
             {show.eventName}
           </Text>
-          <IconLine icon="calendar">{formatFullDayTime(show.startsAt, show.timeZone)}</IconLine>
+          <IconLine icon="calendar">{when.filter(Boolean).join(" ")}</IconLine>
           <IconLine icon="map-pin">{`${show.venueName}, ${show.city}`}</IconLine>
         </View>
-        <FactRow>
-          <Fact label={t.sector}>{show.sectorName}</Fact>
-          <Fact label={t.type}>{order.ticketType}</Fact>
-          <Fact label={t.quantity}>{commonTexts().tickets(order.qty)}</Fact>
-        </FactRow>
+        <ShowChange of={order} />
+        <View style={styles.names}>
+          <FactRow>
+            <Fact label={t.sector}>{show.sectorName}</Fact>
+            <Fact label={t.type}>{order.ticketType}</Fact>
+            <Fact label={t.quantity}>{commonTexts().tickets(order.qty)}</Fact>
+          </FactRow>
+          {order.details ? <Text color="muted">{order.details}</Text> : null}
+        </View>
       </View>
     </>
   );
@@ -53,27 +66,22 @@ export function TicketFront({ order }: { order: Order }) {
   return (
     <TicketShape head={head}>
       {/* With the time to pay running, the way to pay comes first. */}
-      {isHold && <NextStep order={order} />}
-      <OrderTimeline order={order} party="buyer" />
-      {!isHold && <NextStep order={order} />}
-      <View style={styles.smallPrint}>
-        <Text variant="caption" color="muted" center>
-          {t.total(money(order.totalCents), money(order.feeCents))}
-        </Text>
-        <Text variant="caption" color="muted" center selectable>
-          {t.reference(order.id)}
-        </Text>
-      </View>
+      {isHold && <NextStep order={order} story={story} />}
+      <OrderTimeline order={order} story={story} />
+      {!isHold && <NextStep order={order} story={story} />}
+      <OrderSupport
+        orderId={order.id}
+        smallPrint={t.total(money(order.totalCents), money(order.feeCents))}
+      />
     </TicketShape>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { height: 152, padding: spacing.md, alignItems: "flex-end" },
+  cover: { height: 128, padding: spacing.md, alignItems: "flex-end" },
   details: { padding: spacing.lg, paddingBottom: spacing.md, gap: spacing.md },
   names: { gap: spacing.xs },
   title: { marginBottom: spacing.xs },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   lineText: { flex: 1 },
-  smallPrint: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.divider },
 });

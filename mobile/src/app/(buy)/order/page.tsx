@@ -5,7 +5,8 @@ import { OrderNotFound } from "@/components/OrderNotFound";
 import { Screen } from "@/components/Screen";
 import { commonTexts } from "@/i18n/common";
 import { ticketTexts } from "@/i18n/ticket";
-import { isOneOf, PURCHASED_STATUSES, type Order } from "@repasse/domain";
+import { now } from "@/stores/clock";
+import { orderStory, type Order } from "@repasse/domain";
 import { useState } from "react";
 import { Flip } from "./Flip";
 import { ShareButton } from "./share/ShareButton";
@@ -13,8 +14,7 @@ import { TicketBack } from "./TicketBack";
 import { TicketFront } from "./TicketFront";
 import { useTicket } from "./useTicket";
 
-const isGoing = ({ status, show }: Order) =>
-  isOneOf(PURCHASED_STATUSES, status) && show.eventStatus !== "cancelled";
+const isGoing = (order: Order) => orderStory(order, "buyer", now()).actions.includes("share");
 
 export default function OrderPage({ route }: ScreenProps<"Order">) {
   const t = ticketTexts();

@@ -18,14 +18,15 @@ export function walletRows(orders: Order[], now: Date): WalletRow[] {
   }
   const inGroup = (group: OrderGroup) =>
     [...latest.values()].filter(({ status, show }) => {
-      return orderGroup(status, show.startsAt, now) === group;
+      return orderGroup(status, show, now) === group;
     });
 
   const upcoming = inGroup("upcoming");
   const bought = upcoming.filter((order) => !isHold(order));
+  const nextShow = bought.find(({ show }) => show.eventStatus !== "cancelled");
   const section = (id: OrderGroup, members: Order[]): WalletRow[] => {
     const rows = members.map((order): WalletRow => {
-      return { id: order.id, kind: order === bought[0] ? "featured" : "plain", order };
+      return { id: order.id, kind: order === nextShow ? "featured" : "plain", order };
     });
     return rows.length > 0 ? [{ id, kind: "heading" }, ...rows] : [];
   };

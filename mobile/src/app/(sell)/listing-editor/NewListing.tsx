@@ -13,23 +13,38 @@ import { sellTexts } from "@/i18n/sell";
 import { queries } from "@/lib/reads/queries";
 import { useRead } from "@/lib/reads/useRead";
 import { now } from "@/stores/clock";
-import { salesAreOpen, type EventDetail } from "@repasse/domain";
+import { salesAreOpen, salesWindow, typedPriceField, type EventDetail } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
 import { Choices } from "../Choices";
+import { SuspensionNotice } from "../SuspensionNotice";
 import { PriceFields } from "./PriceFields";
-import { useNewListing } from "./useNewListing";
+import { PromiseFields } from "./PromiseFields";
+import { useNewListing, type Draft } from "./useNewListing";
+import { WhenPaid } from "./WhenPaid";
 
-function NewListingForm({ event, onChangeShow }: { event: EventDetail; onChangeShow(): void }) {
+interface Props {
+  draft: Draft;
+  /** Takes what is worth keeping for another show. */
+  onChangeShow(kept: Draft): void;
+}
+
+function NewListingForm({ event, draft, onChangeShow }: Props & { event: EventDetail }) {
   const t = sellTexts();
   const { venue } = event;
   const options = {
     dateId: event.dates
-      .filter(({ startsAt }) => salesAreOpen({ eventStatus: event.status, startsAt }, now()))
-      .map(({ id, startsAt }) => ({ id, name: formatDayTime(startsAt, venue.timeZone) })),
+      .filter((date) => salesAreOpen(salesWindow(event, date), now()))
+      .map(({ id, label, startsAt }) => {
+        const when = formatDayTime(startsAt, venue.timeZone);
+        return { id, name: label ? `${label} · ${when}` : when };
+      }),
     sectorId: venue.sectors,
     ticketType: event.ticketTypes.map((type) => ({ id: type, name: type })),
   };
-  const form = useNewListing(event.id, options);
+  const form = useNewListing(event.id, options, draft);
+  const { quantityTotal: quantity, ticketType } = form.values;
+  const priceCents = typedPriceField.safeParse(form.values.unitPriceCents).data;
+  const typeNote = Object.entries(event.typeNotes).find(([type]) => type === ticketType)?.[1];
   const lacksChoice = Object.keys(options).some((name) => name in form.errors);
   const choice = (name: keyof typeof options) => ({
     options: options[name],
@@ -45,26 +60,40 @@ function NewListingForm({ event, onChangeShow }: { event: EventDetail; onChangeS
           {event.name}
         </Text>
         <Text color="muted">{`${venue.name}, ${venue.city}`}</Text>
-        <LinkRow label={t.changeShow} onPress={onChangeShow} />
+        <LinkRow label={t.changeShow} onPress={() => onChangeShow({ quantity, priceCents })} />
       </View>
       {options.dateId.length === 0 ? (
         <Notice tone="warning">{t.noDates}</Notice>
       ) : (
         <>
+          {event.note ? (
+            <Notice icon="send" title={t.howToTransfer}>
+              {event.note}
+            </Notice>
+          ) : null}
           <Choices label={t.date} {...choice("dateId")} />
           <Choices label={t.sector} {...choice("sectorId")} />
           <Choices label={t.type} {...choice("ticketType")} />
+          {typeNote ? (
+            <Notice tone="warning" icon="alert-triangle">
+              {typeNote}
+            </Notice>
+          ) : null}
           <PriceFields
             quantity={{
-              value: form.values.quantityTotal,
+              value: quantity,
               error: form.errors.quantityTotal,
-              onChange: (quantity) => form.set("quantityTotal", quantity),
+              onChange: (total) => form.set("quantityTotal", total),
             }}
             price={form.field("unitPriceCents")}
+            place={form.values}
           />
-          <Text variant="caption" color="muted">
-            {t.paidWhen}
-          </Text>
+          <PromiseFields
+            details={form.field("details")}
+            delivery={form.values.delivery}
+            onDelivery={(delivery) => form.set("delivery", delivery)}
+          />
+          <WhenPaid proceedsCents={quantity * (priceCents ?? 0)} />
           {/* The choices may have scrolled out of sight. */}
           <FieldError error={lacksChoice ? t.choicesMissing : null} />
           <WriteButton write={form} label={t.publish} />
@@ -74,14 +103,15 @@ function NewListingForm({ event, onChangeShow }: { event: EventDetail; onChangeS
   );
 }
 
-export function NewListing({ eventId, onChangeShow }: { eventId: string; onChangeShow(): void }) {
+export function NewListing({ eventId, ...props }: Props & { eventId: string }) {
   const t = sellTexts();
   const read = useRead(queries.event(eventId));
-  const action = { label: t.changeShow, onPress: onChangeShow };
+  const action = { label: t.changeShow, onPress: () => props.onChangeShow({}) };
   return (
     <Screen title={t.newListing} read={read}>
+      <SuspensionNotice />
       <Loaded read={read} notFound={<EmptyState icon="search" title={t.noShows} action={action} />}>
-        {(event) => <NewListingForm event={event} onChangeShow={onChangeShow} />}
+        {(event) => <NewListingForm event={event} {...props} />}
       </Loaded>
     </Screen>
   );

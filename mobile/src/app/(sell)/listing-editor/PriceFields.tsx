@@ -8,16 +8,19 @@ import { money } from "@/i18n/format";
 import { sellTexts } from "@/i18n/sell";
 import { MAX_QUANTITY, priceOrder, typedPriceField } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
+import { LowestPrice, type Place } from "./LowestPrice";
 
 interface Props {
   quantity: { value: number; error?: string; onChange: (value: number) => void };
   /** How many of that quantity are sold or reserved already. */
   committed?: number;
   price: Omit<TextFieldProps, "label">;
+  /** The tickets that this price competes with. */
+  place: Place;
 }
 
 /** Quantity and price, with the price read back and what it would bring in. */
-export function PriceFields({ quantity, committed = 0, price }: Props) {
+export function PriceFields({ quantity, committed = 0, price, place }: Props) {
   const t = sellTexts();
   const cents = typedPriceField.safeParse(price.value).data;
   const toSell = quantity.value - committed;
@@ -41,10 +44,10 @@ export function PriceFields({ quantity, committed = 0, price }: Props) {
       <TextField
         label={t.price}
         inputMode="decimal"
-        placeholder={t.priceExample}
         hint={cents ? t.priceHint(money(cents), money(priceOrder(1, cents).totalCents)) : t.inReais}
         {...price}
       />
+      <LowestPrice {...place} />
       {cents !== undefined && toSell > 0 && (
         <Spread accessible style={styles.proceeds}>
           <View style={styles.words}>

@@ -22,10 +22,8 @@ export function ShowPicker({ onPick }: { onPick: (eventId: string) => void }) {
     <Screen scroll={false} title={t.newListing} subtitle={t.whichShow} read={read}>
       <OfflineNotice />
       <TextField
-        hideLabel
         icon="search"
         label={homeTexts().search}
-        placeholder={homeTexts().search}
         value={search}
         onChangeText={setSearch}
         autoCorrect={false}

@@ -1,8 +1,17 @@
+import { currentLanguage } from "@/i18n/language";
 import { sellTexts } from "@/i18n/sell";
 import { api } from "@/lib/client";
 import { newKey } from "@/lib/api/idempotency";
+import type { StackRoutes } from "@/lib/navigation/screens";
 import { useForm } from "@/lib/forms/useForm";
-import { newListingSchema, typedPriceField, type NewListingInput } from "@repasse/domain";
+import {
+  formatPlainAmount,
+  newListingSchema,
+  quantityField,
+  typedPriceField,
+  type DeliveryPromise,
+  type NewListingInput,
+} from "@repasse/domain";
 import { useState } from "react";
 import { returnToListings } from "./useListingEdits";
 
@@ -10,9 +19,16 @@ const schema = newListingSchema.extend({ unitPriceCents: typedPriceField });
 
 type Options = Record<"dateId" | "sectorId" | "ticketType", { id: string }[]>;
 
-const onlyOne = ([first, second]: { id: string }[]) => (first && !second ? first.id : "");
+/** What a new listing starts from: another listing, or what was typed for another show. */
+export type Draft = Omit<NonNullable<StackRoutes["ListingEditor"]>, "listingId" | "eventId">;
 
-export function useNewListing(eventId: string, options: Options) {
+/** The draft's choice if it is on offer, or else the only one that is. */
+function preselect(options: { id: string }[], drafted: string | undefined) {
+  const [first, second] = options;
+  return options.find(({ id }) => id === drafted)?.id ?? (first && !second ? first.id : "");
+}
+
+export function useNewListing(eventId: string, options: Options, draft: Draft) {
   // One key for the whole visit, so that a try whose reply was lost can't list the tickets twice.
   const [key] = useState(newKey);
 
@@ -26,11 +42,15 @@ export function useNewListing(eventId: string, options: Options) {
     schema,
     initial: {
       eventId,
-      dateId: onlyOne(options.dateId),
-      sectorId: onlyOne(options.sectorId),
-      ticketType: onlyOne(options.ticketType),
-      quantityTotal: 1,
-      unitPriceCents: "",
+      dateId: preselect(options.dateId, draft.dateId),
+      sectorId: preselect(options.sectorId, draft.sectorId),
+      ticketType: preselect(options.ticketType, draft.ticketType),
+      quantityTotal: quantityField.safeParse(draft.quantity).data ?? 1,
+      unitPriceCents: draft.priceCents
+        ? formatPlainAmount(draft.priceCents, currentLanguage())
+        : "",
+      details: "",
+      delivery: "within_24h" as DeliveryPromise,
     },
     send: publish,
     onDone: ({ isAsTyped }) =>

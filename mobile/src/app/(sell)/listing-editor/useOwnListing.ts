@@ -1,17 +1,20 @@
-import { queries } from "@/lib/reads/queries";
-import { usePagedRead } from "@/lib/reads/usePagedRead";
-import { useEffect, useEffectEvent } from "react";
+import { isRefusal } from "@/lib/api/failures";
+import { sellQueries } from "@/lib/orders/sell-queries";
+import { pageSchemaOf } from "@/lib/reads/pages";
+import { useCachedUnder, useRead, type Read } from "@/lib/reads/useRead";
+import { ownListingSchema, SECOND, type OwnListing } from "@repasse/domain";
 
-/** Only the seller's list has a listing's counts, so this reads on through it until it's found. */
-export function useOwnListing(listingId: string) {
-  const read = usePagedRead(queries.ownListings());
-  const listing = read.items.find(({ id }) => id === listingId);
-  const isMissing = !listing && read.fresh;
+/** One of the seller's listings. Until its own reply is in, it is drawn from a stored list. */
+export function useOwnListing(listingId: string): Read<OwnListing> {
+  const read = useRead(sellQueries.listing(listingId), { pollMs: 10 * SECOND });
+  const [listed] = useCachedUnder("own-listings/", pageSchemaOf(ownListingSchema))
+    .flatMap(({ data: { items }, savedAt }) =>
+      items.filter(({ id }) => id === listingId).map((data) => ({ data, savedAt })),
+    )
+    .sort((a, b) => b.savedAt - a.savedAt);
 
-  const loadMore = useEffectEvent(read.loadMore);
-  useEffect(() => {
-    if (isMissing) void loadMore();
-  }, [isMissing, read.savedAt, read.items]);
-
-  return { read, listing, isGone: isMissing && !read.hasMore, error: read.error ?? read.moreError };
+  const isNewer = listed && !read.fresh && listed.savedAt > (read.savedAt ?? 0);
+  return isNewer && !isRefusal(read.error, "not_found")
+    ? { ...read, ...listed, loading: false }
+    : read;
 }

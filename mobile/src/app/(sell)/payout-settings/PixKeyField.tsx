@@ -1,3 +1,4 @@
+import { EmailField } from "@/components/EmailField";
 import { PhoneField } from "@/components/PhoneField";
 import { TextField, type TextFieldProps } from "@/components/TextField";
 import { formatMobile, type PixKeyType } from "@repasse/domain";
@@ -18,9 +19,9 @@ export function formatPixKey(type: PixKeyType, key: string): string {
 export function PixKeyField({ type, ...field }: TextFieldProps & { type: PixKeyType }) {
   switch (type) {
     case "phone":
-      return <PhoneField {...field} />;
+      return <PhoneField {...field} placeholder={undefined} />;
     case "email":
-      return <TextField kind="email" placeholder="ana@example.com" {...field} />;
+      return <EmailField {...field} />;
     case "random":
       return <TextField kind="code" autoComplete="off" {...field} />;
     case "cpf":
@@ -28,7 +29,6 @@ export function PixKeyField({ type, ...field }: TextFieldProps & { type: PixKeyT
         <TextField
           inputMode="numeric"
           autoComplete="off"
-          placeholder="123.456.789-09"
           {...field}
           // Rewriting an edit in the middle would throw the cursor to the end.
           onChangeText={(typed) =>
