@@ -42,8 +42,8 @@ export async function startServer(
       // The worker goes first, since in the demo its bank is behind this very listener.
       await worker.stop();
       await listener.close();
-      await app.close();
       await context.mailer?.close();
+      await app.close();
       await bank.close();
       clock.stop();
       await database.close();

@@ -46,6 +46,14 @@ program
     if (!(await checkBank(process.env, options))) process.exitCode = 1;
   });
 
+program
+  .command("check-mail <address>")
+  .description("send a test message, and name the setting at fault if it fails")
+  .action(async (address: string) => {
+    const { checkMail } = await import("./check-mail");
+    if (!(await checkMail(address, process.env))) process.exitCode = 1;
+  });
+
 program.addCommand(operatorCommand());
 
 try {
