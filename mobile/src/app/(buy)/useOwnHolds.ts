@@ -1,4 +1,4 @@
-import { hasPassed } from "@repasse/domain";
+import { situationOf } from "@repasse/domain";
 import { queries } from "@/lib/reads/queries";
 import { useRead, type ReadOptions } from "@/lib/reads/useRead";
 import { now, useHasPassed } from "@/stores/clock";
@@ -8,7 +8,7 @@ import { useUserId } from "@/stores/session";
 export function useOwnHolds(eventId: string, options?: ReadOptions) {
   const read = useRead(useUserId() ? queries.orders({ status: "reserved" }) : null, options);
   const holds = (read.data?.items ?? [])
-    .filter((order) => order.eventId === eventId && !hasPassed(order.reservedUntil, now()))
+    .filter((order) => order.eventId === eventId && situationOf(order, now()).next?.step === "pay")
     .sort((a, b) => a.reservedUntil.localeCompare(b.reservedUntil));
   // Redraws when the first of them ends.
   useHasPassed(holds[0]?.reservedUntil);

@@ -5,7 +5,6 @@ import {
   faqItemSchema,
   MAX_PAGE_SIZE,
   orderSchema,
-  ownListingSchema,
   payoutSettingsSchema,
   supportSchema,
   userSchema,
@@ -63,8 +62,6 @@ export const queries = {
   eventListings,
   listing,
 
-  ownListings: () =>
-    paged(["own-listings"], ownListingSchema, (cursor) => api.listOwnListings({ cursor })),
   orders,
   order: (id: string) => kept(single(["order", id], orderSchema, () => api.getOrder(id))),
 };

@@ -1,19 +1,14 @@
 import { matchesSearch, searchWords, type EventSummary } from "@repasse/domain";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback } from "react";
 import { queries } from "@/lib/reads/queries";
 import { useFilteredRead } from "@/lib/reads/useFilteredRead";
-
-const TYPING_PAUSE = 250;
+import { useSettled } from "@/lib/reads/useSettled";
 
 /** The cache answers each keystroke; the server is asked once the typing pauses. */
 export function useEventSearch(typed: string) {
   // Punctuation alone has no words, and is passed on to find nothing.
   const wanted = searchWords(typed)?.join(" ") ?? typed.trim();
-  const [settled, setSettled] = useState(wanted);
-  useEffect(() => {
-    const timer = setTimeout(setSettled, TYPING_PAUSE, wanted);
-    return () => clearTimeout(timer);
-  }, [wanted]);
+  const settled = useSettled(wanted);
 
   const matches = useCallback((event: EventSummary) => matchesSearch(event, wanted), [wanted]);
   const query = settled === wanted ? queries.events(wanted) : null;
