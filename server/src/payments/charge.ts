@@ -60,6 +60,7 @@ export async function readBillStatus({ database, clock }: Context, token: string
   const bill = found((await selectStatus(database.db, { token }))[0]);
   return {
     status: bill.status,
+    // The time passed in dates only a payout, which this does not show.
     refundStatus: summariseTransfers(bill.transfers ?? [], bill.reservedUntil).refundStatus,
     millisecondsLeft: millisecondsLeft(bill, clock.now()),
   };

@@ -49,7 +49,7 @@ const en = {
     wrongAmount: {
       title: "That Pix wasn't the right amount",
       detail:
-        "It goes back to you in full, and this code can't be paid again. Close this page, give up the hold and order again.",
+        "It goes back to you in full, and this code can't be paid again. Open the order in your Wallet to order again.",
     },
   },
 };
@@ -105,7 +105,7 @@ const ptBR: PageTexts = {
     wrongAmount: {
       title: "O valor desse Pix não confere",
       detail:
-        "Ele volta inteiro para você, e este código não pode ser pago de novo. Feche esta página, desista da reserva e faça um novo pedido.",
+        "Ele volta inteiro para você, e este código não pode ser pago de novo. Abra o pedido na sua Carteira para pedir de novo.",
     },
   },
 };

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { SECOND } from "@repasse/domain";
+import { orderStory, SECOND } from "@repasse/domain";
 import { useEffect, useState } from "react";
 import type { ScreenProps } from "@/lib/navigation/screens";
 import { Loaded } from "@/components/Loaded";
@@ -8,6 +8,7 @@ import { Screen } from "@/components/Screen";
 import { commonTexts } from "@/i18n/common";
 import { queries } from "@/lib/reads/queries";
 import { useRead } from "@/lib/reads/useRead";
+import { now } from "@/stores/clock";
 import { PaymentCard } from "./PaymentCard";
 
 const POLL_INTERVAL = 3 * SECOND;
@@ -16,7 +17,10 @@ const POLL_INTERVAL = 3 * SECOND;
 export default function PaymentPage({ route, navigation }: ScreenProps<"Payment">) {
   const { orderId } = route.params;
   const read = useRead(queries.order(orderId), { pollMs: POLL_INTERVAL });
-  const paymentUrl = read.data?.paymentUrl;
+  const order = read.data;
+  // After a Pix of the wrong amount the code is spent, and the order's own screen says what to do.
+  const isSpent = order && orderStory(order, "buyer", now()).happened === "wrong_amount";
+  const paymentUrl = isSpent ? null : order?.paymentUrl;
 
   // Closing, returning and a poll can all come at once, and the screen must be left only once.
   const [isClosed, setClosed] = useState(false);
