@@ -130,6 +130,3 @@ export function orderMoney<Item extends Summarised>(transfers: Item[]): OrderMon
     transfers,
   };
 }
-
-/** How far an order's payout has got. `under_way`: the bank or the operator may be paying it. */
-export type PayoutStage = "none" | "unsent" | "under_way" | "gone";

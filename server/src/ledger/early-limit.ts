@@ -1,5 +1,5 @@
-import { CLAIM_WINDOW, shift } from "@repasse/domain";
-import { sql, type SQL } from "drizzle-orm";
+import { CLAIM_WINDOW } from "@repasse/domain";
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { only, query, type Db, type Tx } from "../db/database";
 import { array } from "../db/fragments";
 import { liftHolds } from "./holds";
@@ -7,13 +7,17 @@ import { liftHolds } from "./holds";
 /** Joins its date, as `d`, to an order named `o`. */
 export const joinDate = sql`join event_dates d on d.event_id = o.event_id and d.id = o.date_id`;
 
-export const takesClaims = (now: Date) => sql`d.closes_at > ${shift(now, -CLAIM_WINDOW)}`;
+/** The time, or a hot statement's place for it. */
+export type Now = Date | SQLWrapper;
+
+export const takesClaims = (now: Now) =>
+  sql`d.closes_at > ${now}::timestamptz - ${sql.raw(`interval '${CLAIM_WINDOW} milliseconds'`)}`;
 
 /** A payout is early until its order's time for claims has passed and no claim is open. */
-export const isEarly = (now: Date) => sql`(${takesClaims(now)} or o.status = 'disputed')`;
+export const isEarly = (now: Now) => sql`(${takesClaims(now)} or o.status = 'disputed')`;
 
 /** A seller's early payouts that have gone or are free to go. */
-export const earlyCentsOf = (sellerId: SQL, now: Date) => sql`(
+export const earlyCentsOf = (sellerId: SQL, now: Now) => sql`(
   select coalesce(sum(case t.status when 'void' then t.sent_cents else t.amount_cents end), 0)::float8
   from transfers t join orders o on o.id = t.order_id ${joinDate}
   where t.recipient_id = ${sellerId} and t.counts_as_early and ${isEarly(now)})`;

@@ -2,7 +2,8 @@ import { FUNDED_STATUSES } from "@repasse/domain";
 import { BOOKS_TIME_ZONE, type MovementKind } from "@repasse/domain/operator";
 import { sql, type SQL } from "drizzle-orm";
 import type { Tx } from "../db/database";
-import { array, literals } from "../db/fragments";
+import { literals } from "../db/fragments";
+import { hotStatement } from "../db/hot";
 import { isUnfinished } from "./state";
 
 export const ACCOUNTS = [
@@ -64,21 +65,19 @@ export const addToDailyTotals = (rows: SQL) => sql`
   on conflict (day, writer) do update
   set ${sql.raw(DAILY_COLUMNS.map((name) => `${name} = d.${name} + excluded.${name}`).join(", "))}`;
 
-/**
- * Records, for each Pix, the difference between where its money stands and what the books say so
- * far. Call it after any change to a Pix or its transfers, with the order locked.
- */
-export async function postMovements(
-  tx: Tx,
-  paymentIds: string[],
-  kind: MovementKind,
-  now: Date,
-  endToEndId: string | null = null,
-) {
-  await tx.execute(sql`
+interface Posting {
+  paymentIds: string[];
+  kind: MovementKind;
+  now: Date;
+  endToEndId: string | null;
+}
+
+const post = hotStatement<Posting, never>(
+  "post movements",
+  ({ paymentIds, kind, now, endToEndId }) => sql`
     with changes as (
       select present.payment_id, ${eachAccount((name) => `present.${name} - booked.${name} as ${name}`)}
-      from (${positions} where p.end_to_end_id = any (${array(paymentIds, "text")})) present,
+      from (${positions} where p.end_to_end_id = any (${paymentIds}::text[])) present,
         lateral (
           select ${eachAccount((name) => `coalesce(sum(${name}), 0) as ${name}`)}
           from movements m where m.payment_id = present.payment_id) booked),
@@ -90,7 +89,21 @@ export async function postMovements(
       select ${dayOf(sql`at`)}, pg_backend_pid(), count(*) filter (where kind = 'payment'),
         count(*) filter (where refunded_cents > 0), count(*) filter (where paid_out_cents > 0),
         ${eachAccount((name) => `sum(${name})`)}
-      from posted group by 1`)}`);
+      from posted group by 1`)}`,
+);
+
+/**
+ * Records, for each Pix, the difference between where its money stands and what the books say so
+ * far. Call it after any change to a Pix or its transfers, with the order locked.
+ */
+export async function postMovements(
+  tx: Tx,
+  paymentIds: string[],
+  kind: MovementKind,
+  now: Date,
+  endToEndId: string | null = null,
+) {
+  await post(tx, { paymentIds, kind, now, endToEndId });
 }
 
 /** For a Pix that has just been recorded, once its order is paid or its refund is owed. */

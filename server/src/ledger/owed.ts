@@ -3,6 +3,7 @@ import { sql, type SQL } from "drizzle-orm";
 import { v7 as newId } from "uuid";
 import { query, type Tx } from "../db/database";
 import { array } from "../db/fragments";
+import { hotStatement } from "../db/hot";
 import { transfers } from "../db/schema";
 import { earlyCentsOf, joinDate, takesClaims } from "./early-limit";
 import { addHold, liftHolds, payoutsOf } from "./holds";
@@ -28,10 +29,9 @@ interface Sale {
   earlyCents: number | null;
 }
 
-const readSales = (tx: Tx, orderIds: SQL, now: Date) =>
-  query<Sale>(
-    tx,
-    sql`
+const readSales = hotStatement<{ orderIds: string[]; now: Date }, Sale>(
+  "completed sales",
+  ({ orderIds, now }) => sql`
       select o.id as "orderId", p.end_to_end_id as "paymentId", o.seller_id as "sellerId",
         o.total_cents - o.fee_cents as "amountCents",
         exists (select from transfers t where t.payment_id = p.end_to_end_id and t.kind = 'payout'
@@ -41,8 +41,8 @@ const readSales = (tx: Tx, orderIds: SQL, now: Date) =>
         case when u.trusted_at is null then ${earlyCentsOf(sql`u.id`, now)} end as "earlyCents"
       from orders o ${joinDate} join users u on u.id = o.seller_id
       join payments p on p.order_id = o.id and p.accepted
-      where o.id = any (${orderIds}) order by o.id`,
-  );
+      where o.id = any (${orderIds}::uuid[]) order by o.id`,
+);
 
 /** The sales whose payouts would pass their sellers' limits, taking each in turn. */
 function pastTheLimit(sales: Sale[], limitCents: number): Sale[] {
@@ -65,7 +65,7 @@ function payoutsOfSales(sales: Sale[]) {
 export async function owePayouts(tx: Tx, orderIds: string[], now: Date, earlyLimitCents: number) {
   const ids = array(orderIds, "uuid");
   await lockPayees(tx, sql`select seller_id from orders where id = any (${ids})`);
-  const sales = await readSales(tx, ids, now);
+  const sales = await readSales(tx, { orderIds, now });
   const ruledOn = sales.filter(({ hasPayout }) => hasPayout);
   if (ruledOn.length > 0) await liftHolds(tx, payoutsOfSales(ruledOn), ["claim"], now);
 
@@ -141,9 +141,4 @@ export async function oweForStrayPix(tx: Tx, endToEndId: string, reason: StrayRe
   await bookPayment(tx, endToEndId, now);
 }
 
-// The old names, until their callers have moved.
-export { holdPayouts } from "./holds";
 export { keySaved as restartTransfers } from "./payee";
-export { trimRefund } from "./returns";
-export const oweForOrder = (tx: Tx, orderId: string, kind: "payout" | "refund", now: Date) =>
-  kind === "payout" ? owePayouts(tx, [orderId], now, 2000_00) : oweRefunds(tx, [orderId], now);

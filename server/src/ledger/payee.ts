@@ -1,7 +1,7 @@
 import { sql, type SQL } from "drizzle-orm";
 import { only, query, type Db, type Tx } from "../db/database";
 import { array } from "../db/fragments";
-import { releaseEarly } from "./early-limit";
+import { releaseEarly, type Now } from "./early-limit";
 import { addHold, isHeldFor, liftHolds } from "./holds";
 import { lockedIds, lockPayees } from "./rows";
 import { isUnderWay, isUnfinished } from "./state";
@@ -21,7 +21,7 @@ export const hasRefusedTransfer = (userId: SQL) => sql`exists (
     and t.route = 'key' and (t.status = 'failed' or t.refusals > 0))`;
 
 /** Whether the account of a user named `u` gives a reason to hold their transfers. */
-export const hasAccountHolds = (now: Date) => sql`(
+export const hasAccountHolds = (now: Now) => sql`(
   u.suspended_at is not null or coalesce(u.pix_key_held_until > ${now}, false)
   or ${openDebtCentsOf(sql`u.id`)} > 0)`;
 

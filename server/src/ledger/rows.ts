@@ -1,6 +1,7 @@
 import type { TransferKind } from "@repasse/domain";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Db, Tx } from "../db/database";
+import { hotStatement } from "../db/hot";
 import { transferAttempts, transfers } from "../db/schema";
 
 export type TransferRow = typeof transfers.$inferSelect;
@@ -8,22 +9,40 @@ export type Attempt = typeof transferAttempts.$inferSelect;
 
 const PAYEE_LOCKS = 7310;
 
+const payeeLocks = (userIds: SQL) => sql`
+  select pg_advisory_xact_lock(${sql.raw(String(PAYEE_LOCKS))}, key) from (
+    select distinct hashtext(id::text) as key from (${userIds}) payees (id) order by key) keys`;
+
 /**
  * A seller's early limit and debts span all their payouts, so changes to those take turns. This
  * comes after the order's lock and before any transfer's. `userIds` is a query.
  */
 export async function lockPayees(tx: Tx, userIds: SQL) {
-  await tx.execute(sql`
-    select pg_advisory_xact_lock(${PAYEE_LOCKS}, key) from (
-      select distinct hashtext(id::text) as key from (${userIds}) payees (id) order by key) keys`);
+  await tx.execute(payeeLocks(userIds));
 }
 
-/** Every transfer of an order that the caller has locked. */
+// Counting a step's rows makes PostgreSQL take its locks before going on.
+const lockOrderAndPayee = hotStatement<{ orderId: string }, never>(
+  "lock an order's money",
+  ({ orderId }) => sql`
+    with parties as materialized (
+      select from users where id = any (
+        (select array[buyer_id, seller_id] from orders where id = ${orderId})::uuid[])
+      order by id for share),
+    locked as materialized (
+      select from orders where (select count(*) from parties) >= 0 and id = ${orderId}
+      for no key update)
+    ${payeeLocks(sql`
+      select recipient_id from transfers
+      where (select count(*) from locked) >= 0 and order_id = ${orderId} and kind = 'payout'`)}`,
+);
+
+/**
+ * Locks an order's parties, the order and its transfers, which keeps any move out. To make a move
+ * as well, call `lockOrder` first.
+ */
 export async function lockTransfersOf(tx: Tx, orderId: string): Promise<TransferRow[]> {
-  await lockPayees(
-    tx,
-    sql`select recipient_id from transfers where order_id = ${orderId} and kind = 'payout'`,
-  );
+  await lockOrderAndPayee(tx, { orderId });
   return tx
     .select()
     .from(transfers)

@@ -1,4 +1,4 @@
-import type { PayoutStage } from "@repasse/domain";
+import type { PayoutProgress } from "@repasse/domain";
 import { sql } from "drizzle-orm";
 import { only, query, type Db } from "../db/database";
 
@@ -26,7 +26,7 @@ export const transferState = sql`case when t.stalled_since is not null then 'sta
   else coalesce(${obstacle}, case when t.due_at is null then 'by_hand' else 'queued' end) end`;
 
 /**
- * The `PayoutStage` of an order named `o`. It changes only under the order's lock, so it can be
+ * The `PayoutProgress` of an order named `o`. It changes only under the order's lock, so it can be
  * relied on in any statement after the one that took that lock.
  */
 export const payoutStage = sql`coalesce((
@@ -36,5 +36,5 @@ export const payoutStage = sql`coalesce((
 
 export async function readPayoutStage(db: Db, orderId: string) {
   const statement = sql`select ${payoutStage} as stage from orders o where o.id = ${orderId}`;
-  return only(await query<{ stage: PayoutStage }>(db, statement)).stage;
+  return only(await query<{ stage: PayoutProgress }>(db, statement)).stage;
 }

@@ -7,7 +7,7 @@ import { transfers } from "../db/schema";
 import { recordAction } from "../journal/actions";
 import type { TransferRow } from "../ledger/rows";
 import { selectTransfers } from "../ledger/views";
-import { withTransferLocked, type Locked } from "./locked";
+import { rowOf, withOrderLocked, type LockedWithOrder } from "./locked";
 
 /** Who acts, and what they wrote for the record. */
 export interface Signature {
@@ -38,9 +38,10 @@ export const actOnTransfer = (
   context: Context,
   target: TransferRow,
   record: Signature & { action: string },
-  act: (locked: Locked, transfer: TransferRow, shown: Transfer) => Promise<unknown>,
+  act: (locked: LockedWithOrder, transfer: TransferRow, shown: Transfer) => Promise<unknown>,
 ) =>
-  withTransferLocked(context, target, async (locked, transfer) => {
+  withOrderLocked(context, target.orderId, async (locked) => {
+    const transfer = rowOf(locked, target.id);
     const { tx, now } = locked;
     const show = async () => only(await selectTransfers(tx, eq(transfers.id, transfer.id)));
     await act(locked, transfer, await show());

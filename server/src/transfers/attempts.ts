@@ -2,7 +2,8 @@ import { hasPassed, MINUTE, SECOND, shift, type TransferState } from "@repasse/d
 import type { TransferTrouble } from "@repasse/domain/operator";
 import { and, eq, sql } from "drizzle-orm";
 import type { Context } from "../context";
-import { only, query, type Db } from "../db/database";
+import { only, type Db } from "../db/database";
+import { hotStatement } from "../db/hot";
 import { transferAttempts, transfers } from "../db/schema";
 import { postMovements } from "../ledger/movements";
 import { transfersArePaused } from "../ledger/pause";
@@ -30,19 +31,19 @@ interface Readiness {
   pixKey: string | null;
 }
 
+const readFacts = hotStatement<{ id: string }, Readiness>(
+  "a transfer's readiness",
+  ({ id }) => sql`
+    select ${obstacle} as obstacle, ${transfersArePaused} as "isPaused",
+      t.kind = 'refund' and t.amount_cents > p.amount_cents - p.returned_cents as "isOvertaken",
+      o.delivery is null as "isOldOrder", u.pix_key as "pixKey"
+    from transfers t join payments p on p.end_to_end_id = t.payment_id
+    join orders o on o.id = t.order_id join users u on u.id = t.recipient_id
+    where t.id = ${id}`,
+);
+
 export async function readReadiness({ bank }: Context, db: Db, transfer: TransferRow) {
-  const facts = only(
-    await query<Readiness>(
-      db,
-      sql`
-        select ${obstacle} as obstacle, ${transfersArePaused} as "isPaused",
-          t.kind = 'refund' and t.amount_cents > p.amount_cents - p.returned_cents as "isOvertaken",
-          o.delivery is null as "isOldOrder", u.pix_key as "pixKey"
-        from transfers t join payments p on p.end_to_end_id = t.payment_id
-        join orders o on o.id = t.order_id join users u on u.id = t.recipient_id
-        where t.id = ${transfer.id}`,
-    ),
-  );
+  const facts = only(await readFacts(db, transfer));
   const mustWait = facts.obstacle !== null || (transfer.route === "key" && !bank.sendsPayouts);
   return { ...facts, mustWait };
 }

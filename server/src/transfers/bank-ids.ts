@@ -21,7 +21,10 @@ export interface IdSeries {
 }
 
 /** The ids of a series that our books have not finished with, in order. */
-function* unusedIds({ paymentId, kind, attempts }: IdSeries, route: TransferRoute) {
+function* unusedIds(
+  { paymentId, kind, attempts }: IdSeries,
+  route: TransferRoute,
+): Generator<string, never> {
   const used = attempts.filter(({ state, isSpent }) => isSpent || state !== "failed");
   for (let number = 0; number < MAX_NUMBER; number++) {
     const id = hash("sha256", [paymentId, kind, route, number].join(" ")).slice(0, 32);

@@ -13,7 +13,7 @@ import { findLive, withId, type Attempt } from "../ledger/rows";
 import { moveIfAllowed } from "../orders/move";
 import { checkReturns } from "../payments/returns";
 import { searchSeries, type BankRecord } from "./bank-ids";
-import { withOrderLocked, type Locked } from "./locked";
+import { withOrderLocked, type LockedWithOrder } from "./locked";
 import { recordSent } from "./sent";
 
 // The bank's records outrank ours, which a restore may have turned back.
@@ -32,7 +32,7 @@ export interface PixHistory extends PixOfOrder {
 }
 
 async function addTransfer(
-  { tx, order, now }: Locked,
+  { tx, order, now }: LockedWithOrder,
   paymentId: string,
   kind: TransferKind,
   amountCents: number,
@@ -57,7 +57,7 @@ async function addTransfer(
 
 async function adopt(
   context: Context,
-  locked: Locked,
+  locked: LockedWithOrder,
   pix: PixOfOrder,
   { id, kind, record }: BankRecord,
 ) {

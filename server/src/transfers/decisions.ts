@@ -19,6 +19,7 @@ import {
 } from "../ledger/rows";
 import { RELEASABLE_HOLDS } from "../ledger/views";
 import { applyMove } from "../orders/move";
+import { reportPaidOut } from "../orders/paid-out";
 import { actOnTransfer, type Signature } from "./acting";
 
 /** Gives a transfer a fresh set of tries, starting now. */
@@ -73,6 +74,7 @@ export const withdrawRefund = (context: Context, target: TransferRow, signature:
       await changeTransfer(tx, transfer.id, { ...FINISHED, status: "void" });
       if (transfer.reason === "order_refunded")
         await applyMove(context, tx, order, "payout_stands");
+      if (order.eventStatus === "cancelled") await reportPaidOut(tx, order.eventId, now);
       await lowerFlag(tx, "found_at_bank", order.id, now);
       await postMovements(tx, [transfer.paymentId], "refund_withdrawn", now);
     },

@@ -7,8 +7,8 @@ import type { TransferRow } from "../ledger/rows";
 import type { Sweep } from "../sweeps/sweep";
 import { readReadiness } from "./attempts";
 import { attemptsOf, findUnrecorded } from "./bank-records";
-import { withTransferLocked } from "./locked";
-import { recordCameBack } from "./sent";
+import { withOrderLocked } from "./locked";
+import { recordCameBack } from "./came-back";
 
 const AT_ONCE = 4;
 /** A Pix can be sent back for this long. */
@@ -30,8 +30,8 @@ async function check(context: Context, transfer: TransferRow) {
   for (const attempt of sent) {
     const record = await context.bank.readPayout(attempt.id);
     if (record?.state !== "done" || record.returnedCents <= attempt.returnedCents) continue;
-    await withTransferLocked(context, transfer, (locked, current) =>
-      recordCameBack(locked, current, attempt, record.returnedCents),
+    await withOrderLocked(context, transfer.orderId, (locked) =>
+      recordCameBack(context, locked, attempt, record.returnedCents),
     );
   }
   // It ended without the bank's word on it, so the bank may have a payout that we lack.

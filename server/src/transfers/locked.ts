@@ -6,28 +6,36 @@ import { lockOrder, type LockedOrder } from "../orders/lock";
 
 export interface Locked {
   tx: Tx;
-  order: LockedOrder;
   /** All the order's transfers, as they were when locked. */
   rows: TransferRow[];
   now: Date;
 }
 
-/** Every change to an order's money takes the order's locks, so that it can't cross a move. */
+export interface LockedWithOrder extends Locked {
+  order: LockedOrder;
+}
+
+export const rowOf = ({ rows }: Locked, transferId: string) =>
+  found(rows.find(({ id }) => id === transferId));
+
+/** For work that leaves the order's status alone. It keeps no buyer of the listing waiting. */
+export const withTransferLocked = <Result>(
+  { database, clock }: Context,
+  { id, orderId }: TransferRow,
+  work: (locked: Locked, transfer: TransferRow) => Promise<Result>,
+) =>
+  database.transaction(async (tx) => {
+    const locked = { tx, rows: await lockTransfersOf(tx, orderId), now: clock.now() };
+    return work(locked, rowOf(locked, id));
+  });
+
+/** For work that may also move the order. */
 export const withOrderLocked = <Result>(
   { database, clock }: Context,
   orderId: string,
-  work: (locked: Locked) => Promise<Result>,
+  work: (locked: LockedWithOrder) => Promise<Result>,
 ) =>
   database.transaction(async (tx) => {
     const order = found(await lockOrder(tx, orderId));
     return work({ tx, order, rows: await lockTransfersOf(tx, orderId), now: clock.now() });
   });
-
-export const withTransferLocked = <Result>(
-  context: Context,
-  { id, orderId }: Pick<TransferRow, "id" | "orderId">,
-  work: (locked: Locked, transfer: TransferRow) => Promise<Result>,
-) =>
-  withOrderLocked(context, orderId, (locked) =>
-    work(locked, found(locked.rows.find((row) => row.id === id))),
-  );
