@@ -36,7 +36,7 @@ export function connectionOf(mailUrl: string) {
     secure,
     auth,
     // A local server's certificate is usually self-signed, and nothing leaves the machine.
-    ignoreTLS: isLoopback(host),
+    tls: { rejectUnauthorized: !isLoopback(host) },
     requireTLS: auth !== undefined && !isLoopback(host),
   };
 }

@@ -1,4 +1,5 @@
 import { Chip } from "@/components/Chip";
+import { DemoMailLink } from "@/components/DemoMailLink";
 import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
 import { ScreenTitle } from "@/components/ScreenTitle";
@@ -26,6 +27,7 @@ export default function NoticesPage() {
           <>
             <ScreenTitle title={t.title} aside={markAllChip} />
             <WriteNotice write={{ offline: false, error: markAll.error }} />
+            <DemoMailLink />
           </>
         }
         renderItem={({ item }) => <NoticeRow row={item} onOpen={open} />}
