@@ -1,5 +1,5 @@
 import { found, FUNDED_STATUSES, PURCHASED_STATUSES } from "@repasse/domain";
-import type { ClosingImpact, PaidOutRefund } from "@repasse/domain/operator";
+import type { ClosingImpact } from "@repasse/domain/operator";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import { dateIsCancelled, dateIsOnSale, statusOfDate } from "../catalogue/on-sale";
 import type { Context } from "../context";
@@ -12,9 +12,7 @@ import { holdPayouts } from "../ledger/holds";
 import { payoutStage } from "../ledger/state";
 import { sellersOn } from "../listings/sellers";
 import { notifyUsers } from "../notices/notify";
-import { inBatches, moveBy } from "../orders/batches";
 import { undoOrdersOf } from "../orders/closed-events";
-import { completedOnCancelledDates, reportPaidOut } from "../orders/paid-out";
 
 /** A whole event, or one of its dates. */
 export interface Closable {
@@ -109,29 +107,4 @@ export async function closeEvent(
   });
   await undoOrdersOf(context, eventId);
   return { ...impact, status };
-}
-
-/** Refunds, at the operator's own cost, the orders of cancelled dates whose payouts had gone. */
-export async function refundPaidOut(
-  context: Context,
-  eventId: string,
-  operatorId: string | null,
-): Promise<PaidOutRefund> {
-  const { database, clock } = context;
-  found((await database.db.select().from(events).where(eq(events.id, eventId)))[0]);
-  const paidOut = await query<{ id: string; totalCents: number; feeCents: number }>(
-    database.bulk.db,
-    sql`select o.id, o.total_cents as "totalCents", o.fee_cents as "feeCents"
-      ${completedOnCancelledDates(eventId)} and ${payoutStage} = 'gone' order by o.seller_id`,
-  );
-  await database.transaction((tx) =>
-    recordAction(tx, { action: "refund_paid_out", operatorId, subject: eventId, at: clock.now() }),
-  );
-  await inBatches(context, paidOut, moveBy("cancelled_after_payout", "event_cancelled"));
-  await database.transaction((tx) => reportPaidOut(tx, eventId, clock.now()));
-  return {
-    orders: paidOut.length,
-    refundCents: paidOut.reduce((sum, order) => sum + order.totalCents, 0),
-    lossCents: paidOut.reduce((sum, order) => sum + order.totalCents - order.feeCents, 0),
-  };
 }

@@ -9,13 +9,15 @@ import {
   standingSchema,
 } from "@repasse/domain/operator";
 import { eventParams, noContent, recordParams, replies, type Routes } from "../http/routes";
-import { closeEvent, readClosingImpact, refundPaidOut } from "./close-event";
+import { closeEvent, readClosingImpact } from "./close-event";
+import { previewPaidOutRefund, refundPaidOut } from "./paid-out";
 import { readRulings, resolveOrder } from "./resolve";
 import { changeStanding, removeListing } from "./standing";
 
 const response = replies(closingImpactSchema);
 const oneEvent = { schema: { params: eventParams, response } };
 const oneDate = { schema: { params: eventParams.extend({ dateId: catalogueId }), response } };
+const paidOut = { schema: { params: eventParams, response: replies(paidOutRefundSchema) } };
 const withNote = { params: recordParams, body: moderationNoteSchema };
 
 export const moderationRoutes: Routes = async (app, { context }) => {
@@ -34,10 +36,11 @@ export const moderationRoutes: Routes = async (app, { context }) => {
   app.post("/operator/events/:id/dates/:dateId/cancel", oneDate, ({ params, operator }) =>
     closeEvent(context, { eventId: params.id, dateId: params.dateId }, "cancelled", operator.id),
   );
-  app.post(
-    "/operator/events/:id/refund-paid-out",
-    { schema: { params: eventParams, response: replies(paidOutRefundSchema) } },
-    ({ params, operator }) => refundPaidOut(context, params.id, operator.id),
+  app.get("/operator/events/:id/refund-paid-out", paidOut, ({ params }) =>
+    previewPaidOutRefund(context, params.id),
+  );
+  app.post("/operator/events/:id/refund-paid-out", paidOut, ({ params, operator }) =>
+    refundPaidOut(context, params.id, operator.id),
   );
 
   app.get(

@@ -5,10 +5,11 @@ import { only, query, type Tx } from "../db/database";
 import { lowerFlag, raiseFlag } from "../journal/flags";
 import { payoutStage } from "../ledger/state";
 
-/** The `from` and `where` that find, as `o`, what still stands completed on cancelled dates. */
-export const completedOnCancelledDates = (eventId: string) => sql`
+/** The `from` and `where` that find, as `o`, the unrefunded orders of cancelled dates whose payouts have gone. */
+export const paidOutOnCancelledDates = (eventId: string) => sql`
   from listings l ${joinDate("l")} join orders o on o.listing_id = l.id
-  where l.event_id = ${eventId} and ${dateIsCancelled} and o.status in ('completed', 'disputed')`;
+  where l.event_id = ${eventId} and ${dateIsCancelled} and o.status in ('completed', 'disputed')
+    and ${payoutStage} = 'gone'`;
 
 /** Keeps the event's one item on the operator's list true: its orders whose payouts had gone. */
 export async function reportPaidOut(tx: Tx, eventId: string, now: Date): Promise<void> {
@@ -16,7 +17,7 @@ export async function reportPaidOut(tx: Tx, eventId: string, now: Date): Promise
     await query<{ orders: number; amountCents: number }>(
       tx,
       sql`select count(*)::int as orders, coalesce(sum(o.total_cents), 0)::float8 as "amountCents"
-        ${completedOnCancelledDates(eventId)} and ${payoutStage} = 'gone'`,
+        ${paidOutOnCancelledDates(eventId)}`,
     ),
   );
   const kind = "paid_out_on_cancelled_event";

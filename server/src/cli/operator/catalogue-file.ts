@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { importResultSchema } from "@repasse/domain/operator";
+import { importPreviewSchema, importResultSchema } from "@repasse/domain/operator";
 import {
   findNodeAtLocation,
   getNodeValue,
@@ -10,7 +10,7 @@ import {
   type ParseError,
 } from "jsonc-parser";
 import { CommandError, Refused, type Client } from "./client";
-import { counted, say } from "./output";
+import { counted, money, printTable, say, time } from "./output";
 
 const SYNTAX_PROBLEMS: Partial<Record<ReturnType<typeof printParseErrorCode>, string>> = {
   InvalidSymbol: 'This is not JSON. Names and texts go in straight double quotes, like "this".',
@@ -60,7 +60,8 @@ function findField(root: Node, field: string): Node {
   }, root);
 }
 
-export async function importCatalogueFile(client: Client, file: string) {
+/** Reads the file for `send`, and points each refused field to its line. */
+async function sendFile<Reply>(file: string, send: (catalogue: unknown) => Promise<Reply>) {
   const text = await readText(file);
   const at = ({ offset }: { offset: number }) => {
     const lines = text.slice(0, offset).split(/\r\n?|\n/);
@@ -83,11 +84,7 @@ export async function importCatalogueFile(client: Client, file: string) {
   if (repeated) throw rejection(`${at(repeated)}: "${repeated.value}" is given twice.`);
 
   try {
-    const saved = await client.call("PUT", "/catalogue", importResultSchema, getNodeValue(root));
-    const faq = counted(saved.faq, "FAQ entry", "FAQ entries");
-    say(
-      `Imported ${counted(saved.venues, "venue")}, ${counted(saved.events, "event")} and ${faq}.`,
-    );
+    return await send(getNodeValue(root));
   } catch (thrown) {
     if (!(thrown instanceof Refused) || !thrown.body.fields) throw thrown;
     throw rejection(
@@ -96,4 +93,31 @@ export async function importCatalogueFile(client: Client, file: string) {
       ),
     );
   }
+}
+
+export async function importCatalogueFile(client: Client, file: string) {
+  const saved = await sendFile(file, (body) =>
+    client.call("PUT", "/catalogue", importResultSchema, body),
+  );
+  const faq = counted(saved.faq, "FAQ entry", "FAQ entries");
+  say(`Imported ${counted(saved.venues, "venue")}, ${counted(saved.events, "event")} and ${faq}.`);
+}
+
+export async function previewCatalogueFile(client: Client, file: string) {
+  const { moves } = await sendFile(file, (body) =>
+    client.call("POST", "/catalogue/preview", importPreviewSchema, body),
+  );
+  say(`${file} can be imported. It would move ${counted(moves.length, "date")}.`);
+  printTable(
+    "Dates that would move",
+    moves.map((move) => ({
+      Event: move.eventName,
+      Date: move.dateId,
+      From: time(move.formerStartsAt),
+      To: time(move.startsAt),
+      "New venue": move.changesVenue && "yes",
+      Orders: move.orders,
+      "May cancel": `${move.mayCancel}, ${money(move.mayCancelCents)}`,
+    })),
+  );
 }

@@ -1,8 +1,16 @@
 import { orderSchema, priceOrder, type Order } from "@repasse/domain";
-import { orderFileSchema, type OrderFile } from "@repasse/domain/operator";
+import {
+  orderFileSchema,
+  OUTCOMES,
+  rulingsSchema,
+  type OrderFile,
+  type Outcome,
+  type RulingEffect,
+} from "@repasse/domain/operator";
+import { Argument } from "commander";
 import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
-import { z } from "zod";
 import { route, type Client } from "./client";
+import { YES, type Commands } from "./commands";
 import { confirm, type Consent } from "./confirm";
 import { money, printDetails, printTable, say, time, TIME_FORMAT } from "./output";
 import { printActions } from "./reports";
@@ -62,25 +70,45 @@ export async function showOrder(client: Client, orderId: string) {
   printActions(file.actions);
 }
 
-export async function resolveOrder(
-  client: Client,
-  orderId: string,
-  outcome: "completed" | "refunded",
-  { note, ...consent }: Consent & { note?: string },
-) {
-  const file = await readOrderFile(client, orderId);
-  printSummary(file);
-  const effect =
+function describeEffect(outcome: Outcome, effect: RulingEffect): string {
+  const main =
     outcome === "refunded"
-      ? `refund ${money(file.order.totalCents)} to the buyer`
-      : `pay ${money(payoutOf(file.order))} to the seller`;
-  await confirm(`This can't be undone. Do you want to ${effect}?`, consent);
-  const body = { outcome, note };
-  const order = await client.call("POST", route`/orders/${orderId}/resolve`, orderSchema, body);
-  say(`The order is ${order.status}. Repasse will ${effect}.`);
+      ? `refund ${money(effect.buyerCents)} to the buyer`
+      : effect.sellerCents > 0
+        ? `pay ${money(effect.sellerCents)} to the seller`
+        : "leave the payout with the seller";
+  return effect.lossCents > 0 ? `${main}, at a loss to you of ${money(effect.lossCents)}` : main;
 }
 
-export async function closeItem(client: Client, orderId: string, kind: string, note: string) {
-  await client.call("POST", route`/orders/${orderId}/close`, z.undefined(), { kind, note });
-  say("The item is closed.");
+async function resolveOrder(
+  client: Client,
+  orderId: string,
+  outcome: Outcome,
+  { note, message, ...consent }: Consent & { note?: string; message?: string },
+) {
+  const rulings = await client.call("GET", route`/orders/${orderId}/rulings`, rulingsSchema);
+  printSummary(await readOrderFile(client, orderId));
+  const effect = rulings[outcome];
+  if (effect?.waits) say("Its payout is under way. If that goes through, the amount is your loss.");
+  const deed = effect && describeEffect(outcome, effect);
+  // With no effect, the server either changes nothing or says why it refuses.
+  if (deed) await confirm(`This can't be undone. Do you want to ${deed}?`, consent);
+  const body = { outcome, note, message, version: rulings.version };
+  const order = await client.call("POST", route`/orders/${orderId}/resolve`, orderSchema, body);
+  say(
+    deed
+      ? `The order is ${order.status}. Repasse will ${deed}.`
+      : `The order was already ${order.status}.`,
+  );
 }
+
+export const orderCommands: Commands = ({ command, client }) => {
+  command("resolve <order>", "complete or refund an order, or end the review of its payout")
+    .addArgument(
+      new Argument("<outcome>", "completed pays the seller; refunded, the buyer").choices(OUTCOMES),
+    )
+    .option("--note <text>", "why, for the record")
+    .option("--message <text>", "what the buyer and the seller will read")
+    .option(...YES)
+    .action((order, outcome, options) => resolveOrder(client(), order, outcome, options));
+};

@@ -1,5 +1,6 @@
 import {
   canBeBought,
+  eventQuerySchema,
   eventsQuerySchema,
   found,
   listingSchema,
@@ -8,7 +9,9 @@ import {
   pageQuerySchema,
   quantityAvailable,
   salesAreOpen,
+  salesWindow,
   type EventSummary,
+  type HeldTickets,
   type Offer,
 } from "@repasse/domain";
 import type { Calls } from "./calls";
@@ -27,22 +30,38 @@ export function browsingCalls(records: Records) {
       .filter((listing) => listing.eventId === eventId && isOnOffer(listing))
       .sort((a, b) => a.unitPriceCents - b.unitPriceCents);
 
-  function offersOf(eventId: string): Offer[] {
+  function offersOf(eventId: string, ticketType: string | undefined, minQty: number): Offer[] {
+    const ofType = cheapestFirst(eventId).filter(
+      (one) => !ticketType || one.ticketType === ticketType,
+    );
     const offers = new Map<string, Offer>();
-    for (const listing of cheapestFirst(eventId)) {
-      const { dateId, sectorId, unitPriceCents: lowestPriceCents } = listing;
+    for (const { dateId, sectorId, unitPriceCents: lowestPriceCents, ...stock } of ofType) {
       const key = `${dateId} ${sectorId}`;
-      const offer = offers.get(key) ?? { dateId, sectorId, available: 0, lowestPriceCents };
-      offer.available += quantityAvailable(listing);
-      offers.set(key, offer);
+      if (offers.has(key) || quantityAvailable(stock) < minQty) continue;
+      const available = ofType
+        .filter((one) => one.dateId === dateId && one.sectorId === sectorId)
+        .reduce((sum, one) => sum + quantityAvailable(one), 0);
+      offers.set(key, { dateId, sectorId, available, lowestPriceCents });
     }
     return [...offers.values()];
   }
 
-  function summaryOf({ id, name, imageUrl, status, dates, venue }: EventRecord): EventSummary | [] {
-    const toCome = dates.filter(({ startsAt }) =>
-      salesAreOpen({ eventStatus: status, startsAt }, records.now()),
-    );
+  const openDates = (event: EventRecord) =>
+    event.dates.filter((date) => salesAreOpen(salesWindow(event, date), records.now()));
+
+  const heldOf = (event: EventRecord) =>
+    openDates(event).flatMap(({ id: dateId }): HeldTickets | [] => {
+      const holds = records.orders.filter(
+        (order) =>
+          order.eventId === event.id && order.dateId === dateId && order.status === "reserved",
+      );
+      const tickets = holds.reduce((sum, { qty }) => sum + qty, 0);
+      return holds[0] ? { dateId, tickets, firstBackAt: holds[0].reservedUntil } : [];
+    });
+
+  function summaryOf(event: EventRecord): EventSummary | [] {
+    const { id, name, imageUrl, venue } = event;
+    const toCome = openDates(event);
     if (!toCome[0]) return [];
     return {
       id,
@@ -67,14 +86,20 @@ export function browsingCalls(records: Records) {
       return paged(events, query);
     },
 
-    getEvent: (eventId) => ({ ...found(records.events.get(eventId)), offers: offersOf(eventId) }),
+    getEvent(eventId, input = {}) {
+      const { ticketType, minQty } = parse(eventQuerySchema, input);
+      const event = found(records.events.get(eventId));
+      return { ...event, offers: offersOf(eventId, ticketType, minQty), held: heldOf(event) };
+    },
 
     listEventListings(eventId, input = {}) {
       const query = parse(listingsQuerySchema, input);
-      const wanted = cheapestFirst(found(records.events.get(eventId)).id).filter((listing) =>
-        (["dateId", "sectorId", "ticketType"] as const).every(
-          (filter) => !query[filter] || query[filter] === listing[filter],
-        ),
+      const wanted = cheapestFirst(found(records.events.get(eventId)).id).filter(
+        (listing) =>
+          quantityAvailable(listing) >= query.minQty &&
+          (["dateId", "sectorId", "ticketType"] as const).every(
+            (filter) => !query[filter] || query[filter] === listing[filter],
+          ),
       );
       return paged(wanted.map(publicListing), query);
     },
@@ -88,6 +113,6 @@ export function browsingCalls(records: Records) {
       return paged(items, parse(pageQuerySchema, input));
     },
 
-    getSupport: () => ({ profileUrl: SUPPORT_PROFILE_URL }),
+    getSupport: () => ({ profileUrl: SUPPORT_PROFILE_URL, mailEnabled: true }),
   } satisfies Partial<Calls>;
 }

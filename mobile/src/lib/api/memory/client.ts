@@ -1,10 +1,12 @@
 import { Refusal, type Mode } from "@repasse/domain";
 import { Unreachable, type Api, type ApiHost } from "../api";
 import { accountCalls } from "./accounts";
+import { alertCalls } from "./alerts";
 import { browsingCalls } from "./browsing";
 import type { Caller, Calls } from "./calls";
 import { sweep } from "./lifecycle";
 import { listingCalls } from "./listings";
+import { noticeCalls } from "./notices";
 import { orderCalls } from "./orders";
 import type { Records } from "./records";
 
@@ -28,6 +30,8 @@ function callsFor(records: Records, token: string | null): Calls {
     ...browsingCalls(records),
     ...listingCalls(records, caller),
     ...orderCalls(records, caller),
+    ...noticeCalls(records, caller),
+    ...alertCalls(records, caller),
   };
 }
 

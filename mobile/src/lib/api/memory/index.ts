@@ -1,25 +1,23 @@
 import {
   found,
   plainResetCode,
+  roleIn,
   shift,
   type EventStatus,
   type MoveCause,
   type Order,
+  type OrderTransfer,
 } from "@repasse/domain";
-import { catalogueSchema, type CatalogueInput } from "@repasse/domain/operator";
-import { toDate } from "date-fns-tz";
+import type { CatalogueInput, StandingChange } from "@repasse/domain/operator";
 import type { ApiHost } from "../api";
+import { addCatalogue } from "./catalogue";
 import { MemoryClient } from "./client";
 import { move, sweep } from "./lifecycle";
-import { Records } from "./records";
+import { moneyOf, owe } from "./money";
+import { Records, type TransferRecord } from "./records";
 
 export type { MemoryClient } from "./client";
-export { TRANSFER_DELAY } from "./lifecycle";
-
-type Transfers = Pick<
-  Order,
-  "payoutStatus" | "payoutWaitsFor" | "refundStatus" | "refundWaitsFor" | "refundCents"
->;
+export { TRANSFER_DELAY } from "./money";
 
 /**
  * The backend, in memory, for tests. It has no bank, retries or operator: the methods
@@ -42,25 +40,37 @@ export class MemoryBackend {
 
   /** Adds or replaces by id. Each event's venue must come with it. */
   addCatalogue(input: CatalogueInput): void {
-    const { venues, events, faq } = catalogueSchema.parse(input);
-    for (const event of events) {
-      const venue = found(venues.find(({ id }) => id === event.venueId));
-      const dates = event.dates
-        .map(({ id, startsAt }) => {
-          return { id, startsAt: toDate(startsAt, { timeZone: venue.timeZone }).toISOString() };
-        })
-        .sort((a, b) => a.startsAt.localeCompare(b.startsAt));
-      const status = this.records.events.get(event.id)?.status ?? "on_sale";
-      const imageUrl = event.imageUrl ?? null;
-      this.records.events.set(event.id, { ...event, venue, dates, status, imageUrl });
-    }
-    const isReplaced = (old: { id: string; language: string }) =>
-      faq.some(({ id, language }) => id === old.id && language === old.language);
-    this.records.faq = [...this.records.faq.filter((old) => !isReplaced(old)), ...faq];
+    addCatalogue(this.records, input);
   }
 
   setEventStatus(eventId: string, status: EventStatus): void {
-    found(this.records.events.get(eventId)).status = status;
+    const event = found(this.records.events.get(eventId));
+    event.status = status;
+    if (status === "cancelled") for (const { id } of event.dates) this.cancelDate(eventId, id);
+    sweep(this.records);
+  }
+
+  cancelDate(eventId: string, dateId: string): void {
+    const { dates } = found(this.records.events.get(eventId));
+    found(dates.find(({ id }) => id === dateId)).status = "cancelled";
+    sweep(this.records);
+  }
+
+  changeStanding(userId: string, change: StandingChange): void {
+    const user = this.records.user(userId);
+    if (change === "trust" || change === "distrust") user.trusted = change === "trust";
+    else user.suspended = change === "suspend";
+
+    const [from, to] = user.suspended
+      ? (["active", "suspended"] as const)
+      : (["suspended", "active"] as const);
+    for (const listing of this.records.listings) {
+      if (listing.sellerId === userId && listing.state === from) listing.state = to;
+    }
+    for (const order of this.records.orders) {
+      const isTheirHold = order.status === "reserved" && roleIn(order, userId);
+      if (user.suspended && isTheirHold) move(this.records, order, "account_suspended");
+    }
     sweep(this.records);
   }
 
@@ -69,13 +79,25 @@ export class MemoryBackend {
   }
 
   /** Makes a move as the bank, the other party or the operator would. */
-  move(orderId: string, cause: MoveCause): void {
-    move(this.records, this.records.order(orderId), cause);
+  move(orderId: string, cause: MoveCause, rulingMessage: string | null = null): void {
+    const order = this.records.order(orderId);
+    move(this.records, order, cause);
+    order.rulingMessage = rulingMessage;
   }
 
-  /** Puts an order's payout or refund in a state that only a bank could cause. */
-  setTransfers(orderId: string, transfers: Partial<Transfers>): void {
-    Object.assign(this.records.order(orderId), transfers);
+  /** Puts an order's payout or refund in a state that only a bank could cause, adding it if need be. */
+  setTransfer(orderId: string, kind: OrderTransfer["kind"], state: Partial<TransferRecord>): void {
+    const order = this.records.order(orderId);
+    const known = order.owed.find(
+      (transfer) => transfer.kind === kind && transfer.reason === (state.reason ?? transfer.reason),
+    );
+    Object.assign(known ?? owe(this.records, order, kind), state);
+    Object.assign(order, moneyOf(this.records, order));
+  }
+
+  /** Sets what only a bank could tell. */
+  setOrder(orderId: string, facts: Partial<Pick<Order, "nothingCharged" | "returnedCents">>): void {
+    Object.assign(this.records.order(orderId), facts);
   }
 
   issueResetCode(userId: string): string {

@@ -1,17 +1,21 @@
 import {
+  abandonsHold,
   canMove,
+  deliveryDeadline,
   hasPassed,
-  MINUTE,
   MOVES,
+  pausesListing,
   Refusal,
-  shift,
   stockChange,
+  type Movable,
   type MoveCause,
 } from "@repasse/domain";
+import { tellAlerts } from "./alerts";
+import { owePayout, oweRefund, payoutProgress, sendTransfers } from "./money";
+import { tellOfMove } from "./notices";
 import type { OrderRecord, Records } from "./records";
 
-/** With no bank here, a payout or refund is simply paid this long after its order ended. */
-export const TRANSFER_DELAY = MINUTE;
+export { restartTransfers } from "./money";
 
 const AUTOMATIC_CAUSES = [
   "event_closed",
@@ -21,56 +25,61 @@ const AUTOMATIC_CAUSES = [
   "no_report",
 ] as const;
 
+export const movableOf = (records: Records, order: OrderRecord): Movable => ({
+  ...records.withShow(order),
+  sellerSuspended: records.liveUser(order.sellerId)?.suspended ?? false,
+  payout: payoutProgress(order),
+});
+
+/** Works out `deliverBy` again, for an order that is paid. */
+export function resetDeadline(records: Records, order: OrderRecord): void {
+  const paidAt = order.timeline.find(({ status }) => status === "paid")?.at;
+  if (order.status !== "paid" || !paidAt) return;
+  order.deliverBy = deliveryDeadline({ ...order, paidAt }, records.showOf(order)).toISOString();
+}
+
 export function move(records: Records, order: OrderRecord, cause: MoveCause): void {
-  if (!canMove(records.withShow(order), cause, records.now())) {
-    throw new Refusal("move_not_allowed");
-  }
+  const now = records.now();
+  if (!canMove(movableOf(records, order), cause, now)) throw new Refusal("move_not_allowed");
   const { to } = MOVES[cause];
-  const at = records.now().toISOString();
+  const at = now.toISOString();
   const listing = records.listing(order.listingId);
   const change = stockChange(order.status, to, order.qty);
-  listing.quantityReserved += change?.reserved ?? 0;
-  listing.quantitySold += change?.sold ?? 0;
-  if (cause === "seller_cancelled" && listing.state === "active") listing.state = "paused";
+  listing.quantityReserved += change.reserved;
+  listing.quantitySold += change.sold;
+  listing.quantityRefunded += change.refunded;
+  if (pausesListing(cause) && listing.state !== "removed") listing.state = "paused";
 
   order.status = to;
   order.timeline.push({ status: to, at, cause });
+  order.rulingMessage = null;
+  resetDeadline(records, order);
+  if (abandonsHold(cause)) {
+    order.abandonedAt = hasPassed(order.reservedUntil, now) ? order.reservedUntil : at;
+  }
+  if (cause === "claim") order.claimedAt = at;
+  if (to === "cancelled") order.nothingCharged = true;
   if (to === "delivered") order.deliveredAt = at;
-  if (to === "completed") {
-    order.payoutStatus = "pending";
-    order.payoutWaitsFor = records.user(order.sellerId).pixKey ? null : "key";
-  }
+  if (to === "disputed") order.sellerReply = null;
+  if (to === "completed") owePayout(records, order);
   if (to === "refunded") {
-    order.refundStatus = "pending";
-    order.refundCents = order.totalCents;
+    const refund = oweRefund(records, order);
+    if (cause === "forced_return") {
+      order.returnedCents = order.totalCents;
+      Object.assign(refund, { reason: cause, status: "paid", paidAt: at });
+    }
   }
+  tellOfMove(records, order, cause);
+  sendTransfers(records, order);
 }
 
 /** Does all that the clock has made due. */
 export function sweep(records: Records): void {
-  const now = records.now();
   for (const order of records.orders) {
-    const movable = records.withShow(order);
-    const due = AUTOMATIC_CAUSES.find((cause) => canMove(movable, cause, now));
+    const movable = movableOf(records, order);
+    const due = AUTOMATIC_CAUSES.find((cause) => canMove(movable, cause, records.now()));
     if (due) move(records, order, due);
-
-    if (order.timeline.every(({ at }) => hasPassed(shift(at, TRANSFER_DELAY), now))) {
-      if (order.payoutStatus === "pending" && !order.payoutWaitsFor) order.payoutStatus = "paid";
-      if (order.refundStatus === "pending" && !order.refundWaitsFor) order.refundStatus = "paid";
-    }
+    sendTransfers(records, order);
   }
-}
-
-/** A new Pix key restarts the user's failed transfers, and those that waited for one. */
-export function restartTransfers(records: Records, userId: string): void {
-  for (const order of records.orders) {
-    if (order.sellerId === userId && order.payoutWaitsFor !== "operator") {
-      order.payoutWaitsFor = null;
-      if (order.payoutStatus === "failed") order.payoutStatus = "pending";
-    }
-    if (order.buyerId === userId && order.refundWaitsFor !== "operator") {
-      order.refundWaitsFor = null;
-      if (order.refundStatus === "failed") order.refundStatus = "pending";
-    }
-  }
+  tellAlerts(records);
 }

@@ -1,12 +1,15 @@
 import {
-  checkNewTotal,
+  checkListingEdit,
   checkPlacement,
   found,
+  hasUnsoldTickets,
   isOneOf,
   listingEditSchema,
+  matchesSearch,
+  MAX_OPEN_LISTINGS,
   newListingSchema,
   OPEN_STATUSES,
-  pageQuerySchema,
+  ownListingsQuerySchema,
   Refusal,
   salesAreOpen,
 } from "@repasse/domain";
@@ -20,20 +23,38 @@ export function listingCalls(records: Records, caller: Caller) {
   }
   const ownListing = (listingId: string) => found(ownListings().find(({ id }) => id === listingId));
 
+  const isCurrent = (listing: ListingRecord) =>
+    salesAreOpen(records.showOf(listing), records.now());
+
+  function checkRoomForOneMore() {
+    const open = ownListings().filter((listing) => isCurrent(listing) && hasUnsoldTickets(listing));
+    if (open.length >= MAX_OPEN_LISTINGS && !caller.user().trusted) {
+      throw new Refusal("too_many_listings");
+    }
+  }
+
   return {
     listOwnListings(input = {}) {
-      const listings = ownListings().map((listing) => records.ownListing(listing));
-      return paged(listings.reverse(), parse(pageQuerySchema, input));
+      const { q = "", group, ...page } = parse(ownListingsQuerySchema, input);
+      const listings = ownListings()
+        .filter((listing) => !group || isCurrent(listing) === (group === "current"))
+        .map((listing) => records.ownListing(listing))
+        .filter(({ show }) => matchesSearch({ ...show, name: show.eventName }, q));
+      return paged(listings.reverse(), page);
     },
+
+    getOwnListing: (listingId) => records.ownListing(ownListing(listingId)),
 
     createListing(input, idempotencyKey) {
       const seller = caller.user();
       const offered = parse(newListingSchema, input);
+      if (seller.suspended) throw new Refusal("account_suspended");
       checkPlacement(records.events.get(offered.eventId), offered);
       if (!salesAreOpen(records.showOf(offered), records.now())) throw new Refusal("sales_closed");
       const key = `${seller.id} ${idempotencyKey}`;
       const earlier = records.listingsByKey.get(key);
       if (earlier) return records.ownListing(earlier);
+      checkRoomForOneMore();
       const listing: ListingRecord = {
         ...offered,
         id: records.newId(),
@@ -41,6 +62,8 @@ export function listingCalls(records: Records, caller: Caller) {
         state: "active",
         quantityReserved: 0,
         quantitySold: 0,
+        quantityRefunded: 0,
+        formerStartsAt: null,
         createdAt: records.now().toISOString(),
         updatedAt: records.now().toISOString(),
       };
@@ -51,8 +74,13 @@ export function listingCalls(records: Records, caller: Caller) {
 
     editListing(listingId, input) {
       const listing = ownListing(listingId);
-      const { status: state = listing.state, ...edit } = parse(listingEditSchema, input);
-      checkNewTotal(listing, edit.quantityTotal ?? listing.quantityTotal);
+      const { status, ...edit } = parse(listingEditSchema, input);
+      const seller = { isSuspended: caller.user().suspended };
+      checkListingEdit(records.ownListing(listing), { ...edit, status }, seller, records.now());
+      if (!hasUnsoldTickets(listing) && hasUnsoldTickets({ ...listing, ...edit })) {
+        checkRoomForOneMore();
+      }
+      const state = status ?? listing.state;
       Object.assign(listing, edit, { state, updatedAt: records.now().toISOString() });
       return records.ownListing(listing);
     },

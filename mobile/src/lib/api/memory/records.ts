@@ -3,26 +3,46 @@ import {
   listingStatus,
   quantityAvailable,
   refusalFrom,
+  salesWindow,
   type EventDetail,
   type FaqItem,
   type ListingState,
-  type NewListingInput,
   type Order,
+  type OrderTransfer,
   type OwnListing,
   type Page,
   type Show,
-  type Stock,
 } from "@repasse/domain";
 import type { z } from "zod";
+import type { AlertRecord, NoticeRecord } from "./notice-records";
 import type { UserRecord } from "./users";
 
-export type EventRecord = Omit<EventDetail, "offers">;
+export type EventRecord = Omit<EventDetail, "offers" | "held">;
 
-export type ListingRecord = NewListingInput &
-  Stock &
-  Pick<OwnListing, "id" | "sellerId" | "createdAt" | "updatedAt"> & { state: ListingState };
+export type ListingRecord = Omit<OwnListing, "status" | "quantityAvailable" | "show"> & {
+  state: ListingState;
+};
 
-export type OrderRecord = Omit<Order, "show" | "paymentUrl"> & { idempotencyKey: string };
+/** Whatever it leaves out is worked out at each read. */
+export type TransferRecord = Partial<OrderTransfer> &
+  Pick<OrderTransfer, "kind" | "reason" | "amountCents" | "status"> & {
+    owedAt: Date;
+    /** When it was owed, it would have passed its seller's limit on early payouts. */
+    passedLimit?: boolean;
+    /** A refund that can't go back to the account that paid. */
+    needsKey?: boolean;
+  };
+
+/** Its money fields follow from `owed`. */
+export type OrderRecord = Omit<
+  Order,
+  "show" | "paymentUrl" | "claimUntil" | "sellerSuspended" | "sellerLeft"
+> & {
+  idempotencyKey: string;
+  owed: TransferRecord[];
+  abandonedAt?: string;
+  emailCorrectedAt?: Date;
+};
 
 export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown) {
   const result = schema.safeParse(input);
@@ -45,6 +65,9 @@ export class Records {
   readonly listingsByKey = new Map<string, ListingRecord>();
   readonly orders: OrderRecord[] = [];
   faq: FaqItem[] = [];
+  notices: NoticeRecord[] = [];
+  alerts: AlertRecord[] = [];
+  earlyLimitCents = 2000_00;
   private lastId = 0;
 
   constructor(readonly now: () => Date) {}
@@ -53,8 +76,12 @@ export class Records {
     return `00000000-0000-4000-8000-${String(++this.lastId).padStart(12, "0")}`;
   }
 
+  liveUser(id: string) {
+    return this.users.find((user) => user.id === id);
+  }
+
   user(id: string) {
-    return found(this.users.find((user) => user.id === id));
+    return found(this.liveUser(id));
   }
 
   listing(id: string) {
@@ -67,14 +94,17 @@ export class Records {
 
   showOf(place: { eventId: string; dateId: string; sectorId: string }): Show {
     const { name, status, imageUrl, dates, venue } = found(this.events.get(place.eventId));
+    const date = found(dates.find(({ id }) => id === place.dateId));
     return {
       eventName: name,
-      eventStatus: status,
+      eventStatus: salesWindow({ status }, date).eventStatus,
       imageUrl,
       venueName: venue.name,
       city: venue.city,
       timeZone: venue.timeZone,
-      startsAt: found(dates.find(({ id }) => id === place.dateId)).startsAt,
+      startsAt: date.startsAt,
+      endsAt: date.endsAt,
+      dateLabel: date.label,
       sectorName: found(venue.sectors.find(({ id }) => id === place.sectorId)).name,
     };
   }

@@ -1,1 +1,0 @@
-export { importCatalogue } from "../moderation/import";
