@@ -117,7 +117,8 @@ export const closedCountSchema = z.object({ closed: z.int() });
 export const healthSchema = z.object({
   bank: z.object({
     reconciledUntil: timestamp,
-    isWell: z.boolean(),
+    hasWebhook: z.boolean(),
+    isUnread: z.boolean(),
     problems: z.array(z.string()),
   }),
   mail: z.object({

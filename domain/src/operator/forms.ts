@@ -4,9 +4,10 @@ import { EVENT_STATUSES } from "../rules/events";
 import { pageQuerySchema } from "../schemas/envelopes";
 import { problem, timestamp, typedText } from "../schemas/fields";
 import { companySchema, legalPageSchema, legalSchema } from "../schemas/legal";
-import { catalogueSchema } from "./catalogue";
+import { catalogueEventSchema, catalogueSchema, catalogueVenueSchema } from "./catalogue";
 
-// What the back office's forms read. Shows and venues are saved through the catalogue's import.
+// What the back office's forms read and save. Each reads a `version` and gives it back with its
+// change, which is refused if someone else's came in between. A new record's version is null.
 
 export const searchableQuerySchema = pageQuerySchema.extend({ q: typedText(2000).default("") });
 
@@ -28,7 +29,7 @@ export type ShowRow = z.infer<typeof showRowSchema>;
 
 export const showFormSchema = z.object({
   id: z.string(),
-  revision: z.int(),
+  version: z.string(),
   name: z.string(),
   status: z.enum(EVENT_STATUSES),
   venueId: z.string(),
@@ -50,6 +51,11 @@ export const showFormSchema = z.object({
 });
 export type ShowForm = z.infer<typeof showFormSchema>;
 
+export const showChangeSchema = z.object({
+  version: typedText().nullable(),
+  show: catalogueEventSchema,
+});
+
 export const venueRowSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -60,7 +66,7 @@ export const venueRowSchema = z.object({
 export type VenueRow = z.infer<typeof venueRowSchema>;
 
 export const venueFormSchema = venueRowSchema.omit({ sectorCount: true }).extend({
-  revision: z.int(),
+  version: z.string(),
   mapImageUrl: z.string(),
   mapWidth: z.number(),
   mapHeight: z.number(),
@@ -76,8 +82,12 @@ export const venueFormSchema = venueRowSchema.omit({ sectorCount: true }).extend
 });
 export type VenueForm = z.infer<typeof venueFormSchema>;
 
+export const venueChangeSchema = z.object({
+  version: typedText().nullable(),
+  venue: catalogueVenueSchema,
+});
+
 export const contentSchema = z.object({
-  /** Give it back with a change, which is refused if someone else's came in between. */
   version: z.string(),
   operator: legalSchema.shape.operator,
   /** Only the pages that an operator has written. */
@@ -99,6 +109,6 @@ export const contentChangeSchema = z.object({
   version: typedText().optional(),
   operator: companySchema.nullish(),
   pages: z.array(legalPageSchema).max(4).optional(),
-  faq: catalogueSchema.shape.faq.unwrap().max(400, "too_long").optional(),
+  faq: catalogueSchema.shape.faq.unwrap().optional(),
 });
 export type ContentChange = z.output<typeof contentChangeSchema>;

@@ -1,7 +1,8 @@
 // A separate entry, so that the app's bundle carries none of the back office.
 export * from "./attention";
-export * from "./back-office";
 export * from "./catalogue";
+export * from "./clues";
+export * from "./files";
 export * from "./forms";
 export * from "./moderation";
 export * from "./money";

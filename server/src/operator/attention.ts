@@ -1,55 +1,85 @@
-import { HOUR, recordId, shift, type Page } from "@repasse/domain";
-import { ATTENTION_KINDS, type AttentionItem } from "@repasse/domain/operator";
+import type { Page } from "@repasse/domain";
+import {
+  ATTENTION_GROUPS,
+  ATTENTION_KINDS,
+  type AttentionCount,
+  type AttentionItem,
+  type attentionQuerySchema,
+} from "@repasse/domain/operator";
 import { sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../context";
-import { query } from "../db/database";
-import { iso } from "../db/fragments";
-import { cursorTime, limitFor, readCursor, toPage, type PageRequest } from "../http/paging";
+import { query, queryPage } from "../db/database";
+import { array, iso, literals } from "../db/fragments";
+import { cursorTime, limitFor, readCursor, toPage } from "../http/paging";
+import { waitingMoney } from "../ledger/waiting";
 
-const STALLED_AFTER = HOUR;
-const itemKey = z.tuple([cursorTime, z.enum(ATTENTION_KINDS), recordId]);
+/** Everything that waits for a person. Only what orders the list is read here, for all its rows. */
+const waitingItems = (now: Date) => sql`(
+  select kind, transfer_id::text as subject, since, order_id, transfer_id, user_id, amount_cents, reasons
+  from (${waitingMoney(now)}) money
+  union all
+  select 'dispute', o.id::text,
+    (select max(at) from order_history where order_id = o.id and status = 'disputed'),
+    o.id, null, null, null, null
+  from orders o where o.status = 'disputed'
+  union all
+  select 'undelivered', o.id::text, d.starts_at, o.id, null, null, null, null
+  from orders o join event_dates d on d.event_id = o.event_id and d.id = o.date_id
+  where o.status = 'paid' and d.starts_at <= ${now} and coalesce(o.deliver_by, d.starts_at) <= ${now}
+  union all
+  select kind, subject, raised_at, order_id, null, user_id, amount_cents, null
+  from flags where closed_at is null)`;
 
-/** Everything that waits for a person, oldest first. */
+export async function countAttention({ database, clock }: Context): Promise<AttentionCount> {
+  const rows = await query<{ kind: string; items: number }>(
+    database.db,
+    sql`select kind, count(*)::int as items from ${waitingItems(clock.now())} item group by kind`,
+  );
+  return {
+    total: rows.reduce((sum, { items }) => sum + items, 0),
+    byKind: Object.fromEntries(rows.map(({ kind, items }) => [kind, items])),
+  };
+}
+
+const itemKey = z.tuple([cursorTime, z.enum(ATTENTION_KINDS), z.string().regex(/^[ -~]+$/)]);
+const KINDS_BY_URGENCY = array(ATTENTION_KINDS, "text");
+
+/** Oldest first, either over all kinds or within each. */
 export async function listAttention(
   { database, clock }: Context,
-  { cursor, limit }: PageRequest,
+  { cursor, limit, group, orderBy }: z.output<typeof attentionQuerySchema>,
 ): Promise<Page<AttentionItem>> {
-  const now = clock.now();
   const after = readCursor(cursor, itemKey);
-  const rows = await query<AttentionItem>(
-    database.bulk.db,
+  const sortKey = (since = sql`i.since`, kind = sql`i.kind`, subject = sql`i.subject`) =>
+    orderBy === "kind"
+      ? sql`array_position(${KINDS_BY_URGENCY}, ${kind}), ${since}, ${subject}`
+      : sql`${since}, ${kind}, ${subject}`;
+  const afterKey =
+    after && sortKey(sql`${after[0]}::timestamptz`, sql`${after[1]}::text`, sql`${after[2]}::text`);
+
+  const rows = await queryPage<AttentionItem>(
+    database.db,
     sql`
-      with item (kind, order_id, since, transfer_id, amount_cents, claim_reference) as (
-        select 'dispute', o.id, (select max(at) from order_history where order_id = o.id),
-          null::uuid, null::bigint, null::text
-        from orders o where o.status = 'disputed'
-        union all
-        select 'undelivered', o.id, d.starts_at, null, null, null
-        from orders o join event_dates d on d.event_id = o.event_id and d.id = o.date_id
-        where o.status = 'paid' and d.starts_at <= ${now}
-        union all
-        select kind, order_id, raised_at, null, null, null from flags where closed_at is null
-        union all
-        select case
-            when t.taken_at is not null then 'transfer_taken'
-            when t.held_at is not null then 'payout_held'
-            when t.status = 'failed' then t.kind || '_failed'
-            when t.stalled_since <= ${shift(now, -STALLED_AFTER)} then 'transfer_stalled'
-            when t.route = 'key' and u.pix_key is null
-              then case when t.kind = 'refund' then 'refund_needs_key' end
-            when t.due_at is null then 'transfer_by_hand' end,
-          t.order_id, coalesce(t.taken_at, t.held_at, t.created_at), t.id, t.amount_cents,
-          case when u.deleted_at is not null then u.claim_reference end
-        from transfers t join users u on u.id = t.recipient_id
-        where t.status in ('pending', 'failed'))
-      select i.kind, i.order_id as "orderId", e.name as "eventName",
-        coalesce(i.amount_cents, o.total_cents)::float8 as "amountCents", ${iso("i.since")} as since,
-        i.transfer_id as "transferId", i.claim_reference as "claimReference"
-      from item i join orders o on o.id = i.order_id join events e on e.id = o.event_id
-      where i.kind is not null
-        ${after && sql`and (i.since, i.kind, coalesce(i.transfer_id, i.order_id)) > (${after[0]}::timestamptz, ${after[1]}, ${after[2]}::uuid)`}
-      order by i.since, i.kind, coalesce(i.transfer_id, i.order_id) ${limitFor(limit)}`,
+      select i.kind, i.subject, ${iso("i.since")} as since, i.order_id as "orderId",
+        i.transfer_id as "transferId", i.user_id as "userId", e.id as "eventId", e.name as "eventName",
+        coalesce(i.amount_cents, o.total_cents) as "amountCents", f.details,
+        case i.kind when 'dispute' then array_remove(array[
+            case o.last_cause when 'claim' then 'claim' else 'report' end,
+            case when o.seller_reply is not null then 'replied' end], null)
+          else coalesce(i.reasons, '{}') end as reasons,
+        case i.kind when 'dispute' then o.report_reason end as quote,
+        case when u.deleted_at is not null then u.claim_reference end as "claimReference"
+      from (
+        select * from ${waitingItems(clock.now())} i
+        where i.kind in ${literals(group ? ATTENTION_GROUPS[group] : ATTENTION_KINDS)}
+          ${afterKey && sql`and (${sortKey()}) > (${afterKey})`}
+        order by ${sortKey()} ${limitFor(limit)}) i
+      left join orders o on o.id = i.order_id
+      left join flags f on f.subject = i.subject and f.kind = i.kind
+      left join events e on e.id = coalesce(o.event_id, f.event_id)
+      left join users u on u.id = i.user_id
+      order by ${sortKey()}`,
   );
-  return toPage(rows, limit, (item) => [item.since, item.kind, item.transferId ?? item.orderId]);
+  return toPage(rows, limit, ({ since, kind, subject }) => [since, kind, subject]);
 }

@@ -90,7 +90,7 @@ async function showHealth(client: Client) {
   const { bank, mail, audit, transfersPaused } = await client.call("GET", "/health", healthSchema);
   const { total } = await client.call("GET", "/attention/count", attentionCountSchema);
   printDetails({
-    "Bank read up to": `${time(bank.reconciledUntil)} (${bank.isWell ? "well" : "not well"})`,
+    "Bank read up to": time(bank.reconciledUntil),
     "Bank's problems": bank.problems.join(" "),
     "Mail waiting": mail.enabled ? mail.waiting : "mail is off",
     "Oldest mail": mail.oldestAt && time(mail.oldestAt),

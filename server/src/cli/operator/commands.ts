@@ -1,4 +1,4 @@
-import type { Command } from "commander";
+import { InvalidArgumentError, type Command } from "commander";
 import type { Client } from "./client";
 
 /** Adds one subject's commands to `repasse operator`. */
@@ -9,3 +9,10 @@ export type Commands = (tools: {
 }) => void;
 
 export const YES = ["-y, --yes", "don't ask first; for scripts"] as const;
+
+function parseCount(text: string) {
+  if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError("Give a whole number above 0.");
+  return Number(text);
+}
+
+export const LAST = ["--last <count>", "how many", parseCount, 50] as const;

@@ -4,17 +4,11 @@ import {
   operatorSchema,
   type OperatorAction,
 } from "@repasse/domain/operator";
-import { InvalidArgumentError } from "commander";
 import { z } from "zod";
 import { CommandError, route, type Client } from "./client";
-import { YES, type Commands } from "./commands";
+import { LAST, YES, type Commands } from "./commands";
 import { confirm, type Consent } from "./confirm";
 import { printDetails, printTable, say, time } from "./output";
-
-function parseCount(text: string) {
-  if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError("Give a whole number above 0.");
-  return Number(text);
-}
 
 export function printActions(actions: OperatorAction[]) {
   printTable(
@@ -72,6 +66,6 @@ export const teamCommands: Commands = ({ command, client }) => {
     .option(...YES)
     .action((email, options) => remove(client(), email, options));
   command("actions", "list what operators have done, newest first")
-    .option("--last <count>", "how many", parseCount, 50)
+    .option(...LAST)
     .action(({ last }) => showActions(client(), last));
 };
