@@ -1,74 +1,11 @@
-import { orderSchema, priceOrder, type Order } from "@repasse/domain";
-import {
-  orderFileSchema,
-  OUTCOMES,
-  rulingsSchema,
-  type OrderFile,
-  type Outcome,
-  type RulingEffect,
-} from "@repasse/domain/operator";
+import { orderSchema } from "@repasse/domain";
+import { OUTCOMES, type Outcome, type RulingEffect } from "@repasse/domain/operator";
 import { Argument } from "commander";
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 import { route, type Client } from "./client";
 import { YES, type Commands } from "./commands";
 import { confirm, type Consent } from "./confirm";
-import { money, printDetails, printTable, say, time, TIME_FORMAT } from "./output";
-import { printActions } from "./reports";
-import { printTransfer } from "./transfers";
-
-const readOrderFile = (client: Client, orderId: string) =>
-  client.call("GET", route`/orders/${orderId}`, orderFileSchema);
-
-const contact = ({ name, email, phone }: OrderFile["buyer"]) =>
-  email ? `${name}, ${email}, ${phone}` : "(deleted account)";
-
-const payoutOf = (order: Order) => priceOrder(order.qty, order.unitPriceCents).subtotalCents;
-
-function printSummary({ order, buyer, seller }: OrderFile) {
-  const { show } = order;
-  say(`Order ${order.id}`);
-  printDetails({
-    Status: order.status,
-    Event: `${show.eventName} (${order.eventId}, ${show.eventStatus.replace("_", " ")})`,
-    Date: `${formatInTimeZone(show.startsAt, show.timeZone, TIME_FORMAT)}, ${show.venueName}`,
-    Tickets: `${order.qty} × ${show.sectorName}, ${order.ticketType}`,
-    Total: `${money(payoutOf(order))} + fee ${money(order.feeCents)} = ${money(order.totalCents)}`,
-    Buyer: contact(buyer),
-    Seller: contact(seller),
-    "Deliver to": order.deliveryEmail,
-    "Seller's note": order.deliveryNote,
-    "Buyer's report": order.reportReason,
-    "Pix txid": order.paymentRef,
-  });
-}
-
-export async function showOrder(client: Client, orderId: string) {
-  const file = await readOrderFile(client, orderId);
-  printSummary(file);
-  printTable(
-    "History",
-    file.order.timeline.map(({ at, status, cause }) => ({
-      When: time(at),
-      Status: status,
-      Cause: cause.replaceAll("_", " "),
-    })),
-  );
-  printTable(
-    "Pix received",
-    file.payments.map((payment) => ({
-      When: time(payment.settledAt),
-      Amount: money(payment.amountCents),
-      "End-to-end id": payment.endToEndId,
-      "Paid the order": payment.accepted ? "yes" : "no",
-      "Returned outside Repasse": payment.returnedCents > 0 && money(payment.returnedCents),
-    })),
-  );
-  for (const transfer of file.transfers) {
-    say("");
-    printTransfer(transfer);
-  }
-  printActions(file.actions);
-}
+import { printOrderSummary, readOrderFile } from "./files";
+import { money, say } from "./output";
 
 function describeEffect(outcome: Outcome, effect: RulingEffect): string {
   const main =
@@ -86,8 +23,9 @@ async function resolveOrder(
   outcome: Outcome,
   { note, message, ...consent }: Consent & { note?: string; message?: string },
 ) {
-  const rulings = await client.call("GET", route`/orders/${orderId}/rulings`, rulingsSchema);
-  printSummary(await readOrderFile(client, orderId));
+  const file = await readOrderFile(client, orderId);
+  const { rulings } = file;
+  printOrderSummary(file);
   const effect = rulings[outcome];
   if (effect?.waits) say("Its payout is under way. If that goes through, the amount is your loss.");
   const deed = effect && describeEffect(outcome, effect);
