@@ -1,19 +1,23 @@
 import { Command, Option } from "commander";
-import { accountCommands } from "./accounts";
 import { attentionCommands } from "./attention";
 import { booksCommands } from "./books";
 import { connect } from "./client";
+import { eventCommands } from "./events";
 import { fileCommands } from "./files";
 import { formCommands } from "./forms";
+import { moderationCommands } from "./moderation";
+import { orderCommands } from "./orders";
 import { teamCommands } from "./team";
 import { transferCommands } from "./transfers";
 
 const SUBJECTS = [
   attentionCommands,
   fileCommands,
-  accountCommands,
+  orderCommands,
+  moderationCommands,
   transferCommands,
   booksCommands,
+  eventCommands,
   formCommands,
   teamCommands,
 ];
