@@ -71,7 +71,7 @@ describe("signing in and up", () => {
   });
 
   test("signing up on the way to a screen continues to it, with one request for two taps", async () => {
-    await launch({ url: "repasse://delete-account" });
+    await launch({ url: "repasse://payout-settings" });
     await press("Create account");
     await fill("Name", "Ana Prado");
     await fill("E-mail", "ana@example.com");
@@ -79,18 +79,19 @@ describe("signing in and up", () => {
     await fill("Password", PASSWORD);
     const create = button("Create account");
     await act(async () => [fireEvent.press(create), fireEvent.press(create)]);
-    await see("This can't be undone");
+    await see("Payout settings");
     expect(line.calls.filter((call) => call === "signUp")).toHaveLength(1);
   });
 
-  test("a forgotten password is reset with support's code, which ends other sessions", async () => {
+  test("a forgotten password is reset with a code, which ends other sessions", async () => {
     const ana = await person("Ana Prado");
     await launch({ url: "repasse://sign-in" });
+    await fill("E-mail", ana.email);
     await press("Forgot password?");
+    await press("Send code");
     await press("Contact support");
     expect(phone.openedUrls).toEqual([(await ana.api.getSupport()).profileUrl]);
 
-    await fill("E-mail", ana.email);
     await fill("One-time code", "WRONG");
     await fill("New password", "a new password");
     await press("Set new password");
@@ -274,12 +275,28 @@ describe("deleting the account", () => {
     await confirm();
 
     await see("Your account is deleted");
+    await see(/^R\$300.00 won't be sent by itself/);
     await press("Copy reference");
     expect(phone.clipboard).toBe(claimReference);
     await expectCleanDevice(bia);
     await expect(bia.api.getMe()).rejects.toMatchObject({ status: 401 });
     await press("Back to Home");
     await see(HOME);
+  });
+
+  test("tickets for a show to come lose their protection, and a cancelled one may be owed", async () => {
+    const { ana, listing } = await market();
+    const order = await buy(ana, listing, "completed");
+    backend.setTransfers(order.id, { payoutStatus: "paid" });
+    const { claimReference } = await ana.api.previewDeletion();
+    await open(ana);
+    await see("Your protection ends for 2 tickets");
+    backend.setEventStatus("mare-alta", "cancelled");
+    await restart({ url: "repasse://delete-account" });
+    await see("You may be owed R$330.00");
+    await confirm();
+    await see(/^To ask about the R\$330.00 of your cancelled show/);
+    await see(claimReference);
   });
 
   test("with the reply lost, it finds out that the account is gone", async () => {

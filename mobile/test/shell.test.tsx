@@ -58,6 +58,13 @@ describe("navigation", () => {
       "Event",
       { eventId: "mare-alta", listingId: "abc" },
     ],
+    [
+      "repasse://e/mare-alta?type=Meia%20%28estudante%29&sector=floor&date=d1&date=d2).",
+      "Event",
+      { dateId: "d1", sectorId: "floor", ticketType: "Meia (estudante)" },
+    ],
+    ["http://127.0.0.1:4000/e/mare-alta!", "Event", { eventId: "mare-alta" }],
+    ["repasse://e/mare-alta?listing=abc.%E2%80%9D", "Event", { listingId: "abc" }],
     ["http://127.0.0.1:4000/pay/return?order=abc", "Order", { orderId: "abc" }],
     [
       "repasse://checkout?eventId=mare-alta&listingId=abc&qty=2&unitPriceCents=1500",
@@ -83,6 +90,21 @@ describe("navigation", () => {
     await launch({ as: await person("Ana Prado"), url });
     expect(currentRoute().name).toBe("Home");
   });
+});
+
+test("a screen that fails to draw offers a retry and a way Home", async () => {
+  // React reports each error that a boundary catches.
+  console.error = () => {};
+  await market();
+  const broken = jest.spyOn(line.api, "getLegal").mockResolvedValue({ terms: null });
+  await launch({ url: "repasse://terms" });
+  await see("Something went wrong on this screen");
+  await press("Go to Home");
+  await see("Maré Alta");
+  await openLink("repasse://terms");
+  broken.mockRestore();
+  await press("Try again");
+  await see("The fee is 10%.");
 });
 
 describe("the session", () => {

@@ -65,6 +65,24 @@ describe("signing in", () => {
   });
 });
 
+describe("under default limits", () => {
+  const crowded = useServer({ env: { RATE_LIMIT_SCALE: 1 } });
+
+  test("the 300th fan behind one address signs up and in, and a flood is refused", async () => {
+    const first = await crowded.signUp();
+    const signInAgain = () =>
+      crowded.anyone.post("/auth/login", { email: first.email, password: PASSWORD });
+    await ok(signInAgain());
+    // Stands in for the other 299, each of whom tried twice.
+    await crowded.sql("update throttles set tries = 598");
+    await crowded.signUp();
+    await ok(signInAgain());
+    await crowded.sql("update throttles set tries = 1000");
+    expect(outcome(await signInAgain())).toBe("too_many_requests");
+    await expect(crowded.signUp()).rejects.toThrow("429");
+  });
+});
+
 describe("editing the account", () => {
   test("the e-mail, password and Pix key need the current password", async () => {
     const user = await api.signUp();
@@ -85,6 +103,53 @@ describe("editing the account", () => {
       "+5521999990000",
     );
     expect((await user.patch("/me", {})).status).toBe(200);
+  });
+
+  test("a name and a language can be corrected, and the rest stays", async () => {
+    const user = await api.signUp({ language: "en", instagram: "ana" });
+    expect([user.language, (await api.signUp()).language]).toEqual(["en", "pt-BR"]);
+    expect(await ok(user.patch("/me", { name: " Ana  Prado ", language: "pt-BR" }))).toMatchObject({
+      name: "Ana Prado",
+      language: "pt-BR",
+      instagram: "ana",
+    });
+    expect((await user.patch("/me", { name: " ", language: "fr" })).body.fieldCodes).toEqual({
+      name: "required",
+      language: "unknown_choice",
+    });
+  });
+
+  test.each(["12345678", "Password1", "11111111", "87654321", "senha1234", "flamengo"])(
+    "the password %s is too common to choose anywhere",
+    async (password) => {
+      const user = await api.signUp();
+      const { code } = await ok(api.operator.post("/reset-codes", { email: user.email }));
+      const replies = [
+        await api.anyone.post("/auth/signup", { ...user, email: `x${user.email}`, password }),
+        await user.patch("/me", { password, currentPassword: PASSWORD }),
+        await api.anyone.post("/auth/reset", { email: user.email, code, password }),
+      ];
+      for (const { body } of replies)
+        expect(body.fieldCodes).toEqual({ password: "password_common" });
+    },
+  );
+
+  test("a changed password, e-mail or key is told of, and saving the same again is not", async () => {
+    const user = await api.signUp();
+    const change = { email: `new-${user.email}`, currentPassword: PASSWORD };
+    for (let time = 0; time < 2; time++) {
+      await api.saveKey(user, "key@example.com");
+      await ok(user.patch("/me", change));
+    }
+    const me = await ok(
+      user.patch("/me", { password: "a new password", currentPassword: PASSWORD }),
+    );
+    expect((await api.all(user, "/notices")).map(({ kind }) => kind)).toEqual([
+      "password_changed",
+      "email_changed",
+      "pix_key_changed",
+    ]);
+    expect(me).toMatchObject({ unreadNotices: 3, emailConfirmed: false });
   });
 
   test("guesses of the current password are throttled", async () => {
@@ -154,6 +219,21 @@ describe("a reset code", () => {
       user.patch("/me", { email: "moved@example.com", currentPassword: PASSWORD }),
     );
     expect((await reset(moved, second)).status).toBe(422);
+  });
+
+  test("holds a key that is saved in the next 24 hours until they are over", async () => {
+    const user = await api.signUpSeller();
+    const again = api.as((await ok(reset(user, await issue(user)))).token);
+    const heldUntil = async (pixKey) => {
+      const key = { pixKeyType: "email", pixKey, currentPassword: "a new password" };
+      return (await ok(again.put("/payout-settings", key))).pixKeyHeldUntil;
+    };
+    await api.advance(HOUR);
+    expect(await heldUntil(user.pixKey)).toBeNull();
+    const left = Date.parse(await heldUntil("other@example.com")) - (await api.now()).getTime();
+    expect(Math.round(left / 3_600_000)).toBe(23);
+    await api.advance(23 * HOUR);
+    expect(await heldUntil("third@example.com")).toBeNull();
   });
 
   test("can't be guessed at", async () => {

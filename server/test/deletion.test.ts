@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { deletionPreviewSchema } from "@repasse/domain";
-import { afterEach, describe, expect, test } from "vitest";
+import { afterEach, describe, expect, test, vi } from "vitest";
 import { DAY, HOUR, MINUTE, ok, outcome, PASSWORD } from "./support/client";
 import { useServer } from "./support/server";
 
@@ -141,6 +141,90 @@ describe("deleting", () => {
   });
 });
 
+describe("what outlasts the account", () => {
+  const farewellTo = ({ email }) =>
+    vi.waitFor(async () => {
+      const { items } = await ok(api.sandbox.get(`/mail?to=${email}`));
+      expect(items.at(-1)?.subject).toMatch(/excluída|deleted/);
+      return items.at(-1).text;
+    });
+
+  test("a buyer whose cancelled show is not refunded yet is warned, and mailed the reference", async () => {
+    const { buyer, event } = await orderWith("completed", "paid");
+    expect(await preview(buyer)).toMatchObject({ ticketsAhead: 2, mayBeOwedCents: 0 });
+    await ok(api.operator.post(`/events/${event.id}/cancel`));
+    await api.advance(0);
+    const { claimReference, ...warned } = await preview(buyer);
+    expect(warned).toMatchObject({ blockers: [], ticketsAhead: 0, mayBeOwedCents: 330_00 });
+    await ok(buyer.delete("/me"));
+    expect(await farewellTo(buyer)).toContain(claimReference);
+  });
+
+  test("with nothing owed and no ticket to protect, the farewell has no reference", async () => {
+    const { buyer } = await orderWith("completed", "paid");
+    await api.advance(34 * DAY);
+    const { claimReference, ticketsAhead } = await preview(buyer);
+    await ok(buyer.delete("/me"));
+    expect(ticketsAhead).toBe(0);
+    expect(await farewellTo(buyer)).not.toContain(claimReference);
+  });
+
+  test("a refused payout says so from the first refusal, and once failed must be claimed", async () => {
+    const market = await api.market();
+    await api.faults({ refuseKeys: [market.seller.pixKey] });
+    await api.orderIn("completed", market);
+    await api.advance(0);
+    expect((await preview(market.seller)).blockers).toMatchObject([{ payoutRefused: true }]);
+    expect((await ok(market.seller.get("/payout-settings"))).hasRefusedTransfer).toBe(true);
+    await refusePayouts(market.seller);
+    expect(await preview(market.seller)).toMatchObject({ blockers: [], mustClaimCents: 300_00 });
+  });
+
+  test("a payout that waits for the show blocks, and names its day", async () => {
+    const market = await api.market({ unitPriceCents: 1500_00 });
+    const { claimUntil } = await api.orderIn("completed", market);
+    expect((await preview(market.seller)).blockers).toMatchObject([
+      { code: "payout_pending", payoutWaitsFor: "show", clearsAt: claimUntil },
+    ]);
+  });
+
+  test("a claim blocks both parties, and a debt blocks neither", async () => {
+    const { buyer, seller, order } = await orderWith("completed", "paid");
+    await ok(buyer.post(`/orders/${order.id}/claim`, { reason: "Refused at the gate" }));
+    for (const user of [buyer, seller])
+      expect(outcome(await user.delete("/me"))).toBe("order_disputed");
+    await resolve(order, "refunded");
+    await api.advance(0);
+    expect(await preview(seller)).toMatchObject({ blockers: [], debtCents: 300_00 });
+    for (const user of [buyer, seller]) await ok(user.delete("/me"));
+    expect(await api.attentionKinds(order)).toContain("debt");
+  });
+
+  test("a buyer can claim, and be refunded, after the seller has left", async () => {
+    const { buyer, seller, order } = await orderWith("completed", "paid");
+    await ok(seller.delete("/me"));
+    await ok(buyer.post(`/orders/${order.id}/claim`, { reason: "Refused at the gate" }));
+    await resolve(order, "refunded");
+    await api.advance(0);
+    expect(await api.movements(order)).toEqual(["payment 33000", "refund 33000"]);
+  });
+
+  test("a suspended seller can leave, unless a payout is held", async () => {
+    const [clear, held] = [await api.market(), await api.market()];
+    const order = await api.orderIn("delivered", held);
+    for (const { seller } of [clear, held]) {
+      await ok(api.operator.post(`/users/${seller.id}/suspend`, { note: "Fraud" }));
+    }
+    await confirm({ ...held, order });
+    await api.advance(0);
+    expect(await preview(clear.seller)).toMatchObject({ blockers: [], listings: 1 });
+    await ok(clear.seller.delete("/me"));
+    expect((await held.seller.delete("/me")).body.blockers).toMatchObject([
+      { code: "payout_pending", payoutWaitsFor: "operator" },
+    ]);
+  });
+});
+
 describe("erasure", () => {
   const PERSONAL = {
     users: "name email phone instagram pix_key_type pix_key password_hash",
@@ -210,6 +294,13 @@ describe("erasure", () => {
       reportWritten: "Mark-report-written",
       reportReceived: "Mark-report-received",
       operatorNote: "Mark-operator-note",
+      noteOnUser: "Mark-note-on-user",
+      noteOnListing: "Mark-note-on-listing",
+      correctedEmail: "mark-corrected@example.com",
+      buyerNote: "Mark-buyer-note",
+      details: "Mark-details",
+      reply: "Mark-reply",
+      ruling: "Mark-ruling",
     };
     const user = await api.signUp({ ...marks, email: marks.firstEmail });
     const guess = (email) =>
@@ -224,26 +315,39 @@ describe("erasure", () => {
     async function dispute(order, from, note, to, reason) {
       await ok(api.openPage(order));
       await ok(api.pay(await api.order(order)));
-      await ok(from.post(`/orders/${order.id}/deliver`, { note }));
+      const path = `/orders/${order.id}`;
+      if (to === user) {
+        await ok(
+          user.patch(path, { deliveryEmail: marks.correctedEmail, currentPassword: PASSWORD }),
+        );
+      }
+      const sent = { note, deliveryEmail: order.deliveryEmail, alreadySent: true };
+      await ok(from.post(`${path}/deliver`, sent));
       await ok(to.post(`/orders/${order.id}/report`, { reason }));
-      await resolve(order, "completed", marks.operatorNote);
+      await ok(from.post(`${path}/reply`, { text: marks.reply }));
+      const ruling = { outcome: "completed", note: marks.operatorNote, message: marks.ruling };
+      await ok(api.operator.post(`${path}/resolve`, ruling));
     }
     const purchase = await ok(
       api.tryReserving(
         user,
         listing,
-        { deliveryEmail: marks.deliveryEmail },
+        { deliveryEmail: marks.deliveryEmail, buyerNote: marks.buyerNote },
         { "idempotency-key": marks.idempotencyKey },
       ),
     );
     await dispute(purchase, seller, marks.noteReceived, user, marks.reportWritten);
-    const sale = await ok(api.tryReserving(buyer, await api.list(user, event)));
+    const own = await api.list(user, event, { details: marks.details });
+    const sale = await ok(api.tryReserving(buyer, own));
     await api.faults({ refuseKeys: [marks.firstKey] });
     await api.saveKey(user, marks.firstKey);
     await dispute(sale, user, marks.noteWritten, buyer, marks.reportReceived);
     await refusePayouts(user);
     await api.saveKey(user, marks.pixKey);
     await api.advance(0);
+    await ok(api.operator.post(`/listings/${own.id}/remove`, { note: marks.noteOnListing }));
+    await ok(api.operator.post(`/users/${user.id}/suspend`, { note: marks.noteOnUser }));
+    await ok(user.put(`/alerts/${event.id}`, {}));
     const { code } = await ok(api.operator.post("/reset-codes", { email: marks.email }));
     await guess(marks.email);
     // A failed query is logged too, and its parameters must not be.
@@ -262,11 +366,28 @@ describe("erasure", () => {
     const before = await everythingStored();
     expect(stored.filter((mark) => !before.includes(mark))).toEqual([]);
 
+    const exported = JSON.stringify(await ok(user.get("/me/export")));
+    const others = [marks.noteReceived, marks.reportReceived, buyer.email, buyer.id, seller.id];
+    const withheld = [
+      ...others,
+      ...hashes,
+      password_hash,
+      marks.idempotencyKey,
+      marks.operatorNote,
+    ];
+    const notes = [marks.noteOnUser, marks.noteOnListing];
+    expect([...stored, ...others].filter((mark) => !exported.includes(mark)).sort()).toEqual(
+      [...withheld, marks.noteReceived, marks.reportReceived, ...notes].sort(),
+    );
+
     await ok(user.delete("/me"));
     const secrets = [firstEmail, hashed(firstEmail), "mark.planted", user.token, code, PASSWORD];
     const logs = api.logLines.join("");
     const after = (await everythingStored()) + logs;
     expect([...stored, ...secrets].filter((mark) => after.includes(mark))).toEqual([]);
+    for (const table of ["notices", "alerts", "outgoing_mail", "mailed_codes"]) {
+      expect(await api.sql(`select from ${table} where user_id = '${user.id}'`)).toEqual([]);
+    }
     expect(logs).toContain('"route":"/api/me"');
     expect(logs).not.toContain(new URL(purchase.paymentUrl).pathname);
     expect(logs).not.toContain(api.context().callbackSecret);
@@ -279,6 +400,7 @@ describe("erasure", () => {
     expect(await ok(buyer.get(`/orders/${sale.id}`))).toMatchObject({
       deliveryEmail: buyer.email,
       deliveryNote: null,
+      deliveryNoteRemoved: true,
     });
     const again = await api.signUp({ email: marks.email });
     expect([

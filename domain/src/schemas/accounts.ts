@@ -143,16 +143,35 @@ export const blockerSchema = z.object({
   amountCents: cents,
   /** When the order moves on by itself, if it does. */
   clearsAt: timestamp.nullable(),
+  /** From when the buyer of a paid order may cancel it. */
+  cancelFrom: timestamp.nullable(),
   payoutWaitsFor: z.enum(TRANSFER_WAITS).nullable(),
+  /** The bank has refused the payout, which is still being tried. */
+  payoutRefused: z.boolean(),
 });
 export type Blocker = z.infer<typeof blockerSchema>;
 
-export const deletionPreviewSchema = z.object({
+/** What outlasts an account. */
+export const outstandingSchema = z.object({
+  /** Failed payouts and unfinished refunds. */
+  unpaidCents: cents,
+  /** The part of `unpaidCents` that needs a Pix key, and so is never sent after a deletion. */
+  mustClaimCents: cents.default(0),
+  /** The totals of purchases whose date was cancelled, and that are not refunded yet. */
+  mayBeOwedCents: cents.default(0),
+  /** Bought tickets on which the user could still claim. */
+  ticketsAhead: z.int().default(0),
+  /** What to quote to support, after deletion, to claim money. */
+  claimReference: z.string(),
+});
+export type Outstanding = z.infer<typeof outstandingSchema>;
+
+export const deletionPreviewSchema = outstandingSchema.extend({
   blockers: z.array(blockerSchema),
+  hasMoreBlockers: z.boolean(),
+  /** Counted up to MAX_COUNTED_LISTINGS. */
   listings: z.int(),
   holds: z.int(),
-  unpaidCents: cents,
-  /** What to quote to support, after deletion, to claim `unpaidCents`. */
-  claimReference: z.string(),
+  debtCents: cents.default(0),
 });
 export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;

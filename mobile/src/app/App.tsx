@@ -1,6 +1,7 @@
 import * as SplashScreen from "expo-splash-screen";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { LeaveDialog } from "@/components/LeaveDialog";
+import { TapShield } from "@/components/TapShield";
 import { Toast } from "@/components/Toast";
 import type { CreateApi } from "@/lib/client";
 import { useFontsReady } from "./fonts";
@@ -18,6 +19,7 @@ export function App({ createApi }: { createApi: CreateApi }) {
       <Routes onReady={SplashScreen.hide} />
       <Toast />
       <LeaveDialog />
+      <TapShield />
     </SafeAreaProvider>
   );
 }

@@ -1,33 +1,20 @@
 import { createDrawerNavigator } from "@react-navigation/drawer";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useEffect } from "react";
+import { useEffect, type ComponentType } from "react";
 import { StyleSheet } from "react-native";
+import { ErrorBoundary } from "@/components/ErrorBoundary";
 import { BehindMenu, Menu } from "@/components/Menu";
 import { colors, radii, sizes } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
 import { useUserId } from "@/stores/session";
-import AccountDeletedPage from "./(account)/account-deleted/page";
-import AccountPage from "./(account)/account/page";
-import DeleteAccountPage from "./(account)/delete-account/page";
-import HelpPage from "./(account)/help/page";
-import ResetPasswordPage from "./(account)/reset-password/page";
-import SignInPage from "./(account)/sign-in/page";
-import SignUpPage from "./(account)/sign-up/page";
-import CheckoutPage from "./(buy)/checkout/page";
 import EventPage from "./(buy)/event/page";
 import HomePage from "./(buy)/home/page";
-import OrderPage from "./(buy)/order/page";
-import PaymentPage from "./(buy)/payment/page";
 import { storeWallet } from "./(buy)/wallet/offline";
-import WalletPage from "./(buy)/wallet/page";
-import ListingEditorPage from "./(sell)/listing-editor/page";
-import MyListingsPage from "./(sell)/my-listings/page";
-import PayoutSettingsPage from "./(sell)/payout-settings/page";
-import SalePage from "./(sell)/sale/page";
-import SalesPage from "./(sell)/sales/page";
-import { needsAccount, useSessionEnding } from "./account-gate";
+import { notePayment } from "./launch-link";
+import { lazyPage, usePagesPreloaded } from "./lazy-page";
 import { linking } from "./links";
+import { useSessionEnding } from "./useSessionEnding";
 import {
   rootNavigation,
   type ScreenName,
@@ -38,25 +25,41 @@ import {
 const Drawer = createDrawerNavigator<Sections>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const gated = {
-  Wallet: needsAccount(WalletPage),
-  MyListings: needsAccount(MyListingsPage),
-  Sales: needsAccount(SalesPage),
-  Account: needsAccount(AccountPage),
-  Checkout: needsAccount(CheckoutPage),
-  Payment: needsAccount(PaymentPage),
-  Order: needsAccount(OrderPage),
-  ListingEditor: needsAccount(ListingEditorPage),
-  Sale: needsAccount(SalePage),
-  PayoutSettings: needsAccount(PayoutSettingsPage),
-  DeleteAccount: needsAccount(DeleteAccountPage),
-};
+const lazily = <Name extends Parameters<typeof lazyPage>[0]>(names: Name[]) =>
+  names.map((name) => ({ name, Page: lazyPage(name) as ComponentType }));
+
+const SECTIONS = lazily(["Wallet", "MyListings", "Sales", "Account"]);
+
+const STACKED = lazily([
+  "Checkout",
+  "Payment",
+  "Order",
+  "ListingEditor",
+  "Sale",
+  "PayoutSettings",
+  "Notices",
+  "Alerts",
+  "SignIn",
+  "SignUp",
+  "ForgotPassword",
+  "ResetPassword",
+  "ConfirmEmail",
+  "DeleteAccount",
+  "AccountDeleted",
+  "Help",
+  "Terms",
+  "Privacy",
+]);
 
 function Main() {
   return (
     <Drawer.Navigator
       drawerContent={(props) => <Menu {...props} />}
-      screenLayout={({ children }) => <BehindMenu>{children}</BehindMenu>}
+      screenLayout={({ children }) => (
+        <BehindMenu>
+          <ErrorBoundary>{children}</ErrorBoundary>
+        </BehindMenu>
+      )}
       screenOptions={{
         headerShown: false,
         drawerType: "front",
@@ -66,10 +69,9 @@ function Main() {
       }}
     >
       <Drawer.Screen name="Home" component={HomePage} />
-      <Drawer.Screen name="Wallet" component={gated.Wallet} />
-      <Drawer.Screen name="MyListings" component={gated.MyListings} />
-      <Drawer.Screen name="Sales" component={gated.Sales} />
-      <Drawer.Screen name="Account" component={gated.Account} />
+      {SECTIONS.map(({ name, Page }) => (
+        <Drawer.Screen key={name} name={name} component={Page} />
+      ))}
     </Drawer.Navigator>
   );
 }
@@ -83,6 +85,7 @@ function pageTitle(_options: unknown, route?: { name: string }) {
 
 export function Routes({ onReady }: { onReady: () => void }) {
   useSessionEnding();
+  usePagesPreloaded();
   // The tickets must be there at a venue with no signal, even if the Wallet was never opened.
   const userId = useUserId();
   useEffect(() => {
@@ -95,23 +98,21 @@ export function Routes({ onReady }: { onReady: () => void }) {
       linking={linking}
       theme={theme}
       documentTitle={{ formatter: pageTitle }}
-      onReady={onReady}
+      onReady={() => {
+        notePayment();
+        onReady();
+      }}
+      onStateChange={notePayment}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Main" component={Main} />
         <Stack.Screen name="Event" component={EventPage} />
-        <Stack.Screen name="Checkout" component={gated.Checkout} />
-        <Stack.Screen name="Payment" component={gated.Payment} />
-        <Stack.Screen name="Order" component={gated.Order} />
-        <Stack.Screen name="ListingEditor" component={gated.ListingEditor} />
-        <Stack.Screen name="Sale" component={gated.Sale} />
-        <Stack.Screen name="PayoutSettings" component={gated.PayoutSettings} />
-        <Stack.Screen name="SignIn" component={SignInPage} />
-        <Stack.Screen name="SignUp" component={SignUpPage} />
-        <Stack.Screen name="ResetPassword" component={ResetPasswordPage} />
-        <Stack.Screen name="DeleteAccount" component={gated.DeleteAccount} />
-        <Stack.Screen name="AccountDeleted" component={AccountDeletedPage} />
-        <Stack.Screen name="Help" component={HelpPage} />
+        {STACKED.map(({ name, Page }) => (
+          <Stack.Screen key={name} name={name} component={Page} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -6,6 +6,7 @@ import { api, connect, type CreateApi } from "@/lib/client";
 import { restoreClock } from "@/stores/clock";
 import { watchConnection } from "@/stores/connection";
 import { useLeaving } from "@/stores/leaving";
+import { restoreMode } from "@/stores/mode";
 import { restoreSession } from "@/stores/session";
 import { hideToast } from "@/stores/toast";
 
@@ -20,7 +21,7 @@ export function useStartup(createApi: CreateApi): boolean {
     // Android can rebuild the screens and keep the modules, with what they last held.
     hideToast();
     useLeaving.setState({ leave: null });
-    await Promise.all([restoreClock(), restoreSession().then(restoreCache)]);
+    await Promise.all([restoreClock(), restoreMode(), restoreSession().then(restoreCache)]);
   });
 
   useEffect(() => {

@@ -1,19 +1,48 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Session } from "@repasse/domain";
 import { Image } from "expo-image";
 import { z } from "zod";
 import { create } from "zustand";
 import { handCacheTo, wipeCache } from "@/lib/cache/store";
+import { removeDataFile } from "@/lib/device/data-file";
 import { removeSecret, readSecret, writeSecret } from "@/lib/device/secrets";
 import { removeShareImage } from "@/lib/device/share-image";
 import { parseStored, withoutStorage } from "@/lib/device/stored";
 
 const STORAGE_KEY = "repasse.session";
 const credentialsSchema = z.object({ token: z.string(), userId: z.string() });
+type Credentials = z.infer<typeof credentialsSchema>;
+
+// On iOS the keychain outlives an uninstall, and the app's own storage doesn't. So a token counts
+// only beside this mark in the storage. Release 0.1.0 wrote tokens with no mark.
+const MARK_KEY = "repasse.installed";
+const storedSchema = credentialsSchema.extend({ isMarked: z.boolean().optional() });
+
+async function storeCredentials(credentials: Credentials) {
+  const isMarked = await AsyncStorage.setItem(MARK_KEY, "true").then(
+    () => true,
+    () => false,
+  );
+  if (credentials.token !== currentToken()) return;
+  await writeSecret(STORAGE_KEY, JSON.stringify({ ...credentials, isMarked })).catch(
+    withoutStorage,
+  );
+}
+
+async function readCredentials() {
+  const [text, mark] = await Promise.all([
+    readSecret(STORAGE_KEY).catch(withoutStorage),
+    AsyncStorage.getItem(MARK_KEY).catch(() => "unknown"),
+  ]);
+  const stored = parseStored(storedSchema, text);
+  if (stored?.isMarked && mark === null) await removeSecret(STORAGE_KEY).catch(withoutStorage);
+  else return stored;
+}
 
 export type Ending = "signed_out" | "expired" | "deleted";
 
 interface SessionState {
-  credentials: z.infer<typeof credentialsSchema> | null;
+  credentials: Credentials | null;
   /** Why the last session ended, until the next one begins. */
   ending: Ending | null;
 }
@@ -26,9 +55,9 @@ export const currentToken = () => useSession.getState().credentials?.token ?? nu
 
 /** Resolves to the id of the user who is signed in, if any. */
 export async function restoreSession() {
-  const stored = await readSecret(STORAGE_KEY).catch(withoutStorage);
-  const credentials = parseStored(credentialsSchema, stored) ?? null;
+  const credentials = (await readCredentials()) ?? null;
   useSession.setState({ credentials, ending: null });
+  if (credentials && !credentials.isMarked) void storeCredentials(credentials);
   return credentials?.userId ?? null;
 }
 
@@ -36,7 +65,7 @@ export function beginSession({ token, user }: Session) {
   const credentials = { token, userId: user.id };
   handCacheTo(user.id);
   useSession.setState({ credentials, ending: null });
-  writeSecret(STORAGE_KEY, JSON.stringify(credentials)).catch(withoutStorage);
+  void storeCredentials(credentials);
 }
 
 /** Leaves nothing of the user on the device. */
@@ -45,6 +74,7 @@ export function endSession(ending: Ending) {
   removeSecret(STORAGE_KEY).catch(withoutStorage);
   wipeCache();
   removeShareImage();
+  removeDataFile();
   // Stored covers and maps would tell which shows the user looked at.
   Image.clearDiskCache().catch(withoutStorage);
 }

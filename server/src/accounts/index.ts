@@ -1,4 +1,9 @@
 import type { Subject } from "../subject";
-import { accountRoutes, signInRoutes } from "./routes";
+import { codeRoutes, resendRoutes } from "./code-routes";
+import { accountRoutes, exportRoutes, signInRoutes } from "./routes";
 
-export const accountsSubject: Subject = { open: [signInRoutes], signedIn: [accountRoutes] };
+export const accountsSubject: Subject = {
+  open: [signInRoutes, codeRoutes],
+  signedIn: [accountRoutes, resendRoutes],
+  operator: [exportRoutes],
+};

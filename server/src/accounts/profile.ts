@@ -1,25 +1,17 @@
-import {
-  DAY,
-  hasPassed,
-  invalid,
-  needsCurrentPassword,
-  shift,
-  type PayoutSettings,
-  type payoutSettingsEditSchema,
-  type profileEditSchema,
-  type User,
-} from "@repasse/domain";
+import { invalid, needsCurrentPassword, type profileEditSchema, type User } from "@repasse/domain";
 import { and, eq, ne } from "drizzle-orm";
 import type { z } from "zod";
 import type { Context } from "../context";
 import { violatedUniqueIndex } from "../db/errors";
 import { resetCodes, sessions, users } from "../db/schema";
-import { restartTransfers } from "../ledger/owed";
-import { readMe } from "./me";
+import { notifyEmailChanged, notifyPasswordChanged } from "../notices/account-mail";
 import { checkCurrentPassword, wrongPassword } from "../sign-in/current-password";
 import { hashNewPassword } from "../sign-in/passwords";
 import { lockUser } from "../sign-in/sessions";
 import { eraseTries } from "../sign-in/throttle";
+import { readMe } from "./me";
+
+export { savePayoutSettings } from "./payout-settings";
 
 export async function editProfile(
   context: Context,
@@ -48,7 +40,10 @@ export async function editProfile(
         .update(users)
         .set({ name: user.name, ...contact, ...unconfirmed, passwordHash })
         .where(eq(users.id, userId));
+      const now = context.clock.now();
+      if (isNewEmail && user.email) await notifyEmailChanged(tx, userId, user.email, now);
       if (passwordHash) {
+        await notifyPasswordChanged(tx, userId, now);
         await tx
           .delete(sessions)
           .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, tokenHash)));
@@ -58,45 +53,4 @@ export async function editProfile(
   } catch (error) {
     throw violatedUniqueIndex(error) ? invalid({ email: "email_taken" }) : error;
   }
-}
-
-/** Whoever took an account over by a reset must not be able to redirect its money at once. */
-const KEY_HOLD_AFTER_RESET = DAY;
-
-export async function readPayoutSettings(
-  context: Context,
-  userId: string,
-): Promise<PayoutSettings> {
-  const me = await readMe(context, context.database.db, userId);
-  return {
-    pixKeyType: me.pixKeyType,
-    pixKey: me.pixKey,
-    pixKeyHeldUntil: me.pixKeyHeldUntil,
-    earlyLimitCents: me.trusted ? null : context.settings.EARLY_PAYOUT_LIMIT_CENTS,
-    earlyPaidCents: 0,
-    hasRefusedTransfer: me.hasFailedTransfer,
-  };
-}
-
-export async function savePayoutSettings(
-  context: Context,
-  userId: string,
-  { currentPassword, ...key }: z.output<typeof payoutSettingsEditSchema>,
-): Promise<PayoutSettings> {
-  const checkedHash = await checkCurrentPassword(context, userId, currentPassword);
-  await context.database.transaction(async (tx) => {
-    const user = await lockUser(tx, userId, "update");
-    if (checkedHash !== user.passwordHash) throw wrongPassword();
-    const now = context.clock.now();
-    if (key.pixKey !== user.pixKey) {
-      const holdEnd = user.passwordResetAt && shift(user.passwordResetAt, KEY_HOLD_AFTER_RESET);
-      const pixKeyHeldUntil = holdEnd && !hasPassed(holdEnd, now) ? holdEnd : null;
-      await tx
-        .update(users)
-        .set({ ...key, pixKeyHeldUntil })
-        .where(eq(users.id, userId));
-    }
-    await restartTransfers(tx, userId, now);
-  });
-  return readPayoutSettings(context, userId);
 }

@@ -9,15 +9,22 @@ import {
   signUpSchema,
   userSchema,
 } from "@repasse/domain";
+import { z } from "zod";
 import { addressOf } from "../http/guards";
-import { noContent, replies, type Routes } from "../http/routes";
-import { deleteAccount, previewDeletion } from "./deletion";
+import { noContent, recordParams, replies, type Routes } from "../http/routes";
+import { recordAction } from "../journal/actions";
+import { deleteAccount } from "./deletion";
+import { previewDeletion } from "./deletion-preview";
+import { exportUser } from "./export";
 import { readMe } from "./me";
 import { resetPassword } from "./password-reset";
-import { editProfile, readPayoutSettings, savePayoutSettings } from "./profile";
+import { readPayoutSettings, savePayoutSettings } from "./payout-settings";
+import { editProfile } from "./profile";
 import { endSession } from "../sign-in/sessions";
 import { signIn, signUp } from "./sign-in";
 import { countTry } from "../sign-in/throttle";
+
+const exportReplies = replies(z.looseObject({}).describe("All that is stored about the user"));
 
 export const signInRoutes: Routes = async (app, { context }) => {
   app.post(
@@ -60,8 +67,13 @@ export const accountRoutes: Routes = async (app, { context }) => {
     ({ session, body }) => editProfile(context, session, body),
   );
 
+  app.get("/me/export", { schema: { response: exportReplies } }, async ({ session }) => {
+    await countTry(context, { kind: "export", subject: session.userId });
+    return exportUser(context, session.userId);
+  });
+
   app.get("/me/deletion", { schema: { response: replies(deletionPreviewSchema) } }, ({ session }) =>
-    previewDeletion(context, session.userId),
+    previewDeletion(context, db, session.userId),
   );
 
   app.delete("/me", { schema: { response: noContent } }, async ({ session }, reply) => {
@@ -79,5 +91,24 @@ export const accountRoutes: Routes = async (app, { context }) => {
     "/payout-settings",
     { schema: { body: payoutSettingsEditSchema, response: replies(payoutSettingsSchema) } },
     ({ session, body }) => savePayoutSettings(context, session.userId, body),
+  );
+};
+
+export const exportRoutes: Routes = async (app, { context }) => {
+  app.get(
+    "/operator/users/:id/export",
+    { schema: { params: recordParams, response: exportReplies } },
+    async ({ params, operator }) => {
+      const data = await exportUser(context, params.id);
+      await context.database.transaction((tx) =>
+        recordAction(tx, {
+          action: "export_user",
+          operatorId: operator.id,
+          subject: params.id,
+          at: data.exportedAt,
+        }),
+      );
+      return data;
+    },
   );
 };

@@ -11,6 +11,7 @@ import type { z } from "zod";
 import type { Context } from "../context";
 import type { Db, Tx } from "../db/database";
 import { users } from "../db/schema";
+import { askToConfirmEmail } from "../notices/account-mail";
 import { readMe } from "./me";
 import { hashNewPassword, passwordMatches } from "../sign-in/passwords";
 import { startSession } from "../sign-in/sessions";
@@ -20,10 +21,6 @@ export async function openSession(context: Context, tx: Tx, userId: string): Pro
   const token = await startSession(tx, userId, context.clock.now());
   return { token, user: await readMe(context, tx, userId) };
 }
-
-/** The former name of `openSession`. */
-export const admit = (tx: Tx, userId: string, now: Date) =>
-  openSession({ clock: { now: () => now }, settings: {} } as Context, tx, userId);
 
 export async function signUp(
   context: Context,
@@ -38,6 +35,7 @@ export async function signUp(
       .onConflictDoNothing({ target: users.email })
       .returning({ id: users.id });
     if (!user) throw invalid({ email: "email_taken" });
+    await askToConfirmEmail(tx, user.id, now);
     return openSession(context, tx, user.id);
   });
 }

@@ -1,11 +1,8 @@
 import { faqQuerySchema, languageFor, legalSchema } from "@repasse/domain";
 import { replies, type Routes } from "../http/routes";
 import { readLegal } from "./legal";
-import { storeStarterFaq } from "./starter-faq";
 
 export const contentRoutes: Routes = async (app, { context }) => {
-  await storeStarterFaq(context.database);
-
   app.get(
     "/legal",
     {

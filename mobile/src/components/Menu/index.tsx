@@ -12,7 +12,7 @@ import { commonTexts } from "@/i18n/common";
 import { queries } from "@/lib/reads/queries";
 import { prefetch } from "@/lib/cache/store";
 import { useMe } from "@/lib/reads/useMe";
-import { signOut } from "@/lib/client";
+import { signOut } from "@/lib/client/sign-out";
 import { useUserId } from "@/stores/session";
 import { Divider } from "../Divider";
 import type { IconName } from "../Icon";

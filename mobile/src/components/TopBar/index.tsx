@@ -4,6 +4,7 @@ import { openSection } from "@/lib/navigation/screens";
 import { colors, radii, sizes, spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
 import { useUserId } from "@/stores/session";
+import { Bell } from "../Bell";
 import type { IconName } from "../Icon";
 import { IconButton } from "../IconButton";
 import { Logo } from "../Logo";
@@ -39,6 +40,7 @@ export function TopBar({ dark, leading, onLeading, shortcuts }: TopBarProps) {
       </View>
       {shortcuts === "help" &&
         button("help-circle", t.screens.Help, () => navigation.navigate("Help"))}
+      {!shortcuts && <Bell dark={dark} />}
       {!shortcuts && button("wallet", t.screens.Wallet, () => openSection("Wallet"))}
       {!shortcuts &&
         (isSignedIn

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { refusalFrom, type FieldCodes } from "@repasse/domain";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Keyboard, Platform, type TextInput } from "react-native";
-import type { ZodType } from "zod";
+import type { ZodError, ZodType } from "zod";
 import { fieldText } from "@/i18n/errors";
 import { useLeaving } from "@/stores/leaving";
 import { isRefusal } from "@/lib/api/failures";
@@ -22,6 +22,16 @@ type TextName<Values> = {
   [Name in keyof Values & string]: Values[Name] extends string ? Name : never;
 }[keyof Values & string];
 
+const isPassword = (name: string) => /password$/i.test(name);
+
+/** For each field that is too long, the most characters that it takes. */
+const limitsIn = (error?: ZodError): Record<string, number> =>
+  Object.fromEntries(
+    (error?.issues ?? []).flatMap((issue) =>
+      issue.code === "too_big" ? [[issue.path.join("."), Number(issue.maximum)]] : [],
+    ),
+  );
+
 /** A form that is checked by the schema that the server uses, with errors beside their fields. */
 export function useForm<Values extends object, Parsed, Result>(
   options: FormOptions<Values, Parsed, Result>,
@@ -33,10 +43,13 @@ export function useForm<Values extends object, Parsed, Result>(
   const navigation = useNavigation();
   const [edits, setEdits] = useState<Partial<Values>>({});
   const [codes, setCodes] = useState<FieldCodes>({});
+  const [limits, setLimits] = useState(limitsIn);
+  /** A field that has been on screen and has left it is null here. */
   const inputs = useRef(new Map<string, TextInput | null>());
   const isSaved = useRef(false);
   const values: Values = { ...initial, ...edits };
-  const dirty = (Object.keys(edits) as Name[]).some((name) => edits[name] !== initial[name]);
+  const changed = (Object.keys(edits) as Name[]).filter((name) => edits[name] !== initial[name]);
+  const dirty = changed.length > 0;
 
   /** Whether every one of these errors has a field to stand beside. */
   function showErrors(fieldCodes: FieldCodes = {}) {
@@ -59,6 +72,7 @@ export function useForm<Values extends object, Parsed, Result>(
   async function run() {
     const parsed = (typeof schema === "function" ? schema(values) : schema).safeParse(values);
     write.clearError();
+    setLimits(limitsIn(parsed.error));
     showErrors(parsed.success ? {} : refusalFrom(parsed.error).details.fieldCodes);
     if (!parsed.success) return;
     Keyboard.dismiss();
@@ -72,14 +86,34 @@ export function useForm<Values extends object, Parsed, Result>(
     write.clearError();
   }
 
+  function wouldBeLost(name: Name) {
+    const value = edits[name];
+    const isBlank = typeof value === "string" && value.trim() === "";
+    return !isBlank && !isPassword(name) && inputs.current.get(name) !== null;
+  }
+
   usePreventRemove(askBeforeLeaving && dirty, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
-    if (isSaved.current) leave();
-    else useLeaving.setState({ leave });
+    // Signing in on a later screen closes this one from above, and that needs no question.
+    if (!isSaved.current && navigation.isFocused() && changed.some(wouldBeLost))
+      useLeaving.setState({ leave });
+    else leave();
   });
 
+  // A screen lives on under the next one, and a password must not wait there for whoever comes back.
+  useEffect(
+    () =>
+      navigation.addListener("blur", () =>
+        setEdits((before) => {
+          const others = Object.entries(before).filter(([name]) => !isPassword(name));
+          return Object.fromEntries(others) as Partial<Values>;
+        }),
+      ),
+    [navigation],
+  );
+
   const errors = Object.fromEntries(
-    Object.entries(codes).map(([name, code]) => [name, fieldText(code)]),
+    Object.entries(codes).map(([name, code]) => [name, fieldText(code, limits[name])]),
   ) as Partial<Record<Name, string>>;
 
   /** The return key goes to the next field on screen, and ends the typing at the last one. */
@@ -96,6 +130,8 @@ export function useForm<Values extends object, Parsed, Result>(
     run,
     values,
     errors,
+    /** Why each faulty field was refused. */
+    codes,
     dirty,
     set,
     reset() {

@@ -1,5 +1,6 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Outstanding } from "@repasse/domain";
 
 /** The drawer's screens. */
 export type Sections = {
@@ -10,15 +11,13 @@ export type Sections = {
   Account: undefined;
 };
 
-/** Set when a screen that needs an account is waiting underneath. */
-export type Resuming = { resume?: boolean } | undefined;
+/** What was typed on the screen before, or came in a mailed link. */
+type Carried = { email?: string; code?: string } | undefined;
 
 /** What the user is told after deleting their account. */
-export type Farewell = {
+export type Farewell = Outstanding & {
   /** False when no reply said whether the account is gone. */
   isConfirmed: boolean;
-  unpaidCents: number;
-  claimReference: string;
 };
 
 type Place = { dateId?: string; sectorId?: string; ticketType?: string };
@@ -41,9 +40,9 @@ export type StackRoutes = {
     | undefined;
   Sale: { orderId: string };
   PayoutSettings: undefined;
-  SignIn: undefined;
-  SignUp: Resuming;
-  ResetPassword: Resuming;
+  SignIn: Carried;
+  SignUp: undefined;
+  ResetPassword: Carried;
   DeleteAccount: undefined;
   AccountDeleted: Farewell;
   Help: { orderId?: string } | undefined;
@@ -51,8 +50,8 @@ export type StackRoutes = {
   Alerts: undefined;
   Terms: undefined;
   Privacy: undefined;
-  ForgotPassword: Resuming;
-  ConfirmEmail: { code?: string } | undefined;
+  ForgotPassword: Carried;
+  ConfirmEmail: Carried;
 };
 
 export type ScreenName = keyof Sections | Exclude<keyof StackRoutes, "Main">;

@@ -1,36 +1,31 @@
-import { setStringAsync } from "expo-clipboard";
+import { needsClaimReference } from "@repasse/domain";
 import { StyleSheet } from "react-native";
 import { openSection, type Farewell, type ScreenProps } from "@/lib/navigation/screens";
 import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
 import { Screen } from "@/components/Screen";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
-import { spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
 import { deletionTexts } from "@/i18n/deletion";
 import { money } from "@/i18n/format";
-import { showToast } from "@/stores/toast";
-import { SupportButton } from "../SupportButton";
-import { Verdict } from "../Verdict";
+import { Reference } from "../Reference";
+import { SheetHeading } from "../SheetHeading";
 
-function Claim({ unpaidCents, claimReference }: Farewell) {
+function Claim({ unpaidCents, mustClaimCents, mayBeOwedCents, claimReference }: Farewell) {
   const t = deletionTexts();
-  async function copy() {
-    if (await setStringAsync(claimReference)) showToast(t.copied);
-  }
+  const returningCents = unpaidCents - mustClaimCents;
+  const lines = [
+    mustClaimCents > 0 && t.claimIt(money(mustClaimCents)),
+    returningCents > 0 && t.claimIfMissing(money(returningCents)),
+    mayBeOwedCents > 0 && t.claimCancelled(money(mayBeOwedCents)),
+  ].filter(Boolean);
   return (
-    <Card outlined style={styles.claim}>
+    <Reference value={claimReference}>
       <Text variant="subheading" heading={3}>
-        {t.owed(money(unpaidCents))}
+        {unpaidCents > 0 ? t.owed(money(unpaidCents)) : t.keepReference}
       </Text>
-      <Text>{t.claimHow}</Text>
-      <Text variant="heading" color="purple" center selectable>
-        {claimReference}
-      </Text>
-      <Button variant="tint" icon="copy" label={t.copyReference} onPress={copy} />
-      <SupportButton />
-    </Card>
+      <Text>{[...(lines.length > 0 ? lines : [t.claimIfCancelled]), t.saveIt].join(" ")}</Text>
+    </Reference>
   );
 }
 
@@ -42,12 +37,12 @@ export default function AccountDeletedPage({ route }: ScreenProps<"AccountDelete
     <Screen dark leading="close" shortcuts="help" title={commonTexts().screens.DeleteAccount}>
       <Sheet>
         {farewell.isConfirmed ? (
-          <Verdict icon="check" tone="success" title={t.deleted} />
+          <SheetHeading icon="check" tone="success" title={t.deleted} />
         ) : (
-          <Verdict icon="help-circle" tone="warning" title={t.unconfirmed} />
+          <SheetHeading icon="help-circle" tone="warning" title={t.unconfirmed} />
         )}
         <Text>{farewell.isConfirmed ? t.deletedDetail : t.unconfirmedDetail}</Text>
-        {farewell.unpaidCents > 0 && <Claim {...farewell} />}
+        {needsClaimReference(farewell) && <Claim {...farewell} />}
         <Button
           variant="brand"
           label={t.done}
@@ -60,6 +55,5 @@ export default function AccountDeletedPage({ route }: ScreenProps<"AccountDelete
 }
 
 const styles = StyleSheet.create({
-  claim: { gap: spacing.md },
   done: { marginTop: "auto" },
 });

@@ -5,6 +5,7 @@ import {
   profileEditSchema,
   type User,
 } from "@repasse/domain";
+import { z } from "zod";
 import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { WriteButton } from "@/components/WriteButton";
@@ -16,20 +17,30 @@ import { useForm } from "@/lib/forms/useForm";
 import { showToast } from "@/stores/toast";
 import { ContactFields } from "../ContactFields";
 
-const withoutPassword = profileEditSchema.omit({ currentPassword: true });
-
 export function ContactForm({ user }: { user: User }) {
   const t = accountTexts();
   const asksPassword = (email: string) =>
     needsCurrentPassword({ email: parseEmail(email) ?? undefined }, user.email);
+  const initial = {
+    name: user.name,
+    email: user.email,
+    phone: formatMobile(user.phone),
+    instagram: user.instagram ? `@${user.instagram}` : "",
+    currentPassword: "",
+  };
   const form = useForm({
-    schema: ({ email }) => (asksPassword(email) ? profileEditSchema : withoutPassword),
-    initial: {
-      email: user.email,
-      phone: formatMobile(user.phone),
-      instagram: user.instagram ? `@${user.instagram}` : "",
-      currentPassword: "",
+    // Only what was edited is sent, so that a change made on another device stays.
+    schema: (values) => {
+      const names = Object.keys(initial) as (keyof typeof initial)[];
+      const sent = names.filter((name) =>
+        name === "currentPassword" ? asksPassword(values.email) : values[name] !== initial[name],
+      );
+      return z.preprocess(
+        () => Object.fromEntries(sent.map((name) => [name, values[name]])),
+        profileEditSchema,
+      );
     },
+    initial,
     send: api.editProfile,
     sendOnReturn: true,
     onDone(saved) {

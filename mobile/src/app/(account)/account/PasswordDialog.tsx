@@ -5,6 +5,7 @@ import { accountTexts } from "@/i18n/account";
 import { commonTexts } from "@/i18n/common";
 import { api } from "@/lib/client";
 import { useForm } from "@/lib/forms/useForm";
+import { useRepeatable } from "@/lib/forms/useRepeatable";
 import { showToast } from "@/stores/toast";
 
 export function PasswordDialog({ onClose }: { onClose: () => void }) {
@@ -12,7 +13,12 @@ export function PasswordDialog({ onClose }: { onClose: () => void }) {
   const form = useForm({
     schema: profileEditSchema,
     initial: { currentPassword: "", password: "" },
-    send: api.editProfile,
+    send: useRepeatable({
+      send: api.editProfile,
+      refusedAs: "password_wrong",
+      // An edit of nothing, which the server takes only with the right password.
+      check: ({ password }) => api.editProfile({ currentPassword: password }),
+    }),
     sendOnReturn: true,
     onDone() {
       onClose();

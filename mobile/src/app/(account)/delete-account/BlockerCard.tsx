@@ -16,6 +16,15 @@ const STATUSES = {
   order_disputed: "disputed",
 } as const;
 
+function payoutNext({ payoutWaitsFor, payoutRefused, clearsAt, timeZone }: Blocker) {
+  const t = deletionTexts().payout;
+  if (payoutWaitsFor === "key") return t.key;
+  if (payoutWaitsFor !== null && payoutWaitsFor !== "show") return t.operator;
+  if (clearsAt) return (payoutWaitsFor ? t.show : t.newKey)(formatDayTime(clearsAt, timeZone));
+  if (payoutWaitsFor === "show") return t.operator;
+  return payoutRefused ? t.refused : t.bank;
+}
+
 function describe(blocker: Blocker) {
   const t = deletionTexts();
   const { code, role, clearsAt } = blocker;
@@ -26,16 +35,18 @@ function describe(blocker: Blocker) {
       title: t.payout.title(amount),
       chip: <Tag label={t.pending} tone="warning" icon="clock" />,
       subject: `${t.sale} · ${tickets}`,
-      clears: t.payout[blocker.payoutWaitsFor ?? "bank"],
+      clears: payoutNext(blocker),
     };
   }
   const texts = t[role][code];
   const deadline = clearsAt && "by" in texts && texts.by(formatDayTime(clearsAt, blocker.timeZone));
+  const wayOut =
+    blocker.cancelFrom && t.cancelFrom(formatDayTime(blocker.cancelFrom, blocker.timeZone));
   return {
     title: texts.title,
     chip: <StatusChip status={STATUSES[code]} />,
     subject: `${tickets} · ${amount}`,
-    clears: deadline ? `${texts.how} ${deadline}` : texts.how,
+    clears: [texts.how, wayOut, deadline].filter(Boolean).join(" "),
   };
 }
 
@@ -64,7 +75,7 @@ export function BlockerCard({ blocker }: { blocker: Blocker }) {
         <Text style={styles.clears}>{clears}</Text>
       </View>
       {code === "payout_pending" &&
-        payoutWaitsFor !== "operator" &&
+        (payoutWaitsFor === "key" || payoutWaitsFor === null) &&
         link(payoutWaitsFor === "key" ? t.addPixKey : t.checkPixKey, () =>
           navigation.navigate("PayoutSettings"),
         )}

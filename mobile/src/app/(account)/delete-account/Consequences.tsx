@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { DeletionPreview } from "@repasse/domain";
+import { MAX_COUNTED_LISTINGS, needsClaimReference, type DeletionPreview } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
@@ -9,6 +9,7 @@ import { Strong, Text } from "@/components/Text";
 import { colors, spacing } from "@/constants/theme";
 import { deletionTexts } from "@/i18n/deletion";
 import { money } from "@/i18n/format";
+import { openSection } from "@/lib/navigation/screens";
 
 function Points(props: { title: string; points: string[]; icon: IconName; color: string }) {
   return (
@@ -32,7 +33,11 @@ function Points(props: { title: string; points: string[]; icon: IconName; color:
 export function Consequences({ preview }: { preview: DeletionPreview }) {
   const t = deletionTexts();
   const navigation = useNavigation();
-  const { listings, holds, unpaidCents, claimReference } = preview;
+  const { listings, holds, unpaidCents, mustClaimCents, mayBeOwedCents, ticketsAhead, debtCents } =
+    preview;
+  const checkKey = { label: t.checkPixKey, onPress: () => navigation.navigate("PayoutSettings") };
+  const openWallet = { label: t.viewTickets, onPress: () => openSection("Wallet") };
+  const listingsGo = listings < MAX_COUNTED_LISTINGS ? t.listingsGo(listings) : t.allListingsGo;
   return (
     <View style={styles.all}>
       {unpaidCents > 0 && (
@@ -40,9 +45,39 @@ export function Consequences({ preview }: { preview: DeletionPreview }) {
           tone="danger"
           icon="dollar-sign"
           title={t.owed(money(unpaidCents))}
-          action={{ label: t.checkPixKey, onPress: () => navigation.navigate("PayoutSettings") }}
+          action={mustClaimCents > 0 ? checkKey : undefined}
         >
-          {t.owedWhy} <Strong>{claimReference}</Strong>
+          {mustClaimCents > 0 ? t.willNotBeSent(money(mustClaimCents)) : t.refundUnderWay}
+        </Notice>
+      )}
+      {mayBeOwedCents > 0 && (
+        <Notice
+          tone="danger"
+          icon="dollar-sign"
+          title={t.mayBeOwed(money(mayBeOwedCents))}
+          action={openWallet}
+        >
+          {t.mayBeOwedWhy}
+        </Notice>
+      )}
+      {ticketsAhead > 0 && (
+        <Notice
+          tone="warning"
+          icon="shield-off"
+          title={t.protectionEnds(ticketsAhead)}
+          action={openWallet}
+        >
+          {t.protectionEndsHow}
+        </Notice>
+      )}
+      {needsClaimReference(preview) && (
+        <Notice icon="hash">
+          {t.claimWith} <Strong>{preview.claimReference}</Strong>
+        </Notice>
+      )}
+      {debtCents > 0 && (
+        <Notice tone="warning" icon="alert-circle" title={t.debt(money(debtCents))}>
+          {t.debtStays}
         </Notice>
       )}
       <Card outlined padding={0}>
@@ -50,7 +85,7 @@ export function Consequences({ preview }: { preview: DeletionPreview }) {
         <Divider />
         <Points title={t.keptTitle} points={[t.kept]} icon="archive" color={colors.muted} />
       </Card>
-      {listings > 0 && <Notice tone="warning" icon="tag" title={t.listingsGo(listings)} />}
+      {listings > 0 && <Notice tone="warning" icon="tag" title={listingsGo} />}
       {holds > 0 && <Notice tone="warning" icon="clock" title={t.holdsGo(holds)} />}
     </View>
   );

@@ -12,7 +12,7 @@ import { commonTexts } from "@/i18n/common";
 import { deletionTexts } from "@/i18n/deletion";
 import { useMe } from "@/lib/reads/useMe";
 import { useAnnouncement } from "@/lib/device/useAnnouncement";
-import { Verdict } from "../Verdict";
+import { SheetHeading } from "../SheetHeading";
 import { BlockerCard } from "./BlockerCard";
 import { Consequences } from "./Consequences";
 import { useDeletion } from "./useDeletion";
@@ -24,7 +24,8 @@ export default function DeleteAccountPage({ navigation }: ScreenProps<"DeleteAcc
   const { preview, typed, setTyped, isTyped, canDelete, write } = useDeletion();
   const blockers = preview.data?.blockers ?? [];
   const isBlocked = blockers.length > 0;
-  useAnnouncement(isBlocked && t.toSettle(blockers.length));
+  const toSettle = (preview.data?.hasMoreBlockers ? t.moreToSettle : t.toSettle)(blockers.length);
+  useAnnouncement(isBlocked && toSettle);
 
   return (
     <Screen dark title={title} subtitle={email} read={preview}>
@@ -33,12 +34,7 @@ export default function DeleteAccountPage({ navigation }: ScreenProps<"DeleteAcc
           {(allowed) =>
             isBlocked ? (
               <>
-                <Verdict
-                  icon="lock"
-                  tone="warning"
-                  title={t.toSettle(blockers.length)}
-                  detail={t.thenDelete}
-                />
+                <SheetHeading icon="lock" tone="warning" title={toSettle} detail={t.thenDelete} />
                 <View style={styles.blockers}>
                   {blockers.map((blocker) => (
                     <BlockerCard key={blocker.orderId} blocker={blocker} />
@@ -47,7 +43,7 @@ export default function DeleteAccountPage({ navigation }: ScreenProps<"DeleteAcc
               </>
             ) : (
               <>
-                <Verdict
+                <SheetHeading
                   icon="alert-triangle"
                   tone="danger"
                   title={t.final}

@@ -1,5 +1,11 @@
-import { BLOCKER_CODES, blockerSchema, cleanCode, SECOND } from "@repasse/domain";
-import { useState } from "react";
+import {
+  BLOCKER_CODES,
+  blockerSchema,
+  cleanCode,
+  outstandingSchema,
+  SECOND,
+} from "@repasse/domain";
+import { useRef, useState, type RefObject } from "react";
 import { startOver } from "@/lib/navigation/screens";
 import { deletionTexts } from "@/i18n/deletion";
 import { queries } from "@/lib/reads/queries";
@@ -14,14 +20,15 @@ const isSignedOut = (error: unknown) =>
   error instanceof SessionEnded || isRefusal(error, "unauthorized");
 
 /** Resolves to whether the account is known to be gone, and rejects if it is known to remain. */
-async function requestDeletion(): Promise<boolean> {
+async function requestDeletion(mayBeUnderWay: RefObject<boolean>): Promise<boolean> {
   try {
     await api.deleteAccount();
     return true;
   } catch (error) {
-    // Either the session had ended already, or this very deletion ended it.
-    if (isSignedOut(error)) return false;
+    // The sign-in had expired, unless an earlier try has deleted the account since.
+    if (isSignedOut(error) && mayBeUnderWay.current) return false;
     if (!isOutcomeUnknown(error)) throw error;
+    mayBeUnderWay.current = true;
     return api.getMe().then(() => Promise.reject(error), isSignedOut);
   }
 }
@@ -31,11 +38,11 @@ export function useDeletion() {
   const [typed, setTyped] = useState("");
   const isTyped = cleanCode(typed).replaceAll(" ", "").toUpperCase() === deletionTexts().word;
 
-  const write = useWrite(requestDeletion, {
+  const mayBeUnderWay = useRef(false);
+  const write = useWrite(() => requestDeletion(mayBeUnderWay), {
     onDone(isConfirmed) {
-      const { unpaidCents = 0, claimReference = "" } = preview.data ?? {};
       endSession("deleted");
-      startOver({ isConfirmed, unpaidCents, claimReference });
+      startOver(preview.data && { ...outstandingSchema.parse(preview.data), isConfirmed });
     },
     onFail(error) {
       const blockers = isRefusal(error, ...BLOCKER_CODES)

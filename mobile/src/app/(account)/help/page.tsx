@@ -1,8 +1,10 @@
+import { recordId } from "@repasse/domain";
 import { Fragment } from "react";
 import { View } from "react-native";
 import { Accordion } from "@/components/Accordion";
 import { Button } from "@/components/Button";
 import { Divider } from "@/components/Divider";
+import { LegalLinks } from "@/components/LegalLinks";
 import { Loaded } from "@/components/Loaded";
 import { Screen } from "@/components/Screen";
 import { Sheet } from "@/components/Sheet";
@@ -12,14 +14,23 @@ import { commonTexts } from "@/i18n/common";
 import { currentLanguage } from "@/i18n/language";
 import { queries } from "@/lib/reads/queries";
 import { usePagedRead } from "@/lib/reads/usePagedRead";
+import type { ScreenProps } from "@/lib/navigation/screens";
+import { Reference } from "../Reference";
 import { SupportButton } from "../SupportButton";
 
-export default function HelpPage() {
+export default function HelpPage({ route }: ScreenProps<"Help">) {
   const t = accountTexts();
+  // Checked, so that a link can't put words of its own on this screen.
+  const orderId = recordId.safeParse(route.params?.orderId).data;
   const faq = usePagedRead(queries.faq(currentLanguage()));
   return (
     <Screen dark title={commonTexts().screens.Help} subtitle={t.faq} read={faq}>
       <Sheet>
+        {orderId && (
+          <Reference value={orderId}>
+            <Text>{t.quoteOrder}</Text>
+          </Reference>
+        )}
         <Loaded read={faq}>
           {({ items }) => (
             <View>
@@ -43,8 +54,13 @@ export default function HelpPage() {
             onPress={faq.loadMore}
           />
         )}
-        <Divider label={t.stillStuck} />
-        <SupportButton />
+        {!orderId && (
+          <>
+            <Divider label={t.stillStuck} />
+            <SupportButton />
+          </>
+        )}
+        <LegalLinks />
       </Sheet>
     </Screen>
   );

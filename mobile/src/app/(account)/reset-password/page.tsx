@@ -1,5 +1,7 @@
-import { passwordResetSchema } from "@repasse/domain";
+import { passwordResetSchema, type Session } from "@repasse/domain";
 import type { ScreenProps } from "@/lib/navigation/screens";
+import { Button } from "@/components/Button";
+import { DemoMailLink } from "@/components/DemoMailLink";
 import { Divider } from "@/components/Divider";
 import { Screen } from "@/components/Screen";
 import { Sheet } from "@/components/Sheet";
@@ -10,20 +12,27 @@ import { accountTexts } from "@/i18n/account";
 import { commonTexts } from "@/i18n/common";
 import { api } from "@/lib/client";
 import { useForm } from "@/lib/forms/useForm";
+import { useRepeatable } from "@/lib/forms/useRepeatable";
 import { showToast } from "@/stores/toast";
+import { CodeField } from "../CodeField";
 import { SupportButton } from "../SupportButton";
-import { useSignedIn } from "../useSignedIn";
+import { enterAfterReset } from "../signing-in";
 
-export default function ResetPasswordPage({ route }: ScreenProps<"ResetPassword">) {
+export default function ResetPasswordPage({ route, navigation }: ScreenProps<"ResetPassword">) {
   const t = accountTexts();
-  const signedIn = useSignedIn(route.params?.resume);
+  const { email = "", code = "" } = route.params ?? {};
   const form = useForm({
     schema: passwordResetSchema,
-    initial: { email: "", code: "", password: "" },
-    send: api.resetPassword,
+    initial: { email, code, password: "" },
+    send: useRepeatable({
+      send: api.resetPassword,
+      refusedAs: "reset_code_wrong",
+      check: (reset) => api.signIn({ email: reset.email, password: reset.password }),
+    }),
     sendOnReturn: true,
-    onDone(session) {
-      signedIn(session);
+    askBeforeLeaving: false,
+    onDone(session: Session) {
+      void enterAfterReset(session);
       showToast(t.passwordChanged);
     },
   });
@@ -31,23 +40,10 @@ export default function ResetPasswordPage({ route }: ScreenProps<"ResetPassword"
   return (
     <Screen dark shortcuts="help" title={commonTexts().screens.ResetPassword}>
       <Sheet>
-        <Text variant="subheading" heading={2}>
-          {t.askForCode}
-        </Text>
-        <Text color="muted">{t.askForCodeHow}</Text>
-        <SupportButton />
-        <Divider />
-        <Text variant="subheading" heading={2}>
-          {t.enterCode}
-        </Text>
+        <Text>{code ? t.chooseNewPassword : t.enterCode}</Text>
+        {!code && <DemoMailLink address={email} />}
         <TextField label={t.email} kind="email" {...form.field("email")} />
-        <TextField
-          label={t.code}
-          kind="code"
-          autoCapitalize="characters"
-          autoComplete="one-time-code"
-          {...form.field("code")}
-        />
+        <CodeField {...form.field("code")} />
         <TextField
           label={t.newPassword}
           kind="newPassword"
@@ -55,6 +51,13 @@ export default function ResetPasswordPage({ route }: ScreenProps<"ResetPassword"
           {...form.field("password")}
         />
         <WriteButton write={form} variant="brand" label={t.setPassword} />
+        <Divider label={t.noCode} />
+        <Button
+          variant="secondary"
+          label={t.askForNewCode}
+          onPress={() => navigation.popTo("ForgotPassword", { email: form.values.email })}
+        />
+        <SupportButton />
       </Sheet>
     </Screen>
   );

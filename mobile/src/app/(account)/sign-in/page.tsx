@@ -1,8 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { signInSchema } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Divider } from "@/components/Divider";
+import { LegalLinks } from "@/components/LegalLinks";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { Sheet } from "@/components/Sheet";
@@ -12,42 +13,44 @@ import { WriteButton } from "@/components/WriteButton";
 import { spacing } from "@/constants/theme";
 import { accountTexts } from "@/i18n/account";
 import { commonTexts } from "@/i18n/common";
+import { deletionTexts } from "@/i18n/deletion";
 import { api } from "@/lib/client";
 import { useForm } from "@/lib/forms/useForm";
+import type { ScreenProps } from "@/lib/navigation/screens";
 import { useEnding } from "@/stores/session";
-import { enter, useSignedIn } from "../useSignedIn";
+import { enter, enterAndReturn } from "../signing-in";
 import { TicketFan } from "./TicketFan";
 
-export default function SignInPage() {
-  return <SignInForm />;
+export default function SignInPage({ route }: ScreenProps<"SignIn">) {
+  return <SignInForm email={route.params?.email} />;
 }
 
-/** With `resume`, it stands in for a screen that needs an account, which then takes its place. */
-export function SignInForm({ resume }: { resume?: true }) {
+/** With `standsIn`, it stands in for a screen that needs an account, which then takes its place. */
+export function SignInForm({ standsIn, email = "" }: { standsIn?: true; email?: string }) {
   const t = accountTexts();
   const { screens } = commonTexts();
   const navigation = useNavigation();
   const hasExpired = useEnding() === "expired";
-  const goHome = useSignedIn(false);
+  const isForDeletion = useRoute().name === "DeleteAccount";
   const form = useForm({
     schema: signInSchema,
-    initial: { email: "", password: "" },
+    initial: { email, password: "" },
     send: api.signIn,
     sendOnReturn: true,
-    onDone: resume ? enter : goHome,
+    onDone: standsIn ? enter : enterAndReturn,
     askBeforeLeaving: false,
   });
-  const onward = resume && { resume };
+  const invitation = standsIn ? t.resumeInvitation : t.invitation;
 
   return (
     <Screen dark leading="back" shortcuts="help">
       <View style={styles.welcome}>
-        <TicketFan />
+        {!isForDeletion && <TicketFan />}
         <Text variant="title" color="white" center>
-          {t.headline}
+          {isForDeletion ? deletionTexts().signedOut.title : t.headline}
         </Text>
         <Text color="mutedOnDark" center>
-          {resume ? t.resumeInvitation : t.invitation}
+          {isForDeletion ? deletionTexts().signedOut.how : invitation}
         </Text>
       </View>
       <Sheet style={styles.sheet}>
@@ -72,17 +75,21 @@ export function SignInForm({ resume }: { resume?: true }) {
             variant="link"
             small
             label={t.forgotPassword}
-            onPress={() => navigation.navigate("ResetPassword", onward)}
+            onPress={() => navigation.navigate("ForgotPassword", { email: form.values.email })}
           />
         </View>
-        <View style={styles.newcomers}>
-          <Divider label={t.newHere} />
-          <Button
-            variant="secondary"
-            label={screens.SignUp}
-            onPress={() => navigation.navigate("SignUp", onward)}
-          />
-        </View>
+        {isForDeletion ? (
+          <LegalLinks />
+        ) : (
+          <View style={styles.newcomers}>
+            <Divider label={t.newHere} />
+            <Button
+              variant="secondary"
+              label={screens.SignUp}
+              onPress={() => navigation.navigate("SignUp")}
+            />
+          </View>
+        )}
       </Sheet>
     </Screen>
   );

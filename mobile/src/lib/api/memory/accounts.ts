@@ -1,56 +1,23 @@
 import {
+  confirmEmailSchema,
+  forgotSchema,
   invalid,
+  keyHoldEnd,
   needsCurrentPassword,
   passwordResetSchema,
   payoutSettingsEditSchema,
   profileEditSchema,
   Refusal,
-  reportDeadline,
   signInSchema,
   signUpSchema,
-  type User,
 } from "@repasse/domain";
 import type { Caller, Calls } from "./calls";
 import { deleteAccount, previewDeletion } from "./deletion";
-import { restartTransfers } from "./lifecycle";
+import { restartTransfers } from "./money";
+import { tell } from "./notices";
+import { payoutSettingsOf, profileOf } from "./profile";
 import { parse, type Records } from "./records";
-import type { UserRecord } from "./users";
-
-function profileOf(
-  records: Records,
-  { password, resetCode, confirmationCode, passwordResetAt, ...user }: UserRecord,
-): User {
-  const sales = records.orders.filter(({ sellerId }) => sellerId === user.id);
-  const purchases = records.orders.filter(({ buyerId }) => buyerId === user.id);
-  const toConfirm = purchases
-    .flatMap((order) => {
-      if (order.status !== "delivered" || !order.deliveredAt) return [];
-      const { eventName, timeZone } = records.showOf(order);
-      const reportBy = reportDeadline(order.deliveredAt).toISOString();
-      return { orderId: order.id, eventName, timeZone, reportBy };
-    })
-    .sort((a, b) => a.reportBy.localeCompare(b.reportBy));
-  return {
-    ...user,
-    salesToSend: sales.filter(({ status }) => status === "paid").length,
-    nextToSend: null,
-    unreadNotices: 0,
-    ordersToConfirm: toConfirm.length,
-    nextToConfirm: toConfirm[0] ?? null,
-    hasFailedTransfer:
-      sales.some(({ payoutStatus }) => payoutStatus === "failed") ||
-      purchases.some(({ refundStatus }) => refundStatus === "failed"),
-  };
-}
-
-const payoutSettingsOf = ({ pixKeyType, pixKey, pixKeyHeldUntil }: UserRecord) => ({
-  pixKeyType,
-  pixKey,
-  pixKeyHeldUntil,
-  earlyLimitCents: 200_000,
-  earlyPaidCents: 0,
-  hasRefusedTransfer: false,
-});
+import { confirmationCodeFor, type UserRecord } from "./users";
 
 function checkPassword(user: UserRecord, given: string | undefined) {
   if (given === user.password) return;
@@ -103,18 +70,30 @@ export function accountCalls(records: Records, caller: Caller) {
       return openSession(user);
     },
 
+    forgotPassword: (input) => void parse(forgotSchema, input),
+
+    confirmEmail(input) {
+      const { code } = parse(confirmEmailSchema, input);
+      const user = records.users.find(({ email }) => confirmationCodeFor(email) === code);
+      if (!user) throw invalid({ code: "reset_code_wrong" });
+      Object.assign(user, { emailConfirmed: true, emailRefused: false });
+    },
+
+    resendConfirmation: () => void caller.user(),
+
     resetPassword(input) {
       const { email, code, password } = parse(passwordResetSchema, input);
       const user = userWith(email);
       if (user?.resetCode !== code) throw invalid({ code: "reset_code_wrong" });
-      Object.assign(user, { password, resetCode: undefined });
+      Object.assign(user, { password, resetCode: undefined, passwordResetAt: records.now() });
+      tell(records, user.id, "password_changed");
       endSessions(user);
       return openSession(user);
     },
 
-    signOut() {
-      caller.user();
-      records.sessions.delete(caller.token ?? "");
+    signOut(token) {
+      if (!token) caller.user();
+      records.sessions.delete(token ?? caller.token ?? "");
     },
 
     getMe: () => profileOf(records, caller.user()),
@@ -122,13 +101,30 @@ export function accountCalls(records: Records, caller: Caller) {
     editProfile(input) {
       const user = caller.user();
       const { currentPassword, ...edit } = parse(profileEditSchema, input);
-      if (needsCurrentPassword(edit, user.email)) checkPassword(user, currentPassword);
+      if (currentPassword || needsCurrentPassword(edit, user.email)) {
+        checkPassword(user, currentPassword);
+      }
       if (edit.email && (userWith(edit.email) ?? user) !== user) {
         throw invalid({ email: "email_taken" });
       }
-      if (edit.password) endSessions(user, caller.token);
+      if (edit.email && edit.email !== user.email) {
+        Object.assign(user, { emailConfirmed: false, emailRefused: false });
+        tell(records, user.id, "email_changed");
+      }
+      if (edit.password) {
+        endSessions(user, caller.token);
+        tell(records, user.id, "password_changed");
+      }
       return profileOf(records, Object.assign(user, edit));
     },
+
+    exportMyData: () => ({ profile: profileOf(records, caller.user()) }),
+
+    getLegal: (language) => ({
+      operator: null,
+      terms: language === "en" ? "# Buying\nThe fee is 10%." : "# Compra\nA taxa é de 10%.",
+      privacy: language === "en" ? "# What we keep\nYour name." : "# O que guardamos\nSeu nome.",
+    }),
 
     previewDeletion: () => previewDeletion(records, caller.user()),
 
@@ -138,15 +134,19 @@ export function accountCalls(records: Records, caller: Caller) {
       endSessions(user);
     },
 
-    getPayoutSettings: () => payoutSettingsOf(caller.user()),
+    getPayoutSettings: () => payoutSettingsOf(records, caller.user()),
 
     savePayoutSettings(input) {
       const user = caller.user();
       const { currentPassword, ...settings } = parse(payoutSettingsEditSchema, input);
       checkPassword(user, currentPassword);
-      Object.assign(user, settings);
+      if (settings.pixKey !== user.pixKey) {
+        const heldUntil = keyHoldEnd(user.passwordResetAt, records.now());
+        Object.assign(user, settings, { pixKeyHeldUntil: heldUntil?.toISOString() ?? null });
+        tell(records, user.id, "pix_key_changed");
+      }
       restartTransfers(records, user.id);
-      return payoutSettingsOf(user);
+      return payoutSettingsOf(records, user);
     },
   } satisfies Partial<Calls>;
 }

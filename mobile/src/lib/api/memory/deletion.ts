@@ -1,23 +1,20 @@
 import {
   blockersAmong,
-  priceOrder,
+  claimDeadline,
+  hasPassed,
+  MAX_COUNTED_LISTINGS,
   Refusal,
   roleIn,
   type DeletionPreview,
-  type Role,
 } from "@repasse/domain";
 import { move } from "./lifecycle";
 import { orderAs } from "./orders";
-import type { OrderRecord, Records } from "./records";
+import { transfersTo } from "./profile";
+import type { Records } from "./records";
 import type { UserRecord } from "./users";
 
-const payoutCents = (order: OrderRecord) =>
-  priceOrder(order.qty, order.unitPriceCents).subtotalCents;
-
-function unpaidCents(order: OrderRecord, role: Role) {
-  if (role === "seller") return order.payoutStatus === "failed" ? payoutCents(order) : 0;
-  return order.refundStatus === "paid" ? 0 : order.refundCents;
-}
+const sum = <Item>(items: Item[], of: (item: Item) => number) =>
+  items.reduce((total, item) => total + of(item), 0);
 
 const dealingsOf = (records: Records, user: UserRecord) =>
   records.orders.flatMap((order) => {
@@ -26,16 +23,34 @@ const dealingsOf = (records: Records, user: UserRecord) =>
   });
 
 const listingsOf = (records: Records, user: UserRecord) =>
-  records.listings.filter(({ sellerId, state }) => sellerId === user.id && state !== "removed");
+  records.listings.filter(({ sellerId }) => sellerId === user.id);
 
 export function previewDeletion(records: Records, user: UserRecord): DeletionPreview {
-  const dealings = dealingsOf(records, user);
-  const orders = dealings.map(({ order, role }) => orderAs(records, role, order));
+  const orders = dealingsOf(records, user).map(({ order, role }) => orderAs(records, role, order));
+  const bought = orders.filter(
+    ({ buyerId, status }) => buyerId === user.id && status === "completed",
+  );
+  const cancelled = bought.filter(({ show }) => show.eventStatus === "cancelled");
+  const ahead = bought.filter(
+    (order) => !cancelled.includes(order) && !hasPassed(claimDeadline(order.show), records.now()),
+  );
+  const transfers = transfersTo(records, user.id);
+  const unpaid = transfers.filter(
+    ({ kind, status }) => status === "failed" || (kind === "refund" && status === "pending"),
+  );
+  const needingKey = unpaid.filter(
+    ({ status, waitsFor }) => status === "failed" || waitsFor === "key",
+  );
+  const listings = listingsOf(records, user).filter(({ state }) => state !== "removed");
   return {
-    blockers: blockersAmong(orders, user.id),
-    listings: listingsOf(records, user).length,
-    holds: dealings.filter(({ order }) => order.status === "reserved").length,
-    unpaidCents: dealings.reduce((sum, { order, role }) => sum + unpaidCents(order, role), 0),
+    ...blockersAmong(orders, user.id),
+    listings: Math.min(listings.length, MAX_COUNTED_LISTINGS),
+    holds: orders.filter(({ status }) => status === "reserved").length,
+    unpaidCents: sum(unpaid, ({ amountCents }) => amountCents),
+    mustClaimCents: sum(needingKey, ({ amountCents }) => amountCents),
+    mayBeOwedCents: sum(cancelled, ({ totalCents }) => totalCents),
+    ticketsAhead: sum(ahead, ({ qty }) => qty),
+    debtCents: sum(transfers, ({ debtCents }) => debtCents),
     claimReference: user.id,
   };
 }
@@ -46,9 +61,16 @@ export function deleteAccount(records: Records, user: UserRecord): void {
 
   for (const { order, role } of dealingsOf(records, user)) {
     if (order.status === "reserved") move(records, order, "account_deleted");
-    if (role === "buyer") order.deliveryEmail = null;
-    order.deliveryNote = order.reportReason = null;
+    if (role === "seller") order.details = null;
+    else
+      order.deliveryEmail = order.formerDeliveryEmail = order.deliveredTo = order.buyerNote = null;
+    order.deliveryNoteRemoved ||= order.deliveryNote !== null;
+    order.deliveryNote = order.reportReason = order.sellerReply = order.rulingMessage = null;
   }
-  for (const listing of listingsOf(records, user)) listing.state = "removed";
+  for (const listing of listingsOf(records, user)) {
+    Object.assign(listing, { state: "removed", details: null });
+  }
+  records.notices = records.notices.filter(({ userId }) => userId !== user.id);
+  records.alerts = records.alerts.filter(({ userId }) => userId !== user.id);
   records.users.splice(records.users.indexOf(user), 1);
 }

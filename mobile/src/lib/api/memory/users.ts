@@ -1,4 +1,4 @@
-import type { User } from "@repasse/domain";
+import { plainResetCode, type User } from "@repasse/domain";
 
 /** The fields of a user that are worked out at each read. */
 type Derived =
@@ -12,6 +12,8 @@ type Derived =
 export type UserRecord = Omit<User, Derived> & {
   password: string;
   resetCode?: string;
-  confirmationCode?: string;
   passwordResetAt?: Date;
 };
+
+/** There is no mail here, so a test works out the code that would have been sent. */
+export const confirmationCodeFor = (email: string) => plainResetCode(email).slice(0, 40);

@@ -11,8 +11,8 @@ interface Props {
   detail?: string;
 }
 
-/** The head of a sheet, which says where the account's deletion stands. */
-export function Verdict({ icon, tone, title, detail }: Props) {
+/** The head of a sheet, which says where things stand. */
+export function SheetHeading({ icon, tone, title, detail }: Props) {
   return (
     <View style={styles.row}>
       <IconBadge icon={icon} tone={tone} />

@@ -1,0 +1,6 @@
+import { legalSchema, type Language } from "@repasse/domain";
+import { api } from "@/lib/client";
+import { single } from "./queries";
+
+export const legalQuery = (language: Language) =>
+  single(["legal", language], legalSchema, () => api.getLegal(language));
