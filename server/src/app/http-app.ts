@@ -7,6 +7,7 @@ import { apiRoutes } from "./api";
 import { sendError, validateWithZod } from "../http/errors";
 import { addSecurityHeaders } from "../http/guards";
 import { serveMedia, serveWebApp } from "../pages/web-app";
+import { measureRequests } from "../operator/metrics";
 import { SUBJECTS } from "./subjects";
 
 const MAX_BODY_BYTES = 16 * 1024;
@@ -44,6 +45,7 @@ export async function buildApp(
   app.setErrorHandler(sendError);
   app.decorateRequest("session");
   app.decorateRequest("operator");
+  measureRequests(app, context);
   addSecurityHeaders(app, settings);
   await app.register(rateLimit, { global: false });
 

@@ -31,7 +31,10 @@ program
 program
   .command("serve")
   .description("run for real, on PostgreSQL and your own bank; settings come from the environment")
-  .action(async () => (await import("./serve")).serve(process.env));
+  .option("--paused", "start with every refund and payout paused, as after a restore")
+  .action(async (options: { paused?: boolean }) =>
+    (await import("./serve")).serve(process.env, options),
+  );
 
 program
   .command("check-bank")

@@ -1,13 +1,14 @@
 import { createPixBank } from "../bank/pix-client";
 import { readBankSettings } from "../bank/settings";
 import { watchClock } from "../db/watched-clock";
+import { pauseTransfers } from "../ledger/pause";
 import { listen } from "../http/listener";
 import { createLog } from "../app/log";
 import { startServer } from "../app/server";
 import { liveSettingsSchema, readSettings, settingsError } from "../base/settings";
 import { closeOnSignal, connectToPostgres } from "./lifetime";
 
-export async function serve(env: NodeJS.ProcessEnv) {
+export async function serve(env: NodeJS.ProcessEnv, { paused }: { paused?: boolean }) {
   const own = readSettings(liveSettingsSchema, env);
   const banks = readBankSettings(env);
   if ("problems" in own || "problems" in banks) {
@@ -18,6 +19,7 @@ export async function serve(env: NodeJS.ProcessEnv) {
   const log = createLog(settings.LOG_LEVEL);
   const database = await connectToPostgres(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
   const clock = await watchClock(database.db, log);
+  if (paused) await pauseTransfers(database.db, clock.now());
   const server = await startServer(listener, {
     mode: "live",
     settings,

@@ -210,7 +210,7 @@ export function createClient(origins: () => string[]) {
     },
 
     /** The audit is clean, and the bank's statement equals our books to the cent. */
-    async expectBooksToBalance({ byHandCents = 0 } = {}) {
+    async expectBooksToBalance({ byHandCents = 0, repaidCents = 0 } = {}) {
       const { problems, totals } = await ok(client.operator.get("/audit"));
       const items = await client.statement();
       const sum = (...kinds) =>
@@ -221,8 +221,8 @@ export function createClient(origins: () => string[]) {
       expect(problems).toEqual([]);
       expect({ in: totals.receivedCents, out: totals.refundedCents + totals.paidOutCents }).toEqual(
         {
-          in: sum("payment"),
-          out: sum("refund", "payout") + byHandCents,
+          in: sum("payment") + repaidCents,
+          out: sum("refund", "payout") - sum("payout_return") + byHandCents,
         },
       );
       return totals;

@@ -39,12 +39,11 @@ export async function startDemo(databaseUrl, { port = 0, cli = undefined, env = 
 }
 
 /** Two server processes on one new PostgreSQL database, and a client that alternates between them. */
-export function useTwoServers(buildCli = async () => BUILT_CLI) {
+export function useTwoServers({ env = {} } = {}) {
   const cluster = { servers: [], database: undefined };
   beforeAll(async () => {
-    const cli = await buildCli();
     cluster.database = await createPostgresDatabase();
-    cluster.servers = await Promise.all([0, 1].map(() => startDemo(cluster.database.url, { cli })));
+    cluster.servers = await Promise.all([0, 1].map(() => startDemo(cluster.database.url, { env })));
   });
   afterAll(async () => {
     await Promise.all(cluster.servers.map((server) => server.stop()));

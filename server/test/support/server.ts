@@ -42,4 +42,5 @@ export function useServer({ env = {}, bankSettings = {}, openDatabase = openTest
 }
 
 /** Two processes on PostgreSQL. PGlite can't be shared, so there it is one. */
-export const useServers = () => (process.env.TEST_DATABASE_URL ? useTwoServers() : useServer());
+export const useServers = (options?) =>
+  process.env.TEST_DATABASE_URL ? useTwoServers(options) : useServer(options);
