@@ -140,5 +140,3 @@ export async function oweForStrayPix(tx: Tx, endToEndId: string, reason: StrayRe
   await tx.execute(insertRefunds(sql`p.end_to_end_id = ${endToEndId}`, sql`${reason}`, now));
   await bookPayment(tx, endToEndId, now);
 }
-
-export { keySaved as restartTransfers } from "./payee";

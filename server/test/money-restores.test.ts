@@ -1,0 +1,120 @@
+import { expect, test } from "vitest";
+import { DAY, HOUR, MINUTE, ok, outcome } from "./support/client";
+import { moneyOf } from "./support/money";
+import { useServers } from "./support/server";
+
+const api = useServers();
+const money = moneyOf(api);
+money.balanceAfterEach();
+
+async function complete({ buyer, seller }, { id }) {
+  await ok(seller.post(`/orders/${id}/deliver`));
+  await ok(buyer.post(`/orders/${id}/confirm`));
+  await api.advance(0);
+}
+
+/** The dump has a paid order, which the bank has since paid out. */
+async function restoreBeforePayout() {
+  const market = await api.market({ days: 2 });
+  const order = await api.orderIn("paid", market);
+  const restore = await money.dump();
+  await complete(market, order);
+  await restore();
+  return { ...market, order };
+}
+
+test("a payout that only the bank knows is recorded, and its order is not refunded too", async () => {
+  const { order, seller } = await restoreBeforePayout();
+  await api.advance(6 * DAY);
+  expect([await api.movements(order), await api.movements(seller)]).toEqual([
+    ["payment 33000"],
+    ["payout 30000"],
+  ]);
+  expect(await api.attentionKinds(order)).toEqual(["found_at_bank", "refund_held"]);
+
+  await ok(money.act(order, "refund", "withdraw"));
+  expect(await api.order(order)).toMatchObject({
+    status: "completed",
+    payoutStatus: "paid",
+    refundStatus: "none",
+  });
+  expect(await api.attentionKinds(order)).toEqual([]);
+  expect((await money.totals()).lossCents).toBe(0);
+});
+
+test("the operator may still refund that order, as a loss and a debt", async () => {
+  const { order } = await restoreBeforePayout();
+  await money.resolve(order, "refunded");
+  await api.advance(0);
+  await ok(money.act(order, "refund", "release"));
+  expect(outcome(await money.act(order, "refund", "withdraw"))).toBe("refund_not_withdrawable");
+  await api.advance(0);
+  expect(await api.movements(order)).toEqual(["payment 33000", "refund 33000"]);
+  expect(await api.attentionKinds(order)).toEqual(["debt"]);
+});
+
+test("a payout is found even if the bank has since taken the whole Pix back", async () => {
+  const { order } = await restoreBeforePayout();
+  await money.forceReturn(order);
+  await api.advance(0);
+  expect(await money.payout(order)).toMatchObject({ status: "paid", chargeableCents: 300_00 });
+});
+
+test.each([
+  ["at once", {}],
+  ["after refusals that left no record", { lowBalance: true }],
+  ["after failures that spent their ids", { lowBalance: true, silentFailures: true }],
+])("a payout made %s is not made again, to any key", async (_, faults) => {
+  const market = await api.market();
+  const order = await api.orderIn("paid", market);
+  const restore = await money.dump();
+  await api.faults(faults);
+  await complete(market, order);
+  for (let tries = 0; tries < 6; tries++) await api.advance(6 * MINUTE);
+  await api.faults();
+  await api.advance(6 * MINUTE);
+  await restore();
+
+  const first = { pixKey: market.seller.pixKey };
+  await api.saveKey(market.seller);
+  await complete(market, order);
+  expect([await api.movements(first), await api.movements(market.seller)]).toEqual([
+    ["payout 30000"],
+    [],
+  ]);
+  expect((await api.order(order)).payoutStatus).toBe("paid");
+  expect(await api.attentionKinds(order)).toEqual(["found_at_bank"]);
+});
+
+test("a payout that was in flight at the dump is found by its id", async () => {
+  const { order, seller } = await money.completeUnder(() => ({ loseReplies: true }));
+  const restore = await money.dump();
+  await api.faults();
+  await api.advance(HOUR);
+  await restore();
+  await api.advance(0);
+  expect((await api.order(order)).payoutStatus).toBe("paid");
+  expect(await api.movements(seller)).toEqual(["payout 30000"]);
+});
+
+test.each([
+  ["along its Pix", 0],
+  ["to the buyer's key", 91],
+])("an order refunded %s is not paid out too", async (_, daysBefore) => {
+  const market = await api.market({ days: 120 });
+  const { buyer, seller } = market;
+  await api.saveKey(buyer);
+  const order = await api.orderIn("paid", market);
+  await api.advance(daysBefore * DAY);
+  await ok(seller.post(`/orders/${order.id}/deliver`));
+  const restore = await money.dump();
+  await money.resolve(order, "refunded");
+  await api.advance(0);
+  await restore();
+
+  await api.advance(4 * DAY);
+  expect(await api.movements(seller)).toEqual([]);
+  expect([...(await api.movements(order)), ...(await api.movements(buyer))]).toHaveLength(2);
+  expect(await api.order(order)).toMatchObject({ status: "refunded", refundStatus: "paid" });
+  expect(await api.attentionKinds(order)).toEqual(["found_at_bank"]);
+});

@@ -1,0 +1,70 @@
+import { afterEach } from "vitest";
+import { DAY, ok } from "./client";
+
+/** Runs a statement for each of our own tables. The sandbox's bank and clock are outside them. */
+const forEachTable = (statement) => `
+  for name, columns in
+    select table_name, string_agg(quote_ident(column_name), ', ') from information_schema.columns
+    where table_schema = 'public' and is_generated = 'NEVER' group by table_name
+  loop execute format('${statement}', name, columns); end loop;`;
+
+const block = (body) => `do $$ declare name text; columns text; begin ${body} end $$`;
+
+/** Helpers for refunds and payouts, on a client of `createClient` that also has `sql`. */
+export function moneyOf(api) {
+  const money = {
+    /** What moved outside the sandbox bank, and so is on our books but not on its statement. */
+    outside: { byHandCents: 0, repaidCents: 0 },
+
+    transfer: async (order, kind) =>
+      (await api.file(order)).transfers.findLast((transfer) => transfer.kind === kind),
+    payout: (order) => money.transfer(order, "payout"),
+    refund: (order) => money.transfer(order, "refund"),
+    act: async (order, kind, action, body?) =>
+      api.operator.post(`/transfers/${(await money.transfer(order, kind)).id}/${action}`, body),
+    resolve: (order, outcome) => ok(api.operator.post(`/orders/${order.id}/resolve`, { outcome })),
+    totals: async () => (await ok(api.operator.get("/audit"))).totals,
+
+    /** A new order, confirmed while the bank has these faults, and its payout's first try. */
+    async completeUnder(faultsFor = () => ({}), given?) {
+      const market = given ?? (await api.market());
+      const order = await api.orderIn("delivered", market);
+      await api.faults(faultsFor(market.seller));
+      await ok(market.buyer.post(`/orders/${order.id}/confirm`));
+      await api.advance(0);
+      return { ...market, order };
+    },
+
+    async forceReturn(order, how = {}) {
+      const [{ endToEndId }] = (await api.file(order)).payments;
+      await ok(api.sandbox.post("/bank/force-return", { endToEndId, ...how }));
+    },
+
+    async returnPayout(order, how = {}) {
+      const endToEndId = (await money.payout(order)).providerRef;
+      await ok(api.sandbox.post("/bank/return-payout", { endToEndId, ...how }));
+      await api.advance(0);
+    },
+
+    /** Copies our tables. The function that it returns puts the copy back, as a restore would. */
+    async dump() {
+      const copy = forEachTable("create table dump.%1$I as select %2$s from public.%1$I");
+      await api.sql(block(`drop schema if exists dump cascade; create schema dump; ${copy}`));
+      return () =>
+        api.sql(
+          block(`set local session_replication_role = replica;
+            ${forEachTable("delete from public.%1$I")}
+            ${forEachTable("insert into public.%1$I (%2$s) overriding system value select %2$s from dump.%1$I")}`),
+        );
+    },
+
+    /** After each test the bank recovers, a day passes, and the books must equal its statement. */
+    balanceAfterEach: () =>
+      afterEach(async () => {
+        await api.faults();
+        await api.advance(DAY);
+        await api.expectBooksToBalance(money.outside);
+      }),
+  };
+  return money;
+}
