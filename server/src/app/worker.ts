@@ -1,3 +1,4 @@
+import { setMaxListeners } from "node:events";
 import type { Context } from "../context";
 import { createRunner } from "../sweeps/runner";
 import { SUBJECTS } from "./subjects";
@@ -8,6 +9,7 @@ export type Worker = ReturnType<typeof createWorker>;
 export function createWorker(context: Context) {
   const stopping = new AbortController();
   const sweeps = SUBJECTS.flatMap((subject) => subject.sweeps?.() ?? []);
+  setMaxListeners(sweeps.length, stopping.signal);
   const runners = sweeps.map((sweep) => createRunner(context, sweep, stopping.signal));
 
   return {

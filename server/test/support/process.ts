@@ -39,11 +39,14 @@ export async function startDemo(databaseUrl, { port = 0, cli = undefined, env = 
 }
 
 /** Two server processes on one new PostgreSQL database, and a client that alternates between them. */
-export function useTwoServers({ env = {} } = {}) {
+export function useTwoServers({ env = {}, buildCli = async () => BUILT_CLI } = {}) {
   const cluster = { servers: [], database: undefined };
   beforeAll(async () => {
+    const cli = await buildCli();
     cluster.database = await createPostgresDatabase();
-    cluster.servers = await Promise.all([0, 1].map(() => startDemo(cluster.database.url, { env })));
+    cluster.servers = await Promise.all(
+      [0, 1].map(() => startDemo(cluster.database.url, { env, cli })),
+    );
   });
   afterAll(async () => {
     await Promise.all(cluster.servers.map((server) => server.stop()));
