@@ -1,7 +1,11 @@
 import { afterAll, beforeAll, beforeEach, describe } from "vitest";
 import { accountsContract } from "./accounts";
+import { datesContract } from "./dates";
+import { deliveryContract } from "./delivery";
 import { listingsContract } from "./listings";
+import { noticesContract } from "./notices";
 import { ordersContract } from "./orders";
+import { protectionContract } from "./protection";
 import { startInMemory, startOverHttp, type Backend } from "./support/backends";
 import { setScene } from "./support/scene";
 
@@ -18,4 +22,8 @@ describe.each([
   describe("accounts", accountsContract);
   describe("shows and listings", listingsContract);
   describe("orders", ordersContract);
+  describe("dates", datesContract);
+  describe("delivery", deliveryContract);
+  describe("protection and fair use", protectionContract);
+  describe("notices", noticesContract);
 });

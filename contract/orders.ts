@@ -115,7 +115,7 @@ export function ordersContract() {
     expect(await refusal(buyer.cancelOrder(id))).toBe("move_not_allowed");
     expect(await seller.cancelOrder(id)).toMatchObject({ status: "refunded", deliveryEmail: null });
     expect((await seller.listOwnListings()).items).toMatchObject([
-      { status: "paused", quantitySold: 2, quantityAvailable: 1 },
+      { status: "paused", quantitySold: 2, quantityRefunded: 2, quantityAvailable: 1 },
     ]);
     await backend.advance(HOUR);
     expect(await buyer.getOrder(id)).toMatchObject({ refundStatus: "paid", refundCents: 330_00 });

@@ -1,5 +1,5 @@
 import type { Order } from "@repasse/domain";
-import type { CatalogueInput } from "@repasse/domain/operator";
+import type { CatalogueInput, StandingChange } from "@repasse/domain/operator";
 import { FROM_SOURCE, startDemo } from "../../e2e/support/demo";
 import { advanceClock } from "../../e2e/support/market";
 import type { Api, ApiHost } from "../../mobile/src/lib/api/api";
@@ -13,8 +13,10 @@ export interface Backend {
   advance(milliseconds: number): Promise<Date>;
   addCatalogue(catalogue: CatalogueInput): Promise<void>;
   closeEvent(eventId: string, how: "end" | "cancel"): Promise<void>;
+  cancelDate(eventId: string, dateId: string): Promise<void>;
+  changeStanding(userId: string, change: StandingChange): Promise<void>;
   pay(order: Order, buyer: Api): Promise<void>;
-  resolve(order: Order, outcome: "completed" | "refunded"): Promise<void>;
+  resolve(order: Order, outcome: "completed" | "refunded", message?: string): Promise<void>;
   issueResetCode(user: { id: string; email: string }): Promise<string>;
   stop(): Promise<void>;
 }
@@ -29,8 +31,11 @@ export async function startInMemory(): Promise<Backend> {
     },
     addCatalogue: async (catalogue) => memory.addCatalogue(catalogue),
     closeEvent: async (id, how) => memory.setEventStatus(id, how === "end" ? "ended" : "cancelled"),
+    cancelDate: async (eventId, dateId) => memory.cancelDate(eventId, dateId),
+    changeStanding: async (userId, change) => memory.changeStanding(userId, change),
     pay: async (order) => memory.pay(order.id),
-    resolve: async (order, outcome) => memory.move(order.id, `operator_${outcome}`),
+    resolve: async (order, outcome, message) =>
+      memory.move(order.id, `operator_${outcome}`, message),
     issueResetCode: async (user) => memory.issueResetCode(user.id),
     stop: async () => {},
   };
@@ -43,13 +48,17 @@ export async function startOverHttp(): Promise<Backend> {
     advance: (milliseconds) => advanceClock(demo, milliseconds),
     addCatalogue: (catalogue) => demo.operator("PUT", "/catalogue", catalogue),
     closeEvent: (id, how) => demo.operator("POST", `/events/${id}/${how}`),
+    cancelDate: (id, dateId) => demo.operator("POST", `/events/${id}/dates/${dateId}/cancel`),
+    changeStanding: (id, change) =>
+      demo.operator("POST", `/users/${id}/${change}`, { note: "Why" }),
     async pay(order, buyer) {
       // The bank's charge is made when the payment page is first opened.
       await fetch(order.paymentUrl!);
       const { paymentRef } = await buyer.getOrder(order.id);
       await demo.sandbox("POST", "/bank/pay", { txid: paymentRef });
     },
-    resolve: (order, outcome) => demo.operator("POST", `/orders/${order.id}/resolve`, { outcome }),
+    resolve: (order, outcome, message) =>
+      demo.operator("POST", `/orders/${order.id}/resolve`, { outcome, message }),
     issueResetCode: async ({ email }) =>
       (await demo.operator("POST", "/reset-codes", { email })).code,
     stop: demo.stop,

@@ -23,6 +23,8 @@ const REPLIES: Record<keyof Api, z.ZodType> = {
   listEventListings: pageOf(domain.listingSchema),
   getListing: domain.listingSchema,
   listFaq: pageOf(domain.faqItemSchema),
+  getLegal: domain.legalSchema,
+  exportMyData: z.looseObject({}),
   getSupport: domain.supportSchema,
   listOwnListings: pageOf(domain.ownListingSchema),
   createListing: domain.ownListingSchema,
@@ -35,6 +37,16 @@ const REPLIES: Record<keyof Api, z.ZodType> = {
   confirmOrder: domain.orderSchema,
   reportOrder: domain.orderSchema,
   cancelOrder: domain.orderSchema,
+  correctOrder: domain.orderSchema,
+  claimOrder: domain.orderSchema,
+  replyToOrder: domain.orderSchema,
+  getSalesTotals: domain.salesTotalsSchema,
+  getOwnListing: domain.ownListingSchema,
+  listNotices: pageOf(domain.noticeSchema),
+  markNoticesRead: z.undefined(),
+  listAlerts: pageOf(domain.alertSchema),
+  saveAlert: domain.alertSchema,
+  removeAlert: z.undefined(),
 };
 
 /** The same Api, failing on any reply that isn't exactly of its schema. */
@@ -59,6 +71,8 @@ export async function refusal(call: Promise<unknown>) {
 
 export const ids = ({ items }: { items: { id: string }[] }) => items.map(({ id }) => id);
 
+export const lastCause = ({ timeline }: domain.Order) => timeline.at(-1)?.cause;
+
 export const PASSWORD = "correct horse";
 
 const polygon = [
@@ -67,7 +81,7 @@ const polygon = [
   { x: 9, y: 9 },
 ];
 
-const VENUE = {
+export const VENUE = {
   id: "arena",
   name: "Arena Sul",
   city: "São Paulo",
@@ -134,6 +148,20 @@ export async function setScene(backend: Backend) {
     return buyer.getOrder(order.id);
   }
 
+  async function complete(listing: Listing, qty?: number) {
+    const { id } = await buy(listing, qty);
+    await seller.deliverOrder(id, {});
+    return buyer.confirmOrder(id);
+  }
+
+  const changeEvent = (changes: object, venue = VENUE) =>
+    backend.addCatalogue({
+      venues: [venue],
+      events: [{ ...event, venueId: venue.id, ...changes }],
+    });
+
+  const inDays = (days: number) => shift(now, days * DAY).toISOString();
+
   const saveKey = () =>
     seller.savePayoutSettings({
       pixKeyType: "cpf",
@@ -142,7 +170,8 @@ export async function setScene(backend: Backend) {
     });
 
   const people = { guest: connect(), seller, buyer, connect, signUp };
-  return { ...people, backend, tag, event, addEvent, list, wanted, reserve, buy, saveKey };
+  const trade = { list, wanted, reserve, buy, complete, saveKey };
+  return { ...people, ...trade, backend, tag, event, addEvent, changeEvent, inDays };
 }
 
 export type Scene = Awaited<ReturnType<typeof setScene>>;

@@ -2,11 +2,14 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import {
   canMove,
+  causeOfAction,
+  cooldownEnd,
+  deliveryDeadline,
   formatMoney,
+  hasContactDetails,
   HOUR,
   languageFor,
   listingStatus,
-  matchesSearch,
   MAX_PRICE_CENTS,
   MOVES,
   nextTryAt,
@@ -49,6 +52,13 @@ describe("order moves", () => {
   const order = (changes) => ({
     reservedUntil: hoursAgo(-0.1),
     deliveredAt: null,
+    deliverBy: hoursAgo(-24),
+    claimedAt: null,
+    formerStartsAt: null,
+    formerVenueName: null,
+    sellerSuspended: false,
+    payout: "none",
+    endsAt: null,
     startsAt: hoursAgo(-100),
     eventStatus: "on_sale",
     ...changes,
@@ -60,10 +70,14 @@ describe("order moves", () => {
     expect(allowed({ status: "delivered", deliveredAt: hoursAgo(71.9) })).toEqual([
       "confirmation",
       "report",
+      "operator_refunded",
+      "forced_return",
     ]);
     expect(allowed({ status: "delivered", deliveredAt: hoursAgo(72) })).toEqual([
       "confirmation",
       "no_report",
+      "operator_refunded",
+      "forced_return",
     ]);
   });
 
@@ -71,6 +85,7 @@ describe("order moves", () => {
     expect(allowed({ status: "paid", eventStatus: "cancelled" })).toEqual([
       "seller_cancelled",
       "operator_refunded",
+      "forced_return",
       "event_cancelled",
     ]);
   });
@@ -79,8 +94,44 @@ describe("order moves", () => {
     expect(allowed({ status: "reserved", eventStatus: "ended" })).not.toContain("payment");
   });
 
-  test.each(["cancelled", "refunded"])("%s is final", (status) => {
-    expect(allowed({ status })).toEqual([]);
+  test("cancelled is final, and only the bank's record reopens a refund", () => {
+    expect(allowed({ status: "cancelled" })).toEqual([]);
+    expect(allowed({ status: "refunded" })).toEqual(["payout_stands"]);
+  });
+
+  test.each([
+    [{}, undefined],
+    [{ deliverBy: hoursAgo(0) }, "seller_late"],
+    [{ formerStartsAt: hoursAgo(-76) }, undefined],
+    [{ formerStartsAt: hoursAgo(-75.9) }, "date_moved"],
+    [{ formerStartsAt: hoursAgo(-124.1) }, "date_moved"],
+    [{ formerVenueName: "Arena Sul" }, "date_moved"],
+    [{ sellerSuspended: true }, "seller_suspended"],
+  ])("the buyer of a paid order with %o cancels by %s", (changes, cause) => {
+    expect(causeOfAction("cancel", "buyer", order({ status: "paid", ...changes }), now)).toBe(
+      cause,
+    );
+  });
+
+  test.each([
+    [{}, true],
+    [{ claimedAt: hoursAgo(5) }, false],
+    [{ claimedAt: hoursAgo(5), startsAt: hoursAgo(4) }, true],
+    [{ claimedAt: hoursAgo(3), startsAt: hoursAgo(4) }, false],
+    [{ startsAt: hoursAgo(72) }, false],
+    [{ startsAt: hoursAgo(100), endsAt: hoursAgo(71.9) }, true],
+    [{ eventStatus: "cancelled" }, false],
+  ])("a completed order with %o can be claimed: %s", (changes, isAllowed) => {
+    expect(allowed({ status: "completed", ...changes }).includes("claim")).toBe(isAllowed);
+  });
+
+  test.each([
+    ["unsent", ["event_cancelled"]],
+    ["under_way", []],
+    ["gone", ["cancelled_after_payout"]],
+  ])("a cancellation meets a payout that is %s", (payout, causes) => {
+    const all = allowed({ status: "completed", eventStatus: "cancelled", payout });
+    expect(all.filter((cause) => cause.includes("cancelled"))).toEqual(causes);
   });
 });
 
@@ -91,10 +142,12 @@ test("only an active listing sells out", () => {
   expect(listingStatus({ ...stock, quantityReserved: 0, state: "active" })).toBe("active");
 });
 
-test("an order is upcoming until 12 h after its date starts, unless it was undone", () => {
-  expect(orderGroup("paid", hoursAgo(11.9), now)).toBe("upcoming");
-  expect(orderGroup("paid", hoursAgo(12), now)).toBe("past");
-  expect(orderGroup("refunded", hoursAgo(-5), now)).toBe("past");
+test("an order is upcoming until 12 h after its date closes, unless it was undone", () => {
+  expect(orderGroup("paid", { startsAt: hoursAgo(60), endsAt: hoursAgo(11.9) }, now)).toBe(
+    "upcoming",
+  );
+  expect(orderGroup("paid", { startsAt: hoursAgo(12), endsAt: null }, now)).toBe("past");
+  expect(orderGroup("refunded", { startsAt: hoursAgo(-5), endsAt: null }, now)).toBe("past");
 });
 
 test("a refused transfer is tried again after 10 min, 1 h and 6 h", () => {
@@ -103,11 +156,59 @@ test("a refused transfer is tried again after 10 min, 1 h and 6 h", () => {
   expect(nextTryAt(4, now)).toBeNull();
 });
 
-test("search needs every word, and ignores case and accents", () => {
-  const event = { name: "Maré Alta", city: "São Paulo" };
-  expect(matchesSearch(event, " SAO  mare ")).toBe(true);
-  expect(matchesSearch(event, "mare rio")).toBe(false);
+// The promise, then hours from payment to the start, to the end, and to the deadline.
+test.each([
+  ["within_24h", 100, null, 24],
+  ["before_show", 100, null, 76],
+  ["before_show", 40, null, 24],
+  ["within_24h", 10, null, 8],
+  ["before_show", 2.5, null, 1],
+  ["within_24h", -5, 24, 1],
+  ["within_24h", -5, 25, 12],
+  ["within_24h", 1, 60, 1],
+  [null, 100, null, 100],
+])("%s, starting in %s h and ending in %s h, is due in %s h", (delivery, start, end, due) => {
+  const date = { startsAt: hoursAgo(-start), endsAt: end && hoursAgo(-end) };
+  expect(deliveryDeadline({ delivery, paidAt: now }, date)).toEqual(hoursAgo(-due));
+  const corrected = { delivery, paidAt: now, emailCorrectedAt: hoursAgo(-1) };
+  expect(deliveryDeadline(corrected, date)).toEqual(hoursAgo(-Math.max(due, 13)));
 });
+
+test.each([
+  [[0.5, 1, 2, 3], null],
+  [[0.5, 1, 2, 3, 24.5], hoursAgo(-0.5)],
+  [[0.5, 1, 2, 3, 24.6], null],
+  [[1, 2, 3, 4, 5], null],
+])("holds abandoned %j h ago mean a wait until %s", (hours, end) => {
+  expect(cooldownEnd(hours.map(hoursAgo), now)).toEqual(end);
+});
+
+test.each([
+  "Row F, seats 11–12, together",
+  "Fila A. Cadeiras 101, 102, 103 e 104",
+  "Bloco 12, assentos 9011 9012",
+  "Assentos 1001-1002-1003",
+  "Setor 3.Mesa 12, portão B, 21/01/2027",
+  "Cadeiras 1 2 3 4 5 6 7 8 9 10",
+  "Transferência instantânea",
+])("%j is about seats", (details) => expect(hasContactDetails(details)).toBe(false));
+
+test.each([
+  "chama no (11) 98765-4321",
+  "11987654321",
+  "+55 11 9 8765 4321",
+  "98765-4321",
+  "11 3456-7890",
+  "1 1 9 8 7 6 5 4 3 2 1",
+  "１１９８７６５４３２１",
+  "ana@example.com",
+  "siga @ana.ingressos",
+  "https://example.org/x",
+  "wa.me/5511",
+  "ingressos.com.br",
+  "ingressos.xyz/ana",
+  "chama no zap",
+])("%j leads elsewhere", (details) => expect(hasContactDetails(details)).toBe(true));
 
 test("any Portuguese tag reads Portuguese", () => {
   expect(["pt", "pt_PT", "PT-br,en", "es", undefined].map(languageFor)).toEqual([

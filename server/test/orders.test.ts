@@ -109,8 +109,8 @@ describe("moves", () => {
     reserved: ["buyer cancel"],
     paid: ["seller deliver", "seller cancel"],
     delivered: ["buyer confirm", "buyer report"],
-    completed: [],
-    disputed: [],
+    completed: ["buyer claim"],
+    disputed: ["seller reply"],
     cancelled: [],
     refunded: [],
   };
@@ -127,11 +127,14 @@ describe("moves", () => {
     const order = await api.orderIn(status, market);
     const parties = { buyer: market.buyer, seller: market.seller, stranger: await api.signUp() };
     for (const [party, user] of Object.entries(parties)) {
-      for (const action of ["deliver", "confirm", "report", "cancel"]) {
+      for (const action of ["deliver", "confirm", "report", "cancel", "claim", "reply"]) {
         const move = `${party} ${action}`;
         if (allowed[status].includes(move)) continue;
         const refusal = party === "stranger" ? "not_found" : "move_not_allowed";
-        const reply = await user.post(`/orders/${order.id}/${action}`, { reason: "Because" });
+        const reply = await user.post(`/orders/${order.id}/${action}`, {
+          reason: "Because",
+          text: "Not so",
+        });
         expect([move, outcome(reply)]).toEqual([move, justMade[status] === move ? 200 : refusal]);
       }
     }
@@ -190,9 +193,6 @@ describe("moves", () => {
         result,
         result,
       ]);
-      expect(outcome(await resolve(result === "completed" ? "refunded" : "completed"))).toBe(
-        "move_not_allowed",
-      );
       expect(await api.attentionKinds(order)).toEqual([]);
     },
   );
@@ -262,44 +262,28 @@ describe("closing an event", () => {
     expect(outcome(await api.anyone.get(`/listings/${listing.id}`))).toBe("not_found");
   });
 
-  test.each([
-    ["completed", ["payout 15000"], { status: "completed", payoutStatus: "paid" }],
-    ["refunded", [], { status: "refunded", payoutStatus: "none", refundStatus: "paid" }],
-  ])(
-    "cancelling refunds open orders, and holds a payout until it is %s",
-    async (result, payouts, end) => {
-      const { event, seller, orders, current } = await everyStatus();
-      const completed = orders.at(-1);
-      expect(await ok(api.operator.post(`/events/${event.id}/cancel`))).toMatchObject({
-        holds: 1,
-        fundedOrders: 3,
-        fundedCents: 495_00,
-        completedOrders: 1,
-      });
-      expect(await current()).toEqual([
-        "cancelled",
-        "refunded",
-        "refunded",
-        "refunded",
-        "completed",
-      ]);
-      await api.saveKey(seller);
-      await api.advance(DAY);
-      expect(await api.movements(seller)).toEqual([]);
-      expect(await api.attentionKinds(completed)).toEqual([
-        "completed_on_cancelled_event",
-        "payout_held",
-      ]);
-
-      await ok(api.operator.post(`/orders/${completed.id}/resolve`, { outcome: result }));
-      await ok(api.operator.post(`/events/${event.id}/cancel`));
-      expect((await ok(api.operator.post(`/events/${event.id}/end`))).status).toBe("cancelled");
-      await api.advance(0);
-      expect(await api.order(completed)).toMatchObject(end);
-      expect(await api.movements(seller)).toEqual(payouts);
-      expect(await api.attentionKinds(completed)).toEqual([]);
-    },
-  );
+  test("cancelling refunds every order whose payout has not gone", async () => {
+    const { event, seller, orders, current } = await everyStatus();
+    expect(await ok(api.operator.post(`/events/${event.id}/cancel`))).toMatchObject({
+      holds: 1,
+      fundedOrders: 3,
+      fundedCents: 495_00,
+      completedOrders: 1,
+      toRefundCents: 660_00,
+      paidOutOrders: 0,
+    });
+    expect(await current()).toEqual(["cancelled", ...Array(4).fill("refunded")]);
+    await api.saveKey(seller);
+    await ok(api.operator.post(`/events/${event.id}/cancel`));
+    expect((await ok(api.operator.post(`/events/${event.id}/end`))).status).toBe("cancelled");
+    await api.advance(DAY);
+    expect(await api.order(orders.at(-1))).toMatchObject({
+      payoutStatus: "none",
+      refundStatus: "paid",
+    });
+    expect(await api.movements(seller)).toEqual([]);
+    expect(await api.attentionKinds(orders.at(-1))).toEqual([]);
+  });
 
   test("a sweep finishes a cancellation that stopped halfway", async () => {
     const { event, current } = await everyStatus();

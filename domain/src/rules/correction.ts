@@ -18,17 +18,13 @@ export function checkCorrection(order: Addressed, deliveryEmail: string | undefi
   return true;
 }
 
-/**
- * Where the seller has sent the tickets. One who names no address may not have seen a correction,
- * and is taken to mean the first.
- */
+/** Where the seller has sent the tickets, given the address that they saw, if they name one. */
 export function addressDeliveredTo(
   { deliveryEmail, formerDeliveryEmail }: Addressed,
-  sent: { deliveryEmail?: string; alreadySent?: boolean },
+  { deliveryEmail: seen, alreadySent }: { deliveryEmail?: string; alreadySent?: boolean },
 ): string | null {
-  const first = formerDeliveryEmail ?? deliveryEmail;
-  const seen = sent.deliveryEmail ?? first;
   if (seen === deliveryEmail) return seen;
-  if (seen === first && sent.alreadySent) return first;
+  if (alreadySent) return formerDeliveryEmail ?? deliveryEmail;
+  if (seen === undefined) return deliveryEmail;
   throw new Refusal("email_changed");
 }
