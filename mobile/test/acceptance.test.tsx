@@ -6,6 +6,7 @@ import {
   buy,
   fill,
   goOffline,
+  goOnline,
   launch,
   line,
   list,
@@ -191,6 +192,17 @@ describe("acceptance", () => {
     await press("New listing");
     expect(button("New listing")).toBeDisabled();
     await see("You're offline. Connect to do this.");
+
+    // A form that was filled in while online can't be sent either, until the signal is back.
+    await goOnline();
+    await press("New listing");
+    for (const choice of [/^Maré Alta/, "Fri 12 Mar, 21:00", "Floor", "Full"]) await press(choice);
+    await fill("Price per ticket", "150");
+    await goOffline();
+    await press("Publish listing");
     expect(line.calls).not.toContain("createListing");
+    await goOnline();
+    await press("Publish listing");
+    expect(line.calls).toContain("createListing");
   });
 });

@@ -125,9 +125,12 @@ describe("editing a listing", () => {
 
     await press("Delete listing");
     await press("Delete");
-    await see("This listing has orders under way. Pause it instead.");
+    await see("This listing has orders under way, so it can't be deleted yet.");
+    await press("Pause it instead");
+    await see("Paused");
     await pass(15 * MINUTE);
     await fill("Price per ticket", "99");
+    await press("Delete listing");
     await press("Delete");
     await see("Listing deleted.");
     await press("Open menu");
@@ -152,12 +155,14 @@ describe("sales", () => {
     backend.pay(order.id);
     await press("Copy e-mail");
     expect(phone.clipboard).toBe("ana@example.com");
-    await see("Send it before the show starts, on Fri 12 Mar, 21:00.");
+    await see("Send by Thu 11 Mar, 21:00");
   });
 
   it("delivers with a note, which the buyer reads", async () => {
     const { ana, order } = await openSale("paid");
-    expect(button(/Maré Alta/)).toHaveTextContent(/Paid.*ana@example\.com.*payout R\$300\.00/);
+    expect(button(/Maré Alta/)).toHaveTextContent(
+      /ana@example\.com.*payout R\$300\.00.*Buyer paid/,
+    );
     await press(/Maré Alta/);
     await press("Mark as delivered");
     await fill("Note for the buyer (optional)", "Look in your spam folder");
@@ -191,15 +196,17 @@ describe("sales", () => {
     expect(button("Add Pix key")).toBeEnabled();
 
     await savePixKey(bia);
-    backend.setTransfers(order.id, { payoutStatus: "failed", payoutWaitsFor: "key" });
+    backend.setTransfer(order.id, "payout", { status: "failed", refusals: 4 });
     await restart({ url: "repasse://sales" });
     await see("Payout failed");
     await press("Check Pix key");
     await fill("Current password", "not this");
     await press("Save Pix key");
+    await press("Yes, save it");
     await see("That isn't your current password.");
     await fill("Current password", PASSWORD);
     await press("Save Pix key");
+    await press("Yes, save it");
     await press("Back");
     await pass(MINUTE);
     await see("Payout sent");
@@ -245,6 +252,7 @@ describe.each([
       await fill("Current password", PASSWORD);
       await press("Save Pix key");
       const isRefused = screen.queryByText(/^(Enter a|A random key has)/);
+      if (!isRefused) await press("Yes, save it");
       const { pixKey } = await bia.api.getPayoutSettings();
       expect([input, isRefused ? "reject" : pixKey]).toEqual([input, result]);
     }

@@ -1,7 +1,6 @@
 import { PagedList } from "@/components/PagedList";
 import { shareImageFile } from "@/lib/device/share-image";
 import { DAY, HOUR, MINUTE, Refusal, SECOND, type OrderStatus } from "@repasse/domain";
-import { fireEvent } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { PixelRatio, Platform } from "react-native";
 import { captureRef } from "react-native-view-shot";
@@ -122,21 +121,27 @@ describe("Wallet", () => {
     await see("Paid");
   });
 
-  it("reaches the past orders after the last page of upcoming ones", async () => {
-    const { ana, bia, listing } = await market();
-    await buy(ana, listing, "cancelled");
-    for (let count = 0; count < 60; count++) await buy(ana, await list(bia));
-    await launch({ as: ana, url: WALLET });
-    const rows = () =>
-      screen
-        .UNSAFE_getAllByType(PagedList)
-        .find(({ props }) => props.data)!
-        .props.data.map(({ id }) => id);
-    expect(rows()).toHaveLength(1 + 50);
+  it("keeps every upcoming order and the latest 200 past ones through a restart offline", async () => {
+    const { ana, bia } = await market();
+    for (let count = 0; count < 31; count++) {
+      const listing = await list(bia, { quantityTotal: 10 });
+      for (let ticket = 0; ticket < 10; ticket++) {
+        const { id } = await buy(ana, listing, "paid", 1);
+        if (count >= 10) backend.move(id, "operator_refunded");
+      }
+    }
+    await buy(ana, await list(bia));
+    await launch({ as: ana });
+    await restart();
+    await goOffline();
+    await restart({ url: WALLET });
+    const rows = screen
+      .UNSAFE_getAllByType(PagedList)
+      .find(({ props }) => props.data)!
+      .props.data.map(({ id }) => id);
+    expect(rows.indexOf("past")).toBe(1 + 101);
+    expect(rows).toHaveLength(1 + 101 + 1 + 200);
     expect(screen.getAllByText("Maré Alta").length).toBeLessThan(30);
-    fireEvent(screen.getByText("Upcoming"), "endReached");
-    await settle();
-    expect(rows().indexOf("past")).toBe(1 + 60);
   });
 
   it("has every ticket offline after a restart, even the back of one never opened", async () => {
@@ -196,28 +201,42 @@ describe("Order Detail", () => {
 
   it.each<[OrderStatus, RegExp, string[]]>([
     ["reserved", /15:00 left to pay/, ["Resume payment", "Give up these tickets"]],
-    ["paid", /Not delivered by Mon 15 Mar, 21:00\? You get a full refund/, ["Share"]],
+    [
+      "paid",
+      /Due by Thu 11 Mar, 21:00\. After that, you can cancel/,
+      ["Share", "Correct the e-mail"],
+    ],
     [
       "delivered",
       /Report a problem by Fri 5 Mar, 14:00/,
       ["Share", "Report problem", "Confirm received"],
     ],
-    ["completed", /You confirmed that the ticket arrived at ana@example.com/, ["Share"]],
-    ["disputed", /Your money stays held/, ["Share", "Contact support"]],
+    [
+      "completed",
+      /You confirmed that the ticket arrived at ana@example.com/,
+      ["Share", "Ticket didn't work"],
+    ],
+    ["disputed", /Your money stays held/, ["Share"]],
     ["cancelled", /You gave up these tickets.*You weren't charged/, ["See other tickets"]],
     ["refunded", /The seller couldn't deliver/, ["See other tickets"]],
   ])("says what follows when it is %s", async (status, explanation, actions) => {
     await openOrder(status);
     await see(explanation);
-    const offered = screen.getAllByRole("button", { name: /^(?!Back|Wallet|Account|Flip)\w/ });
-    expect(offered.map((one) => within(one).getByText(/\w/).props.children)).toEqual(actions);
+    const offered = screen.getAllByRole("button", {
+      name: /^(?!Back|Wallet|Account|Notices|Flip|Confirm e-mail)\w/,
+    });
+    expect(offered.map((one) => within(one).getByText(/\w/).props.children)).toEqual([
+      ...actions,
+      "Contact support",
+    ]);
   });
 
   it("tells of a ticket still undelivered at the show, then of its refund", async () => {
     await openOrder("paid");
-    await see(/check back here/);
     await pass(11 * DAY);
     await see(/The show has started with no delivery/);
+    await see(/Still not delivered by Mon 15 Mar, 21:00\? You get a full refund/);
+    expect(screen.queryByText(/will send the ticket/)).toBeNull();
     await pass(3 * DAY);
     await see("The seller never delivered the ticket.");
     expect(button("See other tickets")).toBeNull();
@@ -288,26 +307,28 @@ describe("Order Detail", () => {
   it("follows a refund, and asks for a Pix key when it needs one", async () => {
     const { order } = await openOrder("refunded");
     await see("Refund of R$330.00");
-    await see(/on its way back to you/);
-    backend.setTransfers(order.id, { refundWaitsFor: "key" });
+    await see(/on its way to you/);
+    backend.setTransfer(order.id, "refund", { needsKey: true });
     await pass(HOUR);
     await press("Add Pix key");
     await fill("Pix key", "12345678909");
     await fill("Current password", "correct horse");
     await press("Save Pix key");
+    await press("Yes, save it");
     await press("Back");
-    await see("It was sent back to you by Pix.");
+    await pass(MINUTE);
+    await see(/^Sent by Pix/);
   });
 
   it("shows the refund of a payment that came too late", async () => {
     const { order } = await openOrder("reserved");
     await pass(15 * MINUTE);
     await see(/didn't arrive in time.*You weren't charged/);
-    backend.setTransfers(order.id, { refundStatus: "failed", refundCents: 330_00 });
+    backend.setTransfer(order.id, "refund", { reason: "late_payment", status: "failed" });
     await see("Refund of R$330.00");
     await restart({ url: WALLET });
-    await press(/Your refund needs your Pix key/);
-    await see(/A Pix arrived that this order couldn't take/);
+    await press(/Your refund of R\$330\.00 needs your Pix key/);
+    await see(/This Pix reached us after the hold had ended/);
     expect(screen.queryByText(/You weren't charged/)).toBeNull();
     expect(button("Check Pix key")).toBeEnabled();
   });

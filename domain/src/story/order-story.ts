@@ -1,5 +1,5 @@
 import { canCorrectEmail } from "../rules/correction";
-import { closesAt, salesAreOpen } from "../rules/events";
+import { salesAreOpen } from "../rules/events";
 import { causeOfAction, movable, type MoveCause, type OrderAction } from "../rules/moves";
 import { isOneOf, PURCHASED_STATUSES, UNDONE_STATUSES, type Role } from "../rules/orders";
 import { hasPassed } from "../rules/time";
@@ -72,9 +72,9 @@ const sellerActions = (order: Order, { happened }: Situation, may: Allows) =>
     reply: happened !== "show_cancelled" && order.status === "disputed" && !order.sellerReply,
   }) satisfies Openings;
 
-function nextChange({ show }: Order, { next }: Situation, now: Date): Date | null {
-  const ahead = [next?.at, new Date(show.startsAt), closesAt(show)].flatMap((moment) =>
-    moment && !hasPassed(moment, now) ? moment.getTime() : [],
+function nextChange({ show, deliverBy }: Order, { next }: Situation, now: Date): Date | null {
+  const ahead = [next?.at, deliverBy, show.startsAt, show.endsAt].flatMap((moment) =>
+    moment && !hasPassed(moment, now) ? new Date(moment).getTime() : [],
   );
   return ahead.length > 0 ? new Date(Math.min(...ahead)) : null;
 }

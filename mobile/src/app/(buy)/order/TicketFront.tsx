@@ -1,12 +1,12 @@
 import { CoverArt } from "@/components/CoverArt";
 import { Fact, FactRow } from "@/components/Fact";
-import { Icon, type IconName } from "@/components/Icon";
+import { IconLine } from "@/components/IconLine";
 import { OrderSupport } from "@/components/OrderSupport";
 import { OrderTimeline } from "@/components/OrderTimeline";
 import { ShowChange } from "@/components/ShowChange";
 import { StatusChip } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
-import { colors, spacing } from "@/constants/theme";
+import { spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
 import { formatDayTime, formatFullDayTime, money } from "@/i18n/format";
 import { ticketTexts } from "@/i18n/ticket";
@@ -15,17 +15,6 @@ import type { Order } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
 import { NextStep } from "./NextStep";
 import { TicketShape } from "./TicketShape";
-
-function IconLine({ icon, children }: { icon: IconName; children: string }) {
-  return (
-    <View style={styles.line}>
-      <Icon name={icon} size={16} color={colors.muted} />
-      <Text color="muted" style={styles.lineText}>
-        {children}
-      </Text>
-    </View>
-  );
-}
 
 export function TicketFront({ order }: { order: Order }) {
   const t = ticketTexts();
@@ -47,8 +36,10 @@ export function TicketFront({ order }: { order: Order }) {
           <Text variant="heading" heading={2} style={styles.title}>
             {show.eventName}
           </Text>
-          <IconLine icon="calendar">{when.filter(Boolean).join(" ")}</IconLine>
-          <IconLine icon="map-pin">{`${show.venueName}, ${show.city}`}</IconLine>
+          <IconLine color="muted" icon="calendar">
+            {when.filter(Boolean).join(" ")}
+          </IconLine>
+          <IconLine color="muted" icon="map-pin">{`${show.venueName}, ${show.city}`}</IconLine>
         </View>
         <ShowChange of={order} />
         <View style={styles.names}>
@@ -82,6 +73,4 @@ const styles = StyleSheet.create({
   details: { padding: spacing.lg, paddingBottom: spacing.md, gap: spacing.md },
   names: { gap: spacing.xs },
   title: { marginBottom: spacing.xs },
-  line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  lineText: { flex: 1 },
 });

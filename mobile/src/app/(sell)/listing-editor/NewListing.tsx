@@ -1,3 +1,4 @@
+import { dateName, showDayTime } from "@/app/(buy)/show-day";
 import { Card } from "@/components/Card";
 import { FieldError } from "@/components/FieldError";
 import { LinkRow } from "@/components/LinkRow";
@@ -8,7 +9,6 @@ import { EmptyState } from "@/components/States";
 import { Text } from "@/components/Text";
 import { WriteButton } from "@/components/WriteButton";
 import { spacing } from "@/constants/theme";
-import { formatDayTime } from "@/i18n/format";
 import { sellTexts } from "@/i18n/sell";
 import { queries } from "@/lib/reads/queries";
 import { useRead } from "@/lib/reads/useRead";
@@ -34,10 +34,7 @@ function NewListingForm({ event, draft, onChangeShow }: Props & { event: EventDe
   const options = {
     dateId: event.dates
       .filter((date) => salesAreOpen(salesWindow(event, date), now()))
-      .map(({ id, label, startsAt }) => {
-        const when = formatDayTime(startsAt, venue.timeZone);
-        return { id, name: label ? `${label} · ${when}` : when };
-      }),
+      .map((date) => ({ id: date.id, name: dateName(date, venue.timeZone, showDayTime) })),
     sectorId: venue.sectors,
     ticketType: event.ticketTypes.map((type) => ({ id: type, name: type })),
   };
