@@ -12,7 +12,8 @@ export const isRefusal = (error: unknown, code: ErrorBody["code"]) =>
   error instanceof Refused && error.body.code === code;
 
 const server = { clockOffset: 0, isDemo: false };
-export const serverNow = () => new Date(Date.now() + server.clockOffset);
+export const serverTimeOf = (browserTime: number) => new Date(browserTime + server.clockOffset);
+export const serverNow = () => serverTimeOf(Date.now());
 export const isDemo = () => server.isDemo;
 
 type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";

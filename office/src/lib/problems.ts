@@ -18,29 +18,30 @@ export const describeError = (error: unknown) =>
   error instanceof Refused ? errorMessage(error.body.code, language) : noAnswer;
 
 interface FieldProblems {
-  fieldCodes?: Record<string, string> | FieldCodes;
+  fieldCodes?: Record<string, string>;
   fields?: Record<string, string>;
 }
 
-/** Messages by form path: `events[0].dates[1].label` under `events[0]` is `dates.1.label`. */
-function byFormPath({ fieldCodes = {}, fields = {} }: FieldProblems, root: string) {
+/** A form's record, as a refusal names it. */
+const RECORD = /^(?:show|venue|(?:events|venues)\[0\])\./;
+
+/** Messages by form path: `events[0].dates[1].label` becomes `dates.1.label`. */
+function byFormPath({ fieldCodes = {}, fields = {} }: FieldProblems, fallback: string) {
   const worded = Object.keys({ ...fields, ...fieldCodes }).map((field) => {
-    const code = fieldCodes[field] ?? "invalid";
-    const translated = fieldMessage(isFieldCode(code) ? code : "invalid", language);
-    // The server's own sentence says more than "invalid", but only in English.
-    const prefersSentence = language === "en" || code === "invalid";
-    const path = field.startsWith(root) ? field.slice(root.length) : field;
-    const formPath = path.replace(/\[(\d+)\]/g, ".$1").replace(/^\./, "");
-    return [formPath, (prefersSentence && fields[field]) || translated] as const;
+    const code = fieldCodes[field] ?? "";
+    // The server's own sentence may say more than its code, but only in English.
+    const sentence = language === "en" && fields[field];
+    const message = sentence || (isFieldCode(code) ? fieldMessage(code, language) : fallback);
+    return [field.replace(RECORD, "").replace(/\[(\d+)\]/g, ".$1"), message] as const;
   });
   return Object.fromEntries(worded);
 }
 
-export const refusedFields = (error: unknown, root = "") =>
-  error instanceof Refused ? byFormPath(error.body, root) : {};
+export const refusedFields = (error: unknown) =>
+  error instanceof Refused ? byFormPath(error.body, describeError(error)) : {};
 
 /** Checks a body with the server's own schema. */
-export function checkFields(schema: z.ZodType, body: unknown, root = "") {
+export function checkFields(schema: z.ZodType, body: unknown) {
   const { error } = schema.safeParse(body);
-  return error ? byFormPath(refusalFrom(error).details, root) : {};
+  return error ? byFormPath(refusalFrom(error).details, fieldMessage("invalid", language)) : {};
 }

@@ -4,6 +4,7 @@ import { fileRoutes } from "./file-routes";
 import { formRoutes } from "./form-routes";
 import { officeFileRoutes } from "./office-files";
 
+import { mailOperators } from "./operator-mail";
 import { dropEndedSessions } from "./sessions";
 import { entranceRoutes, teamRoutes } from "./team-routes";
 import { uploadedMediaRoutes, uploadRoutes } from "./uploads";
@@ -12,5 +13,5 @@ export const operatorSubject: Subject = {
   open: [entranceRoutes],
   operator: [attentionRoutes, fileRoutes, formRoutes, teamRoutes, uploadRoutes],
   pages: [officeFileRoutes, uploadedMediaRoutes],
-  sweeps: () => [dropEndedSessions],
+  sweeps: () => [dropEndedSessions, mailOperators()],
 };

@@ -1,4 +1,5 @@
 import { Command, Option } from "commander";
+import { accountCommands } from "./accounts";
 import { attentionCommands } from "./attention";
 import { booksCommands } from "./books";
 import { connect } from "./client";
@@ -15,6 +16,7 @@ const SUBJECTS = [
   fileCommands,
   orderCommands,
   moderationCommands,
+  accountCommands,
   transferCommands,
   booksCommands,
   eventCommands,
