@@ -2,7 +2,6 @@ import { found, hasPassed, SECOND, type Order } from "@repasse/domain";
 import { sql } from "drizzle-orm";
 import { BankUnavailable } from "../bank/bank";
 import type { Context } from "../context";
-import { query } from "../db/database";
 import { iso } from "../db/fragments";
 import { hotStatement } from "../db/hot";
 import { joinShow } from "../catalogue/show";
@@ -81,6 +80,15 @@ async function makeCharge({ bank, clock }: Context, bill: Bill) {
   );
 }
 
+/** A hold that got no code is marked, since fair use must not count it against its buyer. */
+const storeCode = hotStatement<Pick<Bill, "id" | "pixCode">, Pick<Bill, "pixCode">>(
+  "store Pix code",
+  ({ id, pixCode }) => sql`
+    update orders set pix_code = coalesce(pix_code, ${pixCode}),
+      code_missed = coalesce(pix_code, ${pixCode}) is null
+    where id = ${id} and status = 'reserved' returning pix_code as "pixCode"`,
+);
+
 /** The bill's Pix code, or null while the bank is out of reach. */
 export async function obtainPixCode(context: Context, bill: Bill): Promise<string | null> {
   if (bill.pixCode) return bill.pixCode;
@@ -91,13 +99,8 @@ export async function obtainPixCode(context: Context, bill: Bill): Promise<strin
   });
   await recordPix(context, charge?.pix ?? []);
 
-  // A hold that got no code is not the buyer's fault, so fair use must not count it.
-  const given = sql`coalesce(pix_code, ${charge?.pixCode ?? null}::text)`;
-  const [stored] = await query<Pick<Bill, "pixCode">>(
-    context.database.db,
-    sql`update orders set pix_code = ${given}, code_missed = ${given} is null
-      where id = ${bill.id} and status = 'reserved' returning pix_code as "pixCode"`,
-  );
+  const values = { id: bill.id, pixCode: charge?.pixCode ?? null };
+  const [stored] = await storeCode(context.database.db, values);
   // If the hold ended meanwhile, nobody should be asked to pay for it.
   return stored?.pixCode ?? null;
 }

@@ -12,9 +12,12 @@ type Pass = Progress["pass"];
 /** How long a Pix can be taken back, and so the furthest back that we ever need to read. */
 const RETURN_WINDOW = 90 * DAY;
 
+/** A pass that does not finish is due again after this, however seldom it runs. */
+const RETRY_PAUSE = 10 * MINUTE;
+
 /** Each pass reads on from where it last ended, less its overlap. */
 const PASSES: Record<Pass, { every: number; overlap: number }> = {
-  live: { every: 5 * SECOND, overlap: 20 * SECOND },
+  live: { every: 5 * SECOND, overlap: 10 * SECOND },
   recent: { every: 2 * MINUTE, overlap: 10 * MINUTE },
   // A bank can list a Pix long after it settled.
   late: { every: HOUR, overlap: 6 * HOUR },
@@ -47,7 +50,7 @@ function claimPass({ database, clock }: Context, pass: Pass, onlyIf?: SQL) {
   const now = clock.now();
   return database.db
     .update(reconciliations)
-    .set({ dueAt: shift(now, PASSES[pass].every) })
+    .set({ dueAt: shift(now, Math.min(PASSES[pass].every, RETRY_PAUSE)) })
     .where(and(eq(reconciliations.pass, pass), isDue(pass, now), onlyIf))
     .returning();
 }
@@ -70,7 +73,10 @@ async function runPass(context: Context, progress: Progress) {
   if (!(await readPeriod(context, startOf(progress, end), end, { withReturns }))) return;
   await database.db
     .update(reconciliations)
-    .set({ readUntil: sql`least(greatest(${reconciliations.readUntil}, ${end}), ${clock.now()})` })
+    .set({
+      readUntil: sql`least(greatest(${reconciliations.readUntil}, ${end}), ${clock.now()})`,
+      dueAt: shift(end, PASSES[progress.pass].every),
+    })
     .where(eq(reconciliations.pass, progress.pass));
 }
 

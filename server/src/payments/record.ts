@@ -3,8 +3,6 @@ import { sql } from "drizzle-orm";
 import pMap from "p-map";
 import type { ReceivedPix } from "../bank/bank";
 import type { Context } from "../context";
-import { query } from "../db/database";
-import { array } from "../db/fragments";
 import { hotStatement } from "../db/hot";
 import { raiseFlagOnce } from "../journal/flags";
 import { bookPayment } from "../ledger/movements";
@@ -16,6 +14,8 @@ import { trueSettlementTime } from "./settlement-time";
 import { orderIdOf, txidOf } from "./txid";
 
 const CHARGES_AT_ONCE = 8;
+/** Few, which leaves most of the connections to requests. */
+const RECORDS_AT_ONCE = 2;
 
 /** Returns no row if the Pix is on our books already. */
 const insertPayment = hotStatement<
@@ -73,14 +73,13 @@ interface KnownCharge {
   recorded: string[];
 }
 
-const findCharges = ({ database }: Context, orderIds: string[]) =>
-  query<KnownCharge>(
-    database.db,
-    sql`
-      select o.id as "orderId", o.payment_ref is not null as "wasOpened",
-        array(select end_to_end_id from payments where order_id = o.id) as recorded
-      from orders o where o.id = any (${array(orderIds, "uuid")})`,
-  );
+const findCharges = hotStatement<{ orderIds: string[] }, KnownCharge>(
+  "find charges",
+  ({ orderIds }) => sql`
+    select o.id as "orderId", o.payment_ref is not null as "wasOpened",
+      array(select end_to_end_id from payments where order_id = o.id) as recorded
+    from orders o where o.id = any (${orderIds}::uuid[])`,
+);
 
 /** Its order may have been lost in a restore, so only a person can say whose money it is. */
 function flagUnknown({ database, clock }: Context, { endToEndId, amountCents }: ReceivedPix) {
@@ -111,10 +110,10 @@ export async function recordPix(context: Context, received: ReceivedPix[]) {
   }
   if (byOrder.size === 0) return;
 
-  const charges = await findCharges(context, [...byOrder.keys()]);
+  const charges = await findCharges(context.database.db, { orderIds: [...byOrder.keys()] });
   const known = new Map(charges.map((charge) => [charge.orderId, charge]));
   await pMap(byOrder, ([orderId, pix]) => recordCharge(context, known.get(orderId), pix), {
-    concurrency: 2,
+    concurrency: RECORDS_AT_ONCE,
     stopOnError: false,
   }).catch(({ errors }: AggregateError) => {
     throw errors[0];
