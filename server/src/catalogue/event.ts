@@ -19,14 +19,15 @@ const offers = sql`
     select sector_id, ticket_type, sum(tickets) as tickets from offer_counts
     where event_id = d.event_id and date_id = d.id
       and (params."ticketType" is null or ticket_type = params."ticketType")
-    group by sector_id, ticket_type having sum(tickets) > 0) kind,
-  lateral (
+    group by sector_id, ticket_type having sum(tickets) > 0) kind
+  left join lateral (
     select unit_price_cents from listings
     where event_id = d.event_id and date_id = d.id and on_offer
       and sector_id = kind.sector_id and ticket_type = kind.ticket_type
       and ${hasAtLeast(sql`params."minQty"`)}
-    order by unit_price_cents limit 1) cheapest
-  where ${isOpenDate} group by d.id, kind.sector_id order by d.id, kind.sector_id`;
+    order by unit_price_cents limit 1) cheapest on true
+  where ${isOpenDate} group by d.id, kind.sector_id
+  having count(cheapest.unit_price_cents) > 0 order by d.id, kind.sector_id`;
 
 const held = sql`
   select d.id as "dateId", ${iso("first.reserved_until")} as "firstBackAt",

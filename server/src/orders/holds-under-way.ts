@@ -3,16 +3,26 @@ import { DatabaseUnavailable, unwrap } from "../db/errors";
 
 /** Holds of one listing wait for each other's lock, so more would only fill the pool. */
 const AT_THE_DATABASE = 2;
+const LOCK_TIMEOUT = "55P03";
 
 interface Queue {
   limit: LimitFunction;
+  /** Each hold's outcome, with its number of tickets. */
   holds: Map<Promise<unknown>, number>;
-  /** Set when a hold found the listing out of reach. Those behind it give up at once. */
-  outage?: DatabaseUnavailable;
+  /** Set when a hold timed out on the listing's lock. Those behind it give up at once. */
+  timeout?: unknown;
 }
 
-/** By listing, the holds that this process has begun and not yet heard about, with their tickets. */
+/** By listing, the holds that this process has begun and not yet heard about. */
 const queues = new Map<string, Queue>();
+
+function isLockTimeout(error: unknown) {
+  const failure = unwrap(error);
+  return (
+    failure instanceof DatabaseUnavailable &&
+    (failure.cause as { code?: string } | undefined)?.code === LOCK_TIMEOUT
+  );
+}
 
 export function queueHold<Result>(listingId: string, qty: number, hold: () => Promise<Result>) {
   const queue: Queue = queues.get(listingId) ?? {
@@ -21,26 +31,26 @@ export function queueHold<Result>(listingId: string, qty: number, hold: () => Pr
   };
   queues.set(listingId, queue);
   const outcome = queue.limit(async () => {
-    if (queue.outage) throw queue.outage;
+    if (queue.timeout) throw queue.timeout;
     return hold().catch((error: unknown) => {
-      const cause = unwrap(error);
-      if (cause instanceof DatabaseUnavailable) queue.outage = cause;
+      if (isLockTimeout(error)) queue.timeout = error;
       throw error;
     });
   });
   queue.holds.set(outcome, qty);
   return outcome.finally(() => {
     queue.holds.delete(outcome);
-    const isOver = queue.holds.size === 0 || queue.outage;
+    const isOver = queue.holds.size === 0 || queue.timeout;
     if (isOver && queues.get(listingId) === queue) queues.delete(listingId);
   });
 }
 
-export function holdsUnderWay(listingId: string) {
-  const holds = [...(queues.get(listingId)?.holds ?? [])];
-  return {
-    qty: holds.reduce((sum, [, qty]) => sum + qty, 0),
-    /** Rejects if one of them fails, since the next would fail the same way. */
-    finished: () => Promise.all(holds.map(([outcome]) => outcome)),
-  };
+/** Waits for the holds under way if they would leave too few tickets, and says whether it did. */
+export async function waitIfOutnumbered(listingId: string, qty: number, available: number) {
+  const queue = queues.get(listingId);
+  const wanted = [...(queue?.holds.values() ?? [])].reduce((sum, ahead) => sum + ahead, qty);
+  if (!queue || wanted <= available) return false;
+  await Promise.allSettled(queue.holds.keys());
+  if (queue.timeout) throw queue.timeout;
+  return true;
 }
