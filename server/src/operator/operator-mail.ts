@@ -2,16 +2,19 @@ import { DAY, MINUTE, shift } from "@repasse/domain";
 import { eq, sql } from "drizzle-orm";
 import { readLastAudit } from "../books/last-audit";
 import type { Context } from "../context";
+import { query } from "../db/database";
 import { operatorMailings, type OperatorMailKind } from "../db/schema";
+import { inBatches } from "../notices/batches";
 import { MAIL_PRIORITY } from "../notices/outbox";
 import { readBankHealth } from "../payments/health";
-import { chore } from "../sweeps/sweep";
 import { countAttention } from "./attention";
 
-/** Mails every operator, unless this kind went in the last day. */
+/** Mails every operator, unless this kind went in the last day. Says how many were mailed. */
 async function mailDaily({ database, clock }: Context, kind: OperatorMailKind, count: number) {
   const now = clock.now();
-  await database.db.execute(sql`
+  const queued = await query(
+    database.db,
+    sql`
     with team as (select id from operators where joined_at is not null and removed_at is null),
     turn as (
       insert into operator_mailings as m (kind, queued_at)
@@ -19,29 +22,34 @@ async function mailDaily({ database, clock }: Context, kind: OperatorMailKind, c
       on conflict (kind) do update set queued_at = ${now} where m.queued_at <= ${shift(now, -DAY)}
       returning kind)
     insert into outgoing_mail (kind, priority, operator_id, count, due_at, created_at)
-    select turn.kind, ${MAIL_PRIORITY.urgent}, team.id, ${count}, ${now}, ${now} from turn, team`);
+    select turn.kind, ${MAIL_PRIORITY.urgent}, team.id, ${count}, ${now}, ${now} from turn, team
+    returning 1`,
+  );
+  return queued.length;
 }
 
 /** An alarm goes at once, again each day that it lasts, and at once if it ends and comes back. */
 async function soundAlarm(context: Context, kind: OperatorMailKind, problems: number) {
-  if (problems > 0) await mailDaily(context, kind, problems);
-  else await context.database.db.delete(operatorMailings).where(eq(operatorMailings.kind, kind));
+  if (problems > 0) return mailDaily(context, kind, problems);
+  await context.database.db.delete(operatorMailings).where(eq(operatorMailings.kind, kind));
+  return 0;
 }
 
 async function checkAll(context: Context) {
   const { isUnread } = await readBankHealth(context);
-  await soundAlarm(context, "bank_unread", Number(isUnread));
   const audit = await readLastAudit(context.database.db);
-  await soundAlarm(context, "audit_failed", audit?.problems ?? 0);
   const { total } = await countAttention(context);
-  if (total > 0) await mailDaily(context, "digest", total);
+  return (
+    (await soundAlarm(context, "bank_unread", Number(isUnread))) +
+    (await soundAlarm(context, "audit_failed", audit?.problems ?? 0)) +
+    (total > 0 ? await mailDaily(context, "digest", total) : 0)
+  );
 }
 
 export function mailOperators() {
   // The first pass is skipped: after a restart, the bank is unread until its own sweep has run.
-  let hasStarted = false;
-  return chore("operators' mail", MINUTE, async (context) => {
-    if (hasStarted && context.mailer) await checkAll(context);
-    hasStarted = true;
-  });
+  let passes = 0;
+  return inBatches("operators' mail", MINUTE, async (context) =>
+    passes++ > 0 && context.mailer ? checkAll(context) : 0,
+  );
 }
