@@ -37,6 +37,7 @@ it("lets a seller list, edit, deliver and be paid", async () => {
   expect(await field(page, "Pix key").inputValue()).toBe("123.456.789-09");
   await fill(page, "Current password", PASSWORD);
   await press(page, "Save Pix key");
+  await press(page, "Yes, save it");
   await see(page, "Pix key saved.");
   await press(page, "Back");
 
@@ -61,7 +62,7 @@ it("lets a seller list, edit, deliver and be paid", async () => {
   const order = await placeOrder(demo, { buyer, seller, listing });
   await press(page, "Open menu");
   await press(page, "Sales, 1 to send");
-  await press(page, /^Vento Cajá.*Paid.*R\$241\.00/);
+  await press(page, /^Vento Cajá.*R\$241\.00.*Buyer paid/);
   await press(page, "Copy e-mail");
   await see(page, "E-mail copied.");
   expect(await page.evaluate("navigator.clipboard.readText()")).toBe(buyer.email);
@@ -91,6 +92,7 @@ it("tells of a failed payout, and sends it to a new key", async () => {
   await fill(page, "Pix key", "+55 21 99876-5432");
   await fill(page, "Current password", PASSWORD);
   await press(page, "Save Pix key");
+  await press(page, "Yes, save it");
   await see(page, "Pix key saved.");
   await advanceClock(demo, MINUTE);
   await press(page, "Back");
@@ -117,6 +119,7 @@ it("takes each Pix key as it is pasted or typed", async () => {
       if (key === "reject") {
         await see(page, /^(Enter a|A random key has)/);
       } else {
+        await press(page, "Yes, save it");
         // The form empties its password once the key is saved.
         await expect.poll(() => field(page, "Current password").inputValue()).toBe("");
         expect((await demo.api("GET", "/me", undefined, seller)).pixKey, input).toBe(key);

@@ -60,7 +60,7 @@ it("reports a problem, and shows the refund that the operator grants", async () 
   await advanceClock(demo, MINUTE);
   await page.reload();
   await see(page, "Refund of R$330.00");
-  await see(page, "It was sent back to you by Pix.");
+  await see(page, /^Sent by Pix on/);
 });
 
 it("shows the refund of a Pix that came after the hold was given up", async () => {
@@ -72,7 +72,7 @@ it("shows the refund of a Pix that came after the hold was given up", async () =
   const { paymentRef: txid } = await readOrder(demo, buyer, order);
   await demo.sandbox("POST", "/bank/pay", { txid, force: true });
   await advanceClock(demo, MINUTE);
-  await see(page, /A Pix arrived that this order couldn't take\. It was sent back/);
+  await see(page, /This Pix reached us after the hold had ended\. Sent by Pix/);
 });
 
 it.for([1, 2.625, 3])("makes a 1080x1920 image at a pixel ratio of %d", async (ratio) => {
