@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { HOUR } from "@repasse/domain";
 import { expect, test } from "vitest";
 import typedInput from "../domain/test/fixtures/typed-input.json";
@@ -104,13 +105,87 @@ test("a reset code from the operator signs in with a new password", async () => 
   const user = await signUp(demo);
   const { code } = await demo.operator("POST", "/reset-codes", { email: user.email });
   const page = await open({ path: "/sign-in" });
-  await press(page, "Forgot password?");
   await fill(page, "E-mail", user.email);
+  await press(page, "Forgot password?");
+  await press(page, "I already have a code");
   await fill(page, "One-time code", code.toLowerCase());
   await fill(page, "New password", "another good password");
   await press(page, "Set new password");
   await see(page, HOME);
   await expect(me(user)).rejects.toThrow("401");
+});
+
+async function mailedLink({ email }, path) {
+  const find = async () => {
+    const { items } = await demo.sandbox("GET", `/mail?to=${email}`);
+    return items
+      .map(({ text }) => text.match(new RegExp(`http\\S+${path}\\?\\S+`))?.[0])
+      .find(Boolean);
+  };
+  await expect.poll(find, { timeout: 20_000 }).toBeTruthy();
+  return find();
+}
+
+test("a mailed reset link, opened in another tab, goes on to the deletion", async () => {
+  const user = await signUp(demo);
+  const page = await open({ path: "/delete-account" });
+  await see(page, "Delete your Repasse account");
+  await fill(page, "E-mail", user.email);
+  await press(page, "Forgot password?");
+  await press(page, "Send code");
+  await field(page, "One-time code").waitFor();
+
+  const tab = await page.context().newPage();
+  await tab.goto(await mailedLink(user, "/reset-password"));
+  await fill(tab, "New password", "12345678");
+  await press(tab, "Set new password");
+  await see(tab, /^That password is one of the commonest/);
+  await fill(tab, "New password", "another good password");
+  await press(tab, "Set new password");
+  await see(tab, "This can't be undone");
+});
+
+test("a mailed link confirms the address with nobody signed in", async () => {
+  const user = await signUp(demo);
+  const page = await open({ path: await mailedLink(user, "/confirm-email") });
+  await see(page, "Your e-mail is confirmed");
+  expect((await me(user)).emailConfirmed).toBe(true);
+});
+
+test("the user's data downloads as a file", async () => {
+  const market = await openMarket(demo);
+  const order = await placeOrder(demo, market, "paid");
+  const page = await open({ as: market.buyer, path: "/account" });
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    press(page, "Download my data"),
+  ]);
+  expect(JSON.parse(await readFile(await download.path(), "utf8"))).toMatchObject({
+    profile: { email: market.buyer.email },
+    purchases: [{ id: order.id }],
+  });
+});
+
+test("a show's link has a preview, whose image is served", async () => {
+  const { listing } = await openMarket(demo);
+  const page = await (await fetch(`${demo.url}/e/${listing.eventId}`)).text();
+  expect(page).toMatch(/og:description" content="[^"]*R\$\s165,00/);
+  const image = await fetch(/og:image" content="(.*?)"/.exec(page)[1]);
+  expect([image.status, image.headers.get("content-type")]).toEqual([200, "image/png"]);
+});
+
+test("screens that were not fetched before the line was cut come once it is back", async () => {
+  const page = await open({ path: null, allowErrors: /ERR_FAILED/ });
+  await page.route("**/pages-*.js", (route) => route.abort());
+  await page.goto("/");
+  await press(page, "Sign in");
+  await see(page, "This didn't load");
+  await page.unroute("**/pages-*.js");
+  await press(page, "Try again");
+  await field(page, "Password").waitFor();
+  await page.context().setOffline(true);
+  await press(page, "Create account");
+  await field(page, "Name").waitFor();
 });
 
 test("support opens in a new tab, and the form keeps what was typed", async () => {
@@ -174,9 +249,9 @@ test.each([
     email: `${locale}${"a".repeat(55)}@example.com`,
   });
   const visits = [
-    [undefined, ["/sign-in", "/sign-up", "/reset-password", "/help"]],
+    [undefined, ["/sign-in", "/sign-up", "/forgot-password", "/reset-password", "/help", "/terms"]],
     [market.seller, ["/delete-account"]],
-    [longName, ["/delete-account", "/account"]],
+    [longName, ["/delete-account", "/confirm-email", "/account"]],
   ];
 
   let page;

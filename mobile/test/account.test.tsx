@@ -266,7 +266,7 @@ describe("deleting the account", () => {
   test("money still owed is shown first, and its reference is given afterwards", async () => {
     const { ana, bia, listing } = await market();
     const order = await buy(ana, listing, "completed");
-    backend.setTransfers(order.id, { payoutStatus: "failed" });
+    backend.setTransfer(order.id, "payout", { status: "failed" });
     const { claimReference } = await bia.api.previewDeletion();
     shareImageFile().create();
     await open(bia);
@@ -287,7 +287,7 @@ describe("deleting the account", () => {
   test("tickets for a show to come lose their protection, and a cancelled one may be owed", async () => {
     const { ana, listing } = await market();
     const order = await buy(ana, listing, "completed");
-    backend.setTransfers(order.id, { payoutStatus: "paid" });
+    backend.setTransfer(order.id, "payout", { status: "paid" });
     const { claimReference } = await ana.api.previewDeletion();
     await open(ana);
     await see("Your protection ends for 2 tickets");

@@ -227,37 +227,60 @@ describe("what outlasts the account", () => {
 
 describe("erasure", () => {
   const PERSONAL = {
-    users: "name email phone instagram pix_key_type pix_key password_hash",
+    users: "name email phone instagram pix_key_type pix_key password_hash language",
     sessions: "token_hash",
     reset_codes: "code_hash",
+    mailed_codes: "address_hash code_hash",
+    code_requests: "asker_hash",
+    outgoing_mail: "address",
     throttles: "subject_hash address_hash",
-    orders: "idempotency_key delivery_email delivery_note report_reason",
+    alerts: "event_id date_id",
+    notices: "kind event_id date_id",
+    listings: "details",
+    orders: `idempotency_key details delivery_email former_delivery_email delivered_to buyer_note
+      delivery_note report_reason seller_reply ruling_message`,
+    transfers: "key_ending",
     transfer_attempts: "pix_key",
     operator_actions: "note",
   };
+  /** Says nothing about a fan. */
   const NOT_PERSONAL = {
     installation: "mode callback_secret",
+    starter_content: "id",
+    company: "name tax_id address email",
+    legal_pages: "id language text",
     users: "claim_reference",
     throttles: "kind",
+    mailed_codes: "purpose",
+    outgoing_mail: "kind",
     reconciliations: "pass",
+    webhook_state: "refusal",
     venues: "id name city time_zone map_image_url",
     sectors: "venue_id id name polygon",
-    events: "id name venue_id image_url ticket_types status search_text",
-    event_dates: "event_id id",
+    events: "id name venue_id image_url ticket_types status search_text note type_notes",
+    event_dates: "event_id id label status",
     faq_items: "id language question answer",
-    offer_counts: "event_id date_id sector_id",
-    listings: "event_id date_id sector_id ticket_type state",
-    orders: "event_id date_id status last_cause payment_token payment_ref pix_code",
+    uploads: "id content",
+    offer_counts: "event_id date_id sector_id ticket_type",
+    listings: "event_id date_id sector_id ticket_type state delivery",
+    orders: `event_id date_id status last_cause payment_token payment_ref pix_code delivery
+      former_venue_id`,
     order_history: "status cause",
     payments: "end_to_end_id",
-    transfers: "kind payment_id status route provider_ref",
-    transfer_attempts: "id route state",
-    flags: "kind",
+    transfers: `kind payment_id status route provider_ref reason holds trouble trouble_detail
+      debt_status`,
+    transfer_attempts: "id route state blame failure_reason",
+    movements: "kind payment_id end_to_end_id",
+    daily_totals: "day",
+    flags: "kind subject event_id pix_id details",
+    operators: "name email language password_hash code_secret invitation_hash",
+    operator_sessions: "token_hash",
+    operator_mailings: "kind",
     operator_actions: "action subject",
   };
   const columnsOf = (classes) =>
     Object.entries(classes).flatMap(([table, columns]) =>
-      columns.split(" ").map((column) => `${table}.${column}`),
+      columns.split(/\s+/).map((column) => `${table}.${column}`),
     );
 
   test("every column that can hold text is classed as personal or not", async () => {
@@ -358,7 +381,7 @@ describe("erasure", () => {
       `select password_hash from users where id = '${user.id}'`,
     );
     const hashed = (text) => createHash("sha256").update(text).digest("base64url");
-    const { firstEmail, ...current } = marks;
+    const { firstEmail, firstKey, ...current } = marks;
     const hashes = [marks.email, user.token, otherDevice.token, code.replaceAll("-", "")].map(
       hashed,
     );
@@ -381,7 +404,15 @@ describe("erasure", () => {
     );
 
     await ok(user.delete("/me"));
-    const secrets = [firstEmail, hashed(firstEmail), "mark.planted", user.token, code, PASSWORD];
+    const secrets = [
+      firstKey,
+      firstEmail,
+      hashed(firstEmail),
+      "mark.planted",
+      user.token,
+      code,
+      PASSWORD,
+    ];
     const logs = api.logLines.join("");
     const after = (await everythingStored()) + logs;
     expect([...stored, ...secrets].filter((mark) => after.includes(mark))).toEqual([]);

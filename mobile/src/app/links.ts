@@ -53,7 +53,7 @@ const stateFor: typeof getStateFromPath = (path, config) => {
   }
 };
 
-/** These screens' params hold an e-mail or a code, which stay out of the browser's history. */
+/** These screens' params hold a typed e-mail, which stays out of the browser's history. */
 const PRIVATE_PARAMS = ["SignIn", "ForgotPassword", "ResetPassword", "ConfirmEmail"];
 
 const pathFor: typeof getPathFromState = (state, config) => {

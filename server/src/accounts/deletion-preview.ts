@@ -32,7 +32,7 @@ async function findBlockers(context: Context, db: Db, userId: string) {
         (select id from orders where buyer_id = ${userId} and ${isFunded} ${enough})
         union all
         (select id from orders where seller_id = ${userId} and ${isFunded}
-          order by status desc, deliver_by, id ${enough})
+          order by status, deliver_by, id ${enough})
         union all
         (select order_id from transfers
           where recipient_id = ${userId} and status = 'pending' and kind = 'payout' ${enough})))

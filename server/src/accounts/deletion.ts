@@ -65,6 +65,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
       language: user.language,
       claimReference: needsClaimReference(preview) ? preview.claimReference : null,
       unpaidCents: preview.unpaidCents,
+      mustClaimCents: preview.mustClaimCents,
       mayBeOwedCents: preview.mayBeOwedCents,
     });
   }

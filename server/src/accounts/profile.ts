@@ -11,8 +11,6 @@ import { lockUser } from "../sign-in/sessions";
 import { eraseTries } from "../sign-in/throttle";
 import { readMe } from "./me";
 
-export { savePayoutSettings } from "./payout-settings";
-
 export async function editProfile(
   context: Context,
   { userId, tokenHash }: { userId: string; tokenHash: string },

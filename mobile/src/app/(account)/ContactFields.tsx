@@ -22,7 +22,7 @@ export function ContactFields({ field, underEmail }: Props) {
       />
       <EmailField label={t.email} {...field("email")} />
       {underEmail}
-      <PhoneField label={t.phone} {...field("phone")} />
+      <PhoneField label={t.phone} placeholder={t.phoneExample} {...field("phone")} />
       <TextField
         label={t.instagram}
         kind="code"
