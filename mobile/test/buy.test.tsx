@@ -28,6 +28,7 @@ import {
   setAppState,
   settle,
   SHOW,
+  within,
 } from "./support";
 
 const GONE = "Those tickets are no longer available.";
@@ -197,7 +198,8 @@ describe("Event", () => {
     await market();
     backend.advance(10 * DAY + 8 * HOUR);
     await launch({ url: linkTo() });
-    expect(button("Sat 13 Mar")).toBeSelected();
+    expect(within(screen.getByLabelText("Date")).getByRole("button")).toBeSelected();
+    await see(/São Paulo · 20:00/);
     absent("Fri 12 Mar");
     await see("No tickets right now");
     await pass(DAY);

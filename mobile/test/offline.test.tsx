@@ -25,7 +25,9 @@ import { storedBy010 } from "./support/stored-by-0.1.0";
 const EVENT = "repasse://e/mare-alta";
 const absent = (text) => expect(screen.queryByText(text)).toBeNull();
 const rows = () => screen.queryAllByTestId(/^listing-/);
-const listOnScreen = () => screen.UNSAFE_getAllByProps({ onEndReachedThreshold: 1 }).at(-1).props;
+const listOnScreen = () =>
+  screen.UNSAFE_getAllByProps({ onEndReachedThreshold: 1 }).findLast(({ props }) => props.data)
+    .props;
 const callsTo = (name) => line.calls.filter((call) => call === name).length;
 
 describe("a stored wallet", () => {
@@ -52,7 +54,15 @@ describe("a stored wallet", () => {
     expect(peek(queries.event("mare-antiga"))?.offers).toHaveLength(1);
   });
 
-  const transfer = { kind: "refund", reason: "new", amountCents: 1, status: "paid", paidAt: null };
+  const transfer = {
+    kind: "refund",
+    reason: "new",
+    amountCents: 1,
+    status: "paid",
+    paidAt: null,
+    refusals: 0,
+    debtCents: 0,
+  };
   test.each([
     ["field", { seatMap: { row: 4 } }],
     ["cause", { timeline: [{ status: "paid", at: "2027-03-01T12:02:00.000Z", cause: "new" }] }],
@@ -125,7 +135,7 @@ describe("a long list", () => {
     await openCrowdedShow();
     await goOffline();
     await press("Sector: All sectors");
-    await press(/^Boxes/);
+    await press(/^Boxes,/);
     expect(rows()).toHaveLength(7);
     await see("This didn't load");
     absent("7 listings");
@@ -133,8 +143,8 @@ describe("a long list", () => {
 });
 
 test.each([
-  ["the sector's", /^Boxes/, "All sectors"],
-  ["the whole", "All sectors", /^Boxes/],
+  ["the sector's", /^Boxes,/, "All sectors"],
+  ["the whole", "All sectors", /^Boxes,/],
 ])("%s older list brings back no deleted listing or old price", async (_list, older, newer) => {
   const { bia } = await market({ sectorId: "boxes", unitPriceCents: 100_00 });
   const deleted = await list(bia, { sectorId: "boxes" });

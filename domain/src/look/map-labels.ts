@@ -79,10 +79,11 @@ export function fitLabel(
 export interface SectorLabel {
   sector: Sector;
   spot: Point;
-  /** Missing where not even a number fits. */
-  label?: FittedLabel;
-  /** Given to a sector too small for its name, which then stands in a key under the map. */
+  label: FittedLabel;
+  /** Stands in for a name that doesn't fit. */
   number?: number;
+  /** The name or a detail was left out, and belongs in a key under the map. */
+  isCut: boolean;
 }
 
 /** Every sector's label, with the lines that `detailsOf` puts under its name. */
@@ -94,12 +95,15 @@ export function labelSectors(
   let numbered = 0;
   return sectors.map((sector) => {
     const spot = labelSpot(sector.polygon, 1 / scale);
-    const fit = (name: string, details: LabelLine[]) =>
-      fitLabel(sector.polygon, spot, scale, name, details);
+    const fit = (details: LabelLine[]) =>
+      fitLabel(sector.polygon, spot, scale, sector.name, details);
     const details = detailsOf(sector);
-    const label = fit(sector.name, details);
-    if (label) return { sector, spot, label };
+    const whole = fit(details);
+    const label = whole ?? fit([]);
+    if (label) return { sector, spot, label, isCut: !whole };
+    // A number is drawn upright, even where it overhangs a very small sector.
     const number = ++numbered;
-    return { sector, spot, number, label: fit(`${number}`, details) ?? fit(`${number}`, []) };
+    const mark = measure([{ kind: "name", text: `${number}` }], 0, false);
+    return { sector, spot, label: mark, number, isCut: true };
   });
 }

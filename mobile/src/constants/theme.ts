@@ -3,7 +3,14 @@ import { Platform, type TextStyle } from "react-native";
 export { backdrop, colors, radii, spacing, tones } from "@repasse/domain";
 export type { ColorName, Tone } from "@repasse/domain";
 
-export const sizes = { touch: 44, control: 48, topBar: 50, drawer: 304, column: 560 } as const;
+export const sizes = {
+  touch: 44,
+  control: 48,
+  topBar: 50,
+  drawer: 304,
+  narrowPhone: 350,
+  column: 560,
+} as const;
 
 export const shadows = {
   card: { boxShadow: "0 2px 8px rgba(78, 57, 117, 0.12)" },

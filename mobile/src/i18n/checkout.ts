@@ -46,7 +46,7 @@ export const checkoutTexts = defineTexts({
     total: "Total",
     email: "E-mail de entrega",
     emailHint: "O vendedor envia seus ingressos para este endereço.",
-    addNote: "Informar nome ou CPF para a transferência",
+    addNote: "Informar nome ou CPF",
     note: "Nome ou CPF para a transferência",
     noteHint: "Só o vendedor vê. Algumas bilheterias exigem para transferir o ingresso.",
     guarantee: "Proteção até a entrada",

@@ -27,11 +27,11 @@ const centredOn = (spot: Point, scale: number, width: number, height: number) =>
 /** Spare room on both sides, so that a line wider than its estimate is never wrapped. */
 const OVERHANG = 40;
 
-export function SectorName(props: SectorLabel & { scale: number; isSelected: boolean }) {
-  const { spot, label, scale, isSelected } = props;
-  if (!label) return null;
-
-  const plainColor = label.lines.some(({ kind }) => kind === "price") ? "ink" : "muted";
+export function SectorName(
+  props: SectorLabel & { scale: number; isSelected: boolean; isOnOffer: boolean },
+) {
+  const { spot, label, scale, isSelected, isOnOffer } = props;
+  const plainColor = isOnOffer ? "ink" : "muted";
   return (
     <View
       style={[

@@ -136,6 +136,7 @@ export function VenueMap(props: Props) {
               {...label}
               scale={scale}
               isSelected={label.sector === selected}
+              isOnOffer={prices.has(label.sector.id)}
             />
           ))}
         </View>

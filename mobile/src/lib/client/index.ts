@@ -40,9 +40,3 @@ export const api = new Proxy({} as Api, {
     (...parameters: unknown[]) =>
       watch(() => Reflect.apply(server[name], server, parameters)),
 });
-
-/** Works offline too: the device forgets the user whether or not the server hears of it. */
-export function signOut() {
-  api.signOut().catch(() => {});
-  endSession("signed_out");
-}

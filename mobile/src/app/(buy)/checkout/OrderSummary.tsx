@@ -80,8 +80,8 @@ function Line({ label, cents, isTotal }: { label: string; cents: number; isTotal
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  seat: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.lg },
-  map: { flexGrow: 1, flexBasis: 110, maxWidth: 150 },
+  seat: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.md },
+  map: { flexGrow: 1, flexBasis: 80, maxWidth: 150 },
   facts: { flexGrow: 1, maxWidth: "100%", minWidth: 96, gap: spacing.md },
   lines: { gap: spacing.sm, marginTop: spacing.xs },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },

@@ -2,6 +2,7 @@ import { priceOrder, type Listing } from "@repasse/domain";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { IconButton } from "@/components/IconButton";
 import { IconLine } from "@/components/IconLine";
 import { Tag } from "@/components/StatusChip";
 import { Stepper } from "@/components/Stepper";
@@ -25,135 +26,127 @@ interface Props {
   onShare: () => void;
 }
 
-/** With less room than this for each size of text, the control goes under the words. */
+/** With less room than this for each size of text, the control goes under the price. */
 const WIDTH_FOR_ONE_LINE = 290;
-const PADDING = spacing.md - 2;
+const CONTROL_WIDTH = 124;
 
 export function ListingRow(props: Props) {
-  const { listing, title, sending, typeNote, qty, isOwn, isLinked, onQuantity, onShare } = props;
+  const { listing, title, sending, typeNote, qty, isOwn, isLinked, onShare } = props;
   const t = eventTexts();
   const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < WIDTH_FOR_ONE_LINE;
   const price = money(listing.unitPriceCents);
   const withFee = homeTexts().withFee(money(priceOrder(1, listing.unitPriceCents).totalCents));
   const left = t.left(listing.quantityAvailable);
-  const isChosen = qty > 0;
-  const tag = isOwn ? t.yourListing : isLinked && t.fromLink;
   const promise = t.sent(sending.text);
+  const isChosen = qty > 0;
+  const isSelectable = !isOwn && !isChosen;
+  const tag = isOwn ? t.yourListing : isLinked && t.fromLink;
   const summary = [title, `${price} ${t.each}`, left, withFee, tag].filter(Boolean).join(", ");
+  const spoken = [`${t.select} ${summary}`, listing.details, promise].filter(Boolean).join(", ");
+  const group = {
+    accessible: true,
+    role: "group",
+    "aria-label": isChosen ? `${t.selected}: ${summary}` : summary,
+  } as const;
 
-  const words = (
-    <>
-      <Text variant="subheading">{title}</Text>
-      <Text color="muted">
-        <Strong color="purple">{price}</Strong> {t.each} · {left}
-      </Text>
-      <View style={styles.small}>
-        <Text variant="caption" color="muted">
-          {withFee}
-        </Text>
-        {tag && <Tag tone={isOwn ? "purple" : "info"} label={tag} />}
-      </View>
-    </>
-  );
-  const details = listing.details && <IconLine icon="map-pin">{listing.details}</IconLine>;
-  const delivery = sending.countsFromPayment ? (
-    <IconLine icon="zap" color="green" variant="label">
-      {promise}
-    </IconLine>
-  ) : (
-    <IconLine icon="calendar">{promise}</IconLine>
-  );
-  const isStacked = width / fontScale < WIDTH_FOR_ONE_LINE;
-  const card = { testID: `listing-${listing.id}`, padding: PADDING };
-
-  if (!isOwn && !isChosen) {
-    // "Select" is drawn last and read first, since a control's name must follow its visible text.
+  function control() {
+    if (isOwn) return <Button small variant="secondary" label={t.share} onPress={onShare} />;
+    if (isChosen) {
+      return (
+        <Stepper
+          label={t.quantity}
+          value={qty}
+          min={0}
+          max={listing.quantityAvailable}
+          onChange={props.onQuantity}
+        />
+      );
+    }
     return (
-      <Card
-        {...card}
-        accessibilityLabel={[`${t.select} ${summary}`, listing.details, promise]
-          .filter(Boolean)
-          .join(", ")}
-        onPress={props.onSelect}
-        style={styles.card}
-      >
-        <View style={isStacked ? styles.stackedBackwards : styles.lineBackwards}>
-          <View style={styles.select}>
-            <Text variant="label" color="link">
-              {t.select}
-            </Text>
-          </View>
-          <View style={styles.words}>{words}</View>
-        </View>
-        <View style={styles.facts}>
-          {details}
-          {delivery}
-        </View>
-      </Card>
+      <View style={styles.select}>
+        <Text variant="label" color="link">
+          {t.select}
+        </Text>
+      </View>
     );
   }
+  const placedControl = <View style={!isStacked && styles.besidePrice}>{control()}</View>;
 
-  const share = { small: true, icon: "share-2", label: t.share, onPress: onShare } as const;
-  return (
-    <Card {...card} style={[styles.card, isChosen && styles.chosen]}>
-      <View style={isStacked ? styles.stacked : styles.line}>
-        <View
-          accessible
-          role="group"
-          aria-label={isChosen ? `${t.selected}: ${summary}` : summary}
-          style={styles.words}
-        >
-          {words}
-        </View>
-        <View style={styles.control}>
-          {isChosen ? (
-            <Stepper
-              label={t.quantity}
-              value={qty}
-              min={0}
-              max={listing.quantityAvailable}
-              onChange={onQuantity}
-            />
-          ) : (
-            <Button {...share} variant="secondary" />
-          )}
+  const words = (
+    <View {...(!isSelectable && group)}>
+      <Text variant="subheading">{title}</Text>
+      <View style={!isStacked && styles.price}>
+        <Text color="muted">
+          <Strong color="purple">{price}</Strong> {t.each} · {left}
+        </Text>
+        <View style={styles.small}>
+          <Text variant="caption" color="muted">
+            {withFee}
+          </Text>
+          {tag && <Tag tone={isOwn ? "purple" : "info"} label={tag} />}
         </View>
       </View>
-      <View style={styles.facts}>
-        {details}
-        {isChosen && typeNote ? (
-          <IconLine icon="alert-triangle" color="amber">
-            {typeNote}
+    </View>
+  );
+
+  return (
+    <Card
+      testID={`listing-${listing.id}`}
+      padding={spacing.md - 2}
+      style={[styles.card, isChosen && styles.chosen]}
+      {...(isSelectable && { accessibilityLabel: spoken, onPress: props.onSelect })}
+    >
+      {/* "Select" is drawn last and read first, since a control's name must follow its text. */}
+      <View style={isStacked && (isSelectable ? styles.stackedBackwards : styles.stacked)}>
+        {isSelectable && placedControl}
+        {words}
+        {!isSelectable && placedControl}
+      </View>
+      {listing.details ? <IconLine icon="map-pin">{listing.details}</IconLine> : null}
+      {isChosen && typeNote ? (
+        <IconLine icon="alert-triangle" color="amber">
+          {typeNote}
+        </IconLine>
+      ) : null}
+      <View style={styles.line}>
+        {sending.countsFromPayment ? (
+          <IconLine icon="zap" color="green" variant="label">
+            {promise}
           </IconLine>
-        ) : null}
-        <View style={styles.line}>
-          {delivery}
-          {isChosen && (
-            <Button
-              {...share}
-              variant="link"
-              accessibilityLabel={t.shareListing}
-              style={styles.shareLink}
-            />
-          )}
-        </View>
+        ) : (
+          <IconLine icon="calendar">{promise}</IconLine>
+        )}
+        {isChosen && (
+          <IconButton
+            icon="share-2"
+            size={18}
+            color={colors.link}
+            label={t.shareListing}
+            onPress={onShare}
+            style={styles.share}
+          />
+        )}
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 2, borderColor: colors.white },
+  card: { gap: 2, paddingLeft: 14, borderWidth: 2, borderColor: colors.white },
   chosen: { borderColor: colors.blue },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  lineBackwards: { flexDirection: "row-reverse", alignItems: "center", gap: spacing.sm },
   stacked: { gap: spacing.sm },
   stackedBackwards: { flexDirection: "column-reverse", gap: spacing.sm },
+  price: {
+    minHeight: sizes.touch,
+    justifyContent: "center",
+    marginTop: 2,
+    marginRight: CONTROL_WIDTH + spacing.xs,
+  },
   small: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.xs },
-  words: { flexGrow: 1, flexShrink: 1, gap: 1, marginLeft: spacing.xs },
-  control: { minWidth: 124 },
+  besidePrice: { position: "absolute", right: 0, bottom: 0, minWidth: CONTROL_WIDTH },
   select: {
-    minWidth: "34%",
     minHeight: sizes.touch,
     alignItems: "center",
     justifyContent: "center",
@@ -161,6 +154,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.tint,
   },
-  facts: { gap: 2, marginTop: spacing.xs, marginLeft: spacing.xs },
-  shareLink: { marginLeft: "auto", marginVertical: -spacing.md, paddingHorizontal: spacing.xs },
+  // Its target reaches into the card's padding, and never up into the stepper.
+  share: { marginLeft: "auto", marginTop: -2, marginBottom: -10 },
 });
