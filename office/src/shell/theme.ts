@@ -22,6 +22,8 @@ export const theme = createTheme({
       defaultProps: { centered: true, closeButtonProps: { "aria-label": words.close } },
       styles: { title: { fontWeight: 700, fontSize: "1rem" } },
     },
+    // A `header` there would be read out as a second banner of the page.
+    ModalHeader: { defaultProps: { component: "div" } },
     Checkbox: { defaultProps: { radius: "sm" } },
     Textarea: { defaultProps: { autosize: true, minRows: 2 } },
   },

@@ -4,11 +4,15 @@ import { sql, type SQL } from "drizzle-orm";
 import { eventMatches } from "../catalogue/search";
 import { array } from "../db/fragments";
 
+/** A clue as broad as a common name is followed only this far, so that every search is quick. */
+const MAX_MATCHES_PER_CLUE = sql.raw("1000");
+
 /** Each source is a query for ids, with an index of its own. Those with no clue are left out. */
 function isAmong(id: SQL, sources: [clues: string[], ids: (anyClue: SQL) => SQL, type?: "uuid"][]) {
   const queries = sources
     .filter(([clues]) => clues.length > 0)
-    .map(([clues, ids, type]) => ids(sql`any (${array(clues, type ?? "text")})`));
+    .map(([clues, ids, type]) => ids(sql`any (${array(clues, type ?? "text")})`))
+    .map((ids) => sql`(${ids} limit ${MAX_MATCHES_PER_CLUE})`);
   if (queries.length === 0) return sql`false`;
   return sql`${id} = any (array(${sql.join(queries, sql` union all `)}))`;
 }
@@ -17,7 +21,10 @@ function isAmong(id: SQL, sources: [clues: string[], ids: (anyClue: SQL) => SQL,
 export function personMatches(query: string): SQL {
   if (!cleanLine(query)) return sql`true`;
   const { emails, phones, handles, ids, claimReferences, nameWords } = cluesIn(query);
-  const isNamedExactly = isAmong(sql`u.id`, [
+  // A word has only letters and digits, so none of it is read as an operator.
+  const prefixes = sql`to_tsquery('simple', ${nameWords.map((word) => `${word}:*`).join(" & ")})`;
+  return isAmong(sql`u.id`, [
+    [nameWords, () => sql`select id from users where name_words(name) @@ ${prefixes}`],
     [emails, (any) => sql`select id from users where email = ${any}`],
     [phones, (any) => sql`select id from users where phone = ${any}`],
     [handles, (any) => sql`select id from users where instagram = ${any}`],
@@ -25,11 +32,6 @@ export function personMatches(query: string): SQL {
     [ids, (any) => sql`select id from users where id = ${any}`, "uuid"],
     [ids, (any) => sql`select seller_id from listings where id = ${any}`, "uuid"],
   ]);
-  if (nameWords.length === 0) return isNamedExactly;
-  // A word has only letters and digits, so none of it is read as an operator.
-  const prefixes = nameWords.map((word) => `${word}:*`).join(" & ");
-  return sql`(${isNamedExactly} or u.id = any (array(
-    select id from users where name_words(name) @@ to_tsquery('simple', ${prefixes}))))`;
 }
 
 /** For an order `o`. An empty query matches every order. */

@@ -4,7 +4,8 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { buildServer, SERVER_BUNDLE } from "../../../scripts/build.js";
-import { DAY, ok, OPERATOR_TOKEN, VENUE } from "../support/client";
+import { SAMPLE_MEDIA_DIR } from "../../src/paths";
+import { DAY, HOUR, ok, OPERATOR_TOKEN, VENUE } from "../support/client";
 import { freePort } from "../../../scripts/postgres.js";
 import { useServer } from "../support/server";
 
@@ -162,13 +163,52 @@ test("the audit fails when the bank is not being read, or the stock does not add
   expect(await operator(["audit"])).toEqual(success("The stock and the money add up."));
   await server.faults({ down: true });
   await server.advance(DAY);
-  expect(await operator(["audit"])).toMatchObject(failure("the bank has not been read lately"));
+  const unread = await operator(["audit"]);
+  expect(unread).toMatchObject(failure("The audit found 1 problem."));
+  expect(unread.out).toContain("The bank has not been read since");
+  await server.faults();
+  await server.advance(HOUR);
 
   const { listing } = await server.market();
   await server.sql(`update listings set quantity_sold = 1 where id = '${listing.id}'`);
   const audit = await operator(["audit"]);
   expect(audit).toMatchObject(failure("The audit found 1 problem."));
   expect(audit.out).toContain(listing.id);
+});
+
+test("an operator is invited, listed and removed", async () => {
+  expect(await operator(["invite", "lia@example.com", "Lia", "Campos"])).toEqual(
+    success("/office/join#"),
+  );
+  expect(await operator(["team"])).toEqual(success("Lia Campos"));
+  expect(await operator(["remove-operator", "Lia@example.com", "--yes"])).toEqual(
+    success("is removed"),
+  );
+});
+
+test("a person is found and shown", async () => {
+  const { seller, listing } = await server.market();
+  expect(await operator(["search", seller.email])).toEqual(success(seller.id));
+  expect(await operator(["user", seller.id])).toEqual(success(listing.id));
+});
+
+test("a show, a venue and the content are printed in the form in which they are saved", async () => {
+  const event = await server.addEvent();
+  const file = join(folder, "printed.json");
+  const rounds = [
+    [["show", event.id], "import"],
+    [["venue", VENUE.id], "import"],
+    [["content"], "save-content"],
+  ];
+  for (const [print, save] of rounds) {
+    const printed = await operator(print);
+    writeFileSync(file, printed.out);
+    expect(await operator([save, file])).toMatchObject({ code: 0, error: "" });
+  }
+  expect(await operator(["upload", join(SAMPLE_MEDIA_DIR, "stadium.svg")])).toEqual(
+    success("/media/upload-"),
+  );
+  expect(await operator(["upload", file])).toMatchObject(failure("can't be read as an image"));
 });
 
 test("a wrong token, address or id is named", async () => {
