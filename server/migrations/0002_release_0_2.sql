@@ -201,9 +201,6 @@ DROP INDEX "transfer_attempts_one_live";--> statement-breakpoint
 DROP INDEX "transfers_one_payout";--> statement-breakpoint
 DROP INDEX "transfers_one_per_payment";--> statement-breakpoint
 DROP INDEX "transfers_due";--> statement-breakpoint
-DROP INDEX "orders_hold_slot";--> statement-breakpoint
-DROP INDEX "orders_holds";--> statement-breakpoint
-DROP INDEX "orders_delivered";--> statement-breakpoint
 DROP INDEX "payments_one_accepted";--> statement-breakpoint
 DROP INDEX "transfers_unfinished";--> statement-breakpoint
 ALTER TABLE "flags" DROP CONSTRAINT "flags_order_id_kind_pk";--> statement-breakpoint
@@ -295,11 +292,11 @@ ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_operator_id_oper
 CREATE INDEX "event_dates_ends_at_index" ON "event_dates" USING btree ("ends_at") WHERE ends_at is not null;--> statement-breakpoint
 CREATE INDEX "listings_on_offer_by_kind" ON "listings" USING btree ("event_id","date_id","sector_id","ticket_type","unit_price_cents","id") WHERE on_offer;--> statement-breakpoint
 CREATE INDEX "listings_by_date" ON "listings" USING btree ("event_id","date_id");--> statement-breakpoint
-CREATE INDEX "orders_open_by_seller" ON "orders" USING btree ("seller_id","status","deliver_by","id") WHERE status in ('reserved', 'paid', 'delivered', 'disputed');--> statement-breakpoint
-CREATE INDEX "orders_funded_by_buyer" ON "orders" USING btree ("buyer_id") WHERE status in ('paid', 'delivered', 'disputed');--> statement-breakpoint
+CREATE INDEX "orders_open_by_seller" ON "orders" USING btree ("seller_id","status","deliver_by","id") WHERE status in ('reserved', 'paid', 'delivered', 'disputed') and seller_id is not null;--> statement-breakpoint
+CREATE INDEX "orders_funded_by_buyer" ON "orders" USING btree ("buyer_id") WHERE status in ('paid', 'delivered', 'disputed') and buyer_id is not null;--> statement-breakpoint
 CREATE INDEX "orders_abandoned_by_buyer" ON "orders" USING btree ("buyer_id","event_id","abandoned_at") WHERE abandoned_at is not null;--> statement-breakpoint
 CREATE INDEX "orders_abandoned" ON "orders" USING btree ("abandoned_at") WHERE abandoned_at is not null;--> statement-breakpoint
-CREATE INDEX "orders_open_by_date" ON "orders" USING btree ("event_id","date_id","status","reserved_until") WHERE status in ('reserved', 'paid', 'delivered', 'disputed');--> statement-breakpoint
+CREATE INDEX "orders_open_by_date" ON "orders" USING btree ("event_id","date_id","status","reserved_until") WHERE status in ('reserved', 'paid', 'delivered', 'disputed') and event_id is not null;--> statement-breakpoint
 CREATE INDEX "orders_cancellation_pending" ON "orders" USING btree ("event_id") WHERE cancellation_pending;--> statement-breakpoint
 CREATE UNIQUE INDEX "transfer_attempts_one_open" ON "transfer_attempts" USING btree ("transfer_id") WHERE state = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "transfers_one_of_each_kind" ON "transfers" USING btree ("payment_id","kind") WHERE status <> 'void';--> statement-breakpoint
@@ -313,8 +310,5 @@ CREATE INDEX "flags_open" ON "flags" USING btree ("kind","raised_at") WHERE clos
 CREATE INDEX "operator_actions_subject_position_index" ON "operator_actions" USING btree ("subject","position");--> statement-breakpoint
 CREATE INDEX "operator_actions_operator_id_position_index" ON "operator_actions" USING btree ("operator_id","position");--> statement-breakpoint
 CREATE INDEX "bank_payout_returns" ON "sandbox"."bank_movements" USING btree ("payment") WHERE kind = 'payout_return';--> statement-breakpoint
-CREATE UNIQUE INDEX "orders_hold_slot" ON "orders" USING btree ("buyer_id","hold_slot") WHERE status = 'reserved';--> statement-breakpoint
-CREATE INDEX "orders_holds" ON "orders" USING btree ("reserved_until") WHERE status = 'reserved';--> statement-breakpoint
-CREATE INDEX "orders_delivered" ON "orders" USING btree ("delivered_at") WHERE status = 'delivered';--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_accepted" ON "payments" USING btree ("order_id") WHERE accepted;--> statement-breakpoint
 CREATE INDEX "transfers_unfinished" ON "transfers" USING btree ("recipient_id") WHERE status in ('pending', 'failed');

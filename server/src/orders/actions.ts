@@ -33,6 +33,7 @@ function changeOwnOrder(
 ): Promise<Order> {
   return context.database.transaction(async (tx) => {
     const order = found(await lockOrder(tx, orderId));
+    if (order.deletedParties.includes(userId)) throw new Refusal("unauthorized");
     await change(tx, order, found(roleIn(order, userId)), context.clock.now());
     return readOrder(context, tx, userId, orderId);
   });

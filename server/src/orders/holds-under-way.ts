@@ -45,12 +45,13 @@ export function queueHold<Result>(listingId: string, qty: number, hold: () => Pr
   });
 }
 
-/** Waits for the holds under way if they would leave too few tickets, and says whether it did. */
-export async function waitIfOutnumbered(listingId: string, qty: number, available: number) {
+export function holdsUnderWay(listingId: string) {
   const queue = queues.get(listingId);
-  const wanted = [...(queue?.holds.values() ?? [])].reduce((sum, ahead) => sum + ahead, qty);
-  if (!queue || wanted <= available) return false;
-  await Promise.allSettled(queue.holds.keys());
-  if (queue.timeout) throw queue.timeout;
-  return true;
+  return {
+    qty: [...(queue?.holds.values() ?? [])].reduce((sum, qty) => sum + qty, 0),
+    async finished() {
+      await Promise.allSettled(queue?.holds.keys() ?? []);
+      if (queue?.timeout) throw queue.timeout;
+    },
+  };
 }

@@ -20,6 +20,8 @@ export interface LockedOrder extends Movable {
   formerDeliveryEmail: string | null;
   paidAt: string | null;
   createdAt: string;
+  /** Those of its buyer and seller whose accounts are deleted. */
+  deletedParties: string[];
 }
 
 export const formerVenueName = sql`
@@ -45,10 +47,10 @@ const lock = hotStatement<{ ids: readonly string[] }, { order: LockedOrder }>(
   "lock orders",
   ({ ids }) => sql`
     with target as materialized (
-      select buyer_id, seller_id, event_id, date_id, listing_id
-      from orders where id = any (${ids}::uuid[])),
+      select id, buyer_id, seller_id, event_id, date_id, listing_id
+      from orders where id = any (array(select unnest(${ids}::uuid[])))),
     parties as materialized (
-      select id, suspended_at from users
+      select id, suspended_at, deleted_at from users
       where id = any (array(select buyer_id from target union all select seller_id from target))
       order by id for share),
     shows as materialized (
@@ -61,7 +63,7 @@ const lock = hotStatement<{ ids: readonly string[] }, { order: LockedOrder }>(
       where ${after("shows")} and id = any (array(select listing_id from target))
       order by id for no key update),
     locked as materialized (
-      select * from orders where ${after("stock")} and id = any (${ids}::uuid[])
+      select * from orders where ${after("stock")} and id = any (array(select id from target))
       order by id for no key update)
     select to_json(found) as "order" from (
       select o.id, o.buyer_id as "buyerId", o.seller_id as "sellerId", o.listing_id as "listingId",
@@ -73,7 +75,9 @@ const lock = hotStatement<{ ids: readonly string[] }, { order: LockedOrder }>(
         ${iso("o.claimed_at")} as "claimedAt", ${iso("o.former_starts_at")} as "formerStartsAt",
         ${formerVenueName} as "formerVenueName", s.status as "eventStatus",
         ${iso("s.starts_at")} as "startsAt", ${iso("s.ends_at")} as "endsAt",
-        seller.suspended_at is not null as "sellerSuspended", 'none' as payout
+        seller.suspended_at is not null as "sellerSuspended", 'none' as payout,
+        array(select id from parties where deleted_at is not null and id in (o.buyer_id, o.seller_id))
+          as "deletedParties"
       from locked o
       join shows s on s.event_id = o.event_id and s.id = o.date_id
       join parties seller on seller.id = o.seller_id) found`,

@@ -29,7 +29,6 @@ export interface MoveTexts {
 }
 
 interface Written extends Required<MoveTexts> {
-  ids: string[];
   /** JSON: each order's new deadline, and its change to its listing's counts. */
   changes: string;
   to: OrderStatus;
@@ -62,7 +61,7 @@ const writeMoves = hotStatement<Written, never>(
         report_reason = coalesce(${move.reportReason}, report_reason),
         seller_reply = case when ${move.to} <> 'disputed' then seller_reply end,
         ruling_message = ${move.rulingMessage}
-      from change where o.id = any (${move.ids}::uuid[]) and o.id = change.id
+      from change where o.id = any (array(select id from change)) and o.id = change.id
       returning o.id, o.status, o.last_cause),
     restocked as (
       update listings l set updated_at = ${move.now},
@@ -115,7 +114,6 @@ export async function applyMove(
   await writeMoves(tx, {
     ...NO_TEXTS,
     ...texts,
-    ids,
     changes: JSON.stringify(orders.map((order) => changeOf(order, to, now))),
     to,
     cause,

@@ -21,7 +21,7 @@ import { batched } from "../db/batched";
 import { iso } from "../db/fragments";
 import { listingColumns, type ListingRow } from "../listings/views";
 import { holdTickets } from "./hold";
-import { queueHold, waitIfOutnumbered } from "./holds-under-way";
+import { holdsUnderWay, queueHold } from "./holds-under-way";
 import { PAYMENT_PATH, readOrder, toOrder, type OrderRow } from "./views";
 
 type Wanted = z.output<typeof reservationSchema> & {
@@ -144,8 +144,11 @@ export async function reserve(context: Context, wanted: Wanted): Promise<Order> 
     checkReservation(listing, wanted, buyer, context.clock.now());
 
     // In a rush, those who will almost surely lose wait for the outcome, and then read again.
-    const available = quantityAvailable(listing);
-    if (tries === 0 && (await waitIfOutnumbered(listingId, wanted.qty, available))) continue;
+    const ahead = holdsUnderWay(listingId);
+    if (tries === 0 && ahead.qty + wanted.qty > quantityAvailable(listing)) {
+      await ahead.finished();
+      continue;
+    }
 
     const order = await queueHold(listingId, wanted.qty, () => tryToHold(context, wanted, listing));
     if (order) return order;

@@ -14,10 +14,14 @@ async function race(api, { tickets = 10, fans = 200, whileLocked = async () => {
   const buyers = await times(fans, () => api.signUp());
   const unlock = await lockListings(api.cluster.database.url);
   const replies = Promise.all(buyers.map((buyer) => api.tryReserving(buyer, listing, { qty: 1 })));
-  await expect
-    .poll(() => countLockWaits(api.cluster.database.url), { timeout: 30_000 })
-    .toBe(2 * Math.min(tickets, 2));
-  await whileLocked().finally(unlock);
+  try {
+    await expect
+      .poll(() => countLockWaits(api.cluster.database.url), { timeout: 30_000 })
+      .toBe(2 * Math.min(tickets, 2));
+    await whileLocked();
+  } finally {
+    await unlock();
+  }
   const outcomes = (await replies).map(outcome);
   return {
     outcomes,

@@ -16,7 +16,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { userId } from "./accounts";
 import { eventDates } from "./catalogue";
-import { moment, rowNumber } from "./columns";
+import { moment, onlyForLookupsBy, rowNumber } from "./columns";
 
 export const listings = pgTable(
   "listings",
@@ -94,7 +94,7 @@ export const offerCounts = pgTable(
   (table) => [primaryKey({ columns: [table.eventId, table.dateId, table.sectorId, table.part] })],
 );
 
-const isOpen = sql`status in ('reserved', 'paid', 'delivered', 'disputed')`;
+const IS_OPEN = "status in ('reserved', 'paid', 'delivered', 'disputed')";
 
 export const orders = pgTable(
   "orders",
@@ -160,7 +160,7 @@ export const orders = pgTable(
     check("orders_total", sql`qty > 0 and total_cents = qty * unit_price_cents + fee_cents`),
     uniqueIndex("orders_hold_slot")
       .on(table.buyerId, table.holdSlot)
-      .where(sql`status = 'reserved'`),
+      .where(onlyForLookupsBy("buyer_id", "status = 'reserved'")),
     uniqueIndex("orders_idempotency")
       .on(table.buyerId, table.idempotencyKey)
       .where(sql`idempotency_key is not null`),
@@ -169,10 +169,10 @@ export const orders = pgTable(
     index("orders_by_listing").on(table.listingId),
     index("orders_open_by_seller")
       .on(table.sellerId, table.status, table.deliverBy, table.id)
-      .where(isOpen),
+      .where(onlyForLookupsBy("seller_id", IS_OPEN)),
     index("orders_funded_by_buyer")
       .on(table.buyerId)
-      .where(sql`status in ('paid', 'delivered', 'disputed')`),
+      .where(onlyForLookupsBy("buyer_id", "status in ('paid', 'delivered', 'disputed')")),
     index("orders_abandoned_by_buyer")
       .on(table.buyerId, table.eventId, table.abandonedAt)
       .where(sql`abandoned_at is not null`),
@@ -181,13 +181,13 @@ export const orders = pgTable(
       .where(sql`abandoned_at is not null`),
     index("orders_holds")
       .on(table.reservedUntil)
-      .where(sql`status = 'reserved'`),
+      .where(onlyForLookupsBy("reserved_until", "status = 'reserved'")),
     index("orders_delivered")
       .on(table.deliveredAt)
-      .where(sql`status = 'delivered'`),
+      .where(onlyForLookupsBy("delivered_at", "status = 'delivered'")),
     index("orders_open_by_date")
       .on(table.eventId, table.dateId, table.status, table.reservedUntil)
-      .where(isOpen),
+      .where(onlyForLookupsBy("event_id", IS_OPEN)),
     index("orders_cancellation_pending")
       .on(table.eventId)
       .where(sql`cancellation_pending`),
