@@ -4,7 +4,10 @@ import { formatMoney } from "../rules/money";
 import type { NoticeKind } from "../rules/notice-kinds";
 import type { UserNotice } from "../schemas/notices";
 
-/** A notice's facts as text, in the reader's language and the venue's time. */
+/**
+ * A notice's facts as text, in the reader's language and the venue's time. Writing a time is slow,
+ * so each is written only when a wording reads it.
+ */
 export function writeFacts({ show, order, amountCents }: UserNotice, language: Language) {
   const time = (moment: string | null | undefined) =>
     moment && show ? writtenDate(moment, show.timeZone, language).dayTime : "";
@@ -15,11 +18,21 @@ export function writeFacts({ show, order, amountCents }: UserNotice, language: L
     amount: formatMoney(amountCents ?? 0, language),
     total: formatMoney(order?.totalCents ?? 0, language),
     venue: show?.venueName ?? "",
-    starts: time(show?.startsAt),
-    formerStart: wasMoved ? time(order?.formerStartsAt) : "",
-    deliverBy: time(order?.deliverBy),
-    reportBy: time(order?.reportBy),
-    claimUntil: time(order?.claimUntil),
+    get starts() {
+      return time(show?.startsAt);
+    },
+    get formerStart() {
+      return wasMoved ? time(order?.formerStartsAt) : "";
+    },
+    get deliverBy() {
+      return time(order?.deliverBy);
+    },
+    get reportBy() {
+      return time(order?.reportBy);
+    },
+    get claimUntil() {
+      return time(order?.claimUntil);
+    },
   };
 }
 export type NoticeFacts = ReturnType<typeof writeFacts>;

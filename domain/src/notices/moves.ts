@@ -20,6 +20,7 @@ const KINDS_BY_CAUSE: Record<HistoryCause, OrderNoticeKind[]> = {
   operator_completed: ["ruled_completed"],
   operator_refunded: ["ruled_refunded"],
   claim: ["claim_opened"],
+  held_payout_refunded: ["ruled_refunded"],
   seller_late: ["buyer_cancelled"],
   date_moved: ["buyer_cancelled"],
   seller_suspended: ["buyer_cancelled"],

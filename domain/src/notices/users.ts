@@ -37,7 +37,7 @@ export const USER_NOTICES: Record<Language, NoticeWording<UserNoticeKind | "tick
     pix_key_changed: () => ["A Pix key was saved on your account", NOT_YOU.en],
     tickets_on_offer: ({ amount, starts }) => [
       `Tickets are on offer from ${amount}`,
-      `For ${starts}, plus the fee. An alert doesn't hold them for you.`,
+      `They are for ${starts}. The price is before the fee, and an alert doesn't hold them for you.`,
     ],
   },
   "pt-BR": {
@@ -63,7 +63,7 @@ export const USER_NOTICES: Record<Language, NoticeWording<UserNoticeKind | "tick
     pix_key_changed: () => ["Uma chave Pix foi salva na sua conta", NOT_YOU["pt-BR"]],
     tickets_on_offer: ({ amount, starts }) => [
       `Há ingressos a partir de ${amount}`,
-      `Para ${starts}, mais a taxa. O alerta não reserva ingressos para você.`,
+      `São para ${starts}. O preço é sem a taxa, e o alerta não reserva ingressos para você.`,
     ],
   },
 };

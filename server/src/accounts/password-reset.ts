@@ -27,7 +27,7 @@ async function lockByEmail(tx: Tx, email: string) {
 export async function issueResetCode(
   { database, clock }: Context,
   email: string,
-  operatorId: string | null = null,
+  operatorId: string | null,
 ): Promise<ResetCode> {
   const now = clock.now();
   const { code, codeHash } = newCode();

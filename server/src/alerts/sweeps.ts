@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from "@repasse/domain";
 import { sql } from "drizzle-orm";
 import { only, query, type Tx } from "../db/database";
-import { inBatches } from "../notices/batches";
+import { inBatches } from "../sweeps/in-batches";
 import { writeNotices } from "../notices/notify";
 import { chore } from "../sweeps/sweep";
 import { alertIsOpen, cheapestOffer } from "./offers";

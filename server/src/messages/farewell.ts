@@ -11,6 +11,8 @@ export interface Farewell {
   /** Given to whoever is, or may yet be, owed money. */
   claimReference: string | null;
   unpaidCents: number;
+  /** The part of `unpaidCents` that is never sent by itself. */
+  mustClaimCents: number;
   mayBeOwedCents: number;
 }
 
@@ -18,13 +20,18 @@ export interface Farewell {
 const WAITS = [0, 5 * SECOND, 30 * SECOND, 2 * MINUTE, 10 * MINUTE, 45 * MINUTE];
 
 function writeFarewell({ settings }: Context, farewell: Farewell): Letter {
-  const { language, claimReference, unpaidCents, mayBeOwedCents } = farewell;
+  const { language, claimReference, unpaidCents, mustClaimCents, mayBeOwedCents } = farewell;
   const { farewell: t, contactSupport, accountFooter } = MAIL_TEXTS[language];
   const letter = { language, title: t.title, paragraphs: [t.body], footer: accountFooter };
   if (!claimReference) return letter;
-  if (unpaidCents > 0) letter.paragraphs.push(t.unpaid(formatMoney(unpaidCents, language)));
-  if (mayBeOwedCents > 0)
-    letter.paragraphs.push(t.mayBeOwed(formatMoney(mayBeOwedCents, language)));
+  const owed = [
+    [t.mustClaim, mustClaimCents],
+    [t.goingBack, unpaidCents - mustClaimCents],
+    [t.mayBeOwed, mayBeOwedCents],
+  ] as const;
+  for (const [word, cents] of owed) {
+    if (cents > 0) letter.paragraphs.push(word(formatMoney(cents, language)));
+  }
   letter.paragraphs.push(t.reference);
   const action = { label: contactSupport, url: settings.SUPPORT_URL };
   return { ...letter, code: claimReference, action };

@@ -96,6 +96,6 @@ function toText({ title, show, paragraphs, code, action, footer, unsubscribe }: 
 export const renderLetter = async (letter: Letter) => ({
   subject: letter.show ? `${letter.title} · ${letter.show.name}` : letter.title,
   text: toText(letter),
-  html: String(await toHtml(letter)),
+  html: String(await toHtml(letter)).replace(/\n\s+/g, "\n"),
   unsubscribeUrl: letter.unsubscribe?.url,
 });

@@ -4,8 +4,9 @@ import pMap from "p-map";
 import { sha256 } from "../base/secrets";
 import type { Context } from "../context";
 import type { Mailer } from "../mail/mailer";
-import { inBatches } from "../notices/batches";
+import { inBatches } from "../sweeps/in-batches";
 import { MAIL_PRIORITY } from "../notices/outbox";
+import { restIfBusy } from "./rest";
 import { renderLetter, type Letter } from "./letter";
 import { prepareNoticeLetters } from "./notice-letters";
 import { writeCodeLetter, writeFormerEmailLetter, writeOperatorLetter } from "./other-letters";
@@ -112,9 +113,12 @@ const mailSweep = ({ name, priorities, pause, batchSize, connections }: Lane) =>
     for (const priority of priorities) {
       const mails = await claimMail(context, priority, batchSize);
       if (mails.length === 0) continue;
+      const startedAt = performance.now();
       await (context.mailer
         ? sendBatch(context, context.mailer, mails, connections)
         : finishMail(context.database.db, mails));
+      const isBacklog = mails.length === batchSize && priority !== MAIL_PRIORITY.urgent;
+      if (isBacklog) await restIfBusy(performance.now() - startedAt);
       return mails.length;
     }
     return 0;
@@ -133,6 +137,6 @@ export const sendOtherMail = mailSweep({
   name: "mail",
   priorities: [MAIL_PRIORITY.ordinary, MAIL_PRIORITY.alert],
   pause: SECOND,
-  batchSize: 200,
+  batchSize: 100,
   connections: 10,
 });

@@ -33,8 +33,10 @@ const en = {
   farewell: {
     title: "Your account was deleted",
     body: "We have erased your personal data. This is our last message.",
-    unpaid: (amount: string) =>
-      `We still owe you ${amount}. If it can't go back the way it came, you must claim it from support.`,
+    mustClaim: (amount: string) =>
+      `We still owe you ${amount}, which won't be sent by itself. To get it, give support the reference below and a Pix key.`,
+    goingBack: (amount: string) =>
+      `${amount} is going back to the account that paid. If it doesn't arrive, ask support.`,
     mayBeOwed: (amount: string) =>
       `You may yet be owed ${amount}, which you must claim from support.`,
     reference: "Keep this claim reference. It is the only way to show that the money is yours:",
@@ -88,8 +90,10 @@ const pt: typeof en = {
   farewell: {
     title: "Sua conta foi excluída",
     body: "Apagamos seus dados pessoais. Esta é a nossa última mensagem.",
-    unpaid: (amount) =>
-      `Ainda devemos ${amount} a você. Se o valor não puder voltar por onde veio, peça-o ao suporte.`,
+    mustClaim: (amount) =>
+      `Ainda devemos ${amount} a você, e esse valor não será enviado sozinho. Para recebê-lo, informe ao suporte a referência abaixo e uma chave Pix.`,
+    goingBack: (amount) =>
+      `O valor de ${amount} está voltando para a conta que pagou. Se não chegar, fale com o suporte.`,
     mayBeOwed: (amount) => `Você ainda pode ter ${amount} a receber, que precisa pedir ao suporte.`,
     reference: "Guarde esta referência. É o único jeito de mostrar que o dinheiro é seu:",
   },

@@ -1,7 +1,7 @@
 import { DAY, MINUTE, shift } from "@repasse/domain";
 import { sql, type SQL } from "drizzle-orm";
 import { query } from "../db/database";
-import { inBatches } from "./batches";
+import { inBatches } from "../sweeps/in-batches";
 
 const NOTICE_LIFETIME = 180 * DAY;
 const ROWS_AT_ONCE = 2000;

@@ -2,27 +2,37 @@ import { DAY, HOUR, REPORT_WINDOW, type ReminderKind } from "@repasse/domain";
 import { sql, type Placeholder, type SQL } from "drizzle-orm";
 
 const interval = (milliseconds: number) => `interval '${milliseconds} milliseconds'`;
-const deliverBy = "o.deliver_by";
 const reportBy = `o.delivered_at + ${interval(REPORT_WINDOW)}`;
 
-/** Each reminder is true from `from` until `until`, while the order has one of its statuses. */
-const REMINDERS: Record<ReminderKind, { from: string; until: string; statuses: string }> = {
-  send_soon: { from: `${deliverBy} - ${interval(3 * HOUR)}`, until: deliverBy, statuses: "'paid'" },
-  seller_late: { from: deliverBy, until: "'infinity'", statuses: "'paid'" },
-  report_soon: { from: `${reportBy} - ${interval(DAY)}`, until: reportBy, statuses: "'delivered'" },
+// A seller whose buyer's Pix went partly back has been told to wait.
+const isToBeSent = `o.status = 'paid'
+  and not exists (select from payments where order_id = o.id and accepted and returned_cents > 0)`;
+
+/** Each reminder is true from `from` until `until`, while it `fits` the order. */
+const REMINDERS: Record<ReminderKind, { from: string; until: string; fits: string }> = {
+  send_soon: {
+    from: `o.deliver_by - ${interval(3 * HOUR)}`,
+    until: "o.deliver_by",
+    fits: isToBeSent,
+  },
+  seller_late: { from: "o.deliver_by", until: "'infinity'", fits: "o.status = 'paid'" },
+  report_soon: {
+    from: `${reportBy} - ${interval(DAY)}`,
+    until: reportBy,
+    fits: "o.status = 'delivered'",
+  },
   show_tomorrow: {
     from: `d.starts_at - ${interval(DAY)}`,
     until: "d.starts_at",
-    statuses: "'delivered', 'completed'",
+    fits: "o.status in ('delivered', 'completed')",
   },
 };
 
 const rows = Object.entries(REMINDERS).map(
-  ([kind, { from, until, statuses }]) =>
-    `('${kind}', ${from}, ${until}, o.status in (${statuses}))`,
+  ([kind, { from, until, fits }]) => `('${kind}', ${from}, ${until}, ${fits})`,
 );
 
-/** Joins order `o` to the reminders that fit its status, as `r (kind, true_from, true_until)`. */
+/** Joins order `o` to the reminders that fit it, as `r (kind, true_from, true_until)`. */
 export const joinReminders = sql.raw(`
   join event_dates d on d.event_id = o.event_id and d.id = o.date_id and d.status = 'on_sale'
   join events e on e.id = o.event_id and e.status <> 'cancelled'

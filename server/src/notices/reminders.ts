@@ -3,7 +3,7 @@ import { sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { query } from "../db/database";
 import { array, literals } from "../db/fragments";
-import { inBatches } from "./batches";
+import { inBatches } from "../sweeps/in-batches";
 import { writeNotices } from "./notify";
 import { joinReminders, scheduleReminders } from "./reminder-times";
 

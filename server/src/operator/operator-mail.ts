@@ -4,7 +4,7 @@ import { readLastAudit } from "../books/last-audit";
 import type { Context } from "../context";
 import { query } from "../db/database";
 import { operatorMailings, type OperatorMailKind } from "../db/schema";
-import { inBatches } from "../notices/batches";
+import { inBatches } from "../sweeps/in-batches";
 import { MAIL_PRIORITY } from "../notices/outbox";
 import { readBankHealth } from "../payments/health";
 import { countAttention } from "./attention";

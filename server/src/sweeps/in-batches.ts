@@ -1,5 +1,5 @@
 import type { Context } from "../context";
-import type { Sweep } from "../sweeps/sweep";
+import type { Sweep } from "./sweep";
 
 /**
  * A sweep whose claim is the work itself: `runBatch` takes some due rows, finishes them, and says
