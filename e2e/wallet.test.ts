@@ -77,6 +77,7 @@ it("shows the refund of a Pix that came after the hold was given up", async () =
 
 it.for([1, 2.625, 3])("makes a 1080x1920 image at a pixel ratio of %d", async (ratio) => {
   const { page } = await openTicket("paid", { deviceScaleFactor: ratio });
+  await control(page, "Share").waitFor();
   const words = page.getByTestId("poster").textContent();
   // Holds the drawing library back, so that the poster is there to be read.
   await page.route("**/*.js", async (route) => void (await words, await route.continue()));

@@ -150,7 +150,7 @@ describe("a listing", () => {
     expect(button("Put back on sale")).toBeNull();
     await press("List again");
     await press("Publish listing");
-    expect(cards()[0]).toHaveTextContent(/Floor · Full.*Active.*2 available.*R\$150\.00/);
+    expect(button(/Active/)).toHaveTextContent(/Floor · Full.*Active.*2 available.*R\$150\.00/);
   });
 
   it("is found by its show, leads to its sales, and can't be edited once cancelled", async () => {
@@ -172,6 +172,10 @@ describe("a listing", () => {
     await press("See this listing's sales");
     expect(cards()).toHaveLength(1);
     expect(cards()[0]).toHaveTextContent(/This show was cancelled.*No payout/);
+    await press("Open menu");
+    await press(/^Sales/);
+    expect(button("To send")).toBeSelected();
+    expect(cards()[0]).toHaveTextContent(/Sat 13 Mar/);
   });
 });
 

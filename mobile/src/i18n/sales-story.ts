@@ -28,7 +28,7 @@ export const saleStoryTexts = defineTexts({
       claim: "The buyer claims that the ticket didn't work.",
       operator_completed: "Our team reviewed this order and completed it.",
       payout_stands: "You had already been paid, so our team completed this order.",
-      show_cancelled: "This show was cancelled. Don't send anything.",
+      show_cancelled: "With no show, there is nothing more to send.",
       seller_cancelled: "You couldn't deliver, so the buyer gets a refund. We paused the listing.",
       seller_late: "The ticket was late, so the buyer cancelled. We paused the listing.",
       date_moved: "The show changed, so the buyer cancelled for a refund.",
@@ -75,7 +75,7 @@ export const saleStoryTexts = defineTexts({
       claim: "O comprador reclama que o ingresso não funcionou.",
       operator_completed: "Nossa equipe analisou e concluiu este pedido.",
       payout_stands: "Você já tinha recebido, e nossa equipe concluiu este pedido.",
-      show_cancelled: "Este show foi cancelado. Não envie nada.",
+      show_cancelled: "Sem show, não há mais nada a enviar.",
       seller_cancelled:
         "Você não conseguiu entregar, e o comprador recebe o reembolso. Pausamos o anúncio.",
       seller_late: "O ingresso atrasou, e o comprador cancelou. Pausamos o anúncio.",

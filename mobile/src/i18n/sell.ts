@@ -64,7 +64,7 @@ export const sellTexts = defineTexts({
     ordersKeepPrice: "Changes here don't affect orders already made.",
     closedListing: "Sales for this date have closed, so the listing can't be changed.",
     refundedStayOff: (count: number) =>
-      `${counted(count, "refunded ticket doesn't", "refunded tickets don't")} go back on sale automatically. If you still have ${count === 1 ? "it, list it" : "them, list them"} again.`,
+      `${counted(count, "refunded ticket doesn't", "refunded tickets don't")} go back on sale automatically. If you still have ${count === 1 ? "it" : "them"} and haven't made a new listing, make one.`,
     listAgain: "List again",
     seeSales: "See this listing's sales",
     choicesMissing: "Choose the date, sector and type above.",
@@ -165,7 +165,7 @@ export const sellTexts = defineTexts({
     ordersKeepPrice: "As alterações não mudam os pedidos já feitos.",
     closedListing: "As vendas desta data foram encerradas, e o anúncio não pode ser alterado.",
     refundedStayOff: (count) =>
-      `${counted(count, "ingresso reembolsado não volta", "ingressos reembolsados não voltam")} à venda automaticamente. Se ainda ${count === 1 ? "estiver" : "estiverem"} com você, anuncie de novo.`,
+      `${counted(count, "ingresso reembolsado não volta", "ingressos reembolsados não voltam")} à venda automaticamente. Se ainda ${count === 1 ? "estiver" : "estiverem"} com você e sem outro anúncio, anuncie de novo.`,
     listAgain: "Anunciar de novo",
     seeSales: "Ver as vendas deste anúncio",
     choicesMissing: "Escolha acima a data, o setor e o tipo.",

@@ -10,11 +10,11 @@ export function SaleHeading({ sale }: { sale: Order }) {
 }
 
 /** To a seller, "Paid" alone would read as their own payout. */
-export function SaleStatus({ sale: { status } }: { sale: Order }) {
+export function SaleStatus({ sale: { status }, story }: { sale: Order; story: OrderStory }) {
   return status === "paid" ? (
     <Tag label={salesTexts().buyerPaid} tone="info" icon="credit-card" />
   ) : (
-    <StatusChip status={status} />
+    <StatusChip status={status} story={story} />
   );
 }
 

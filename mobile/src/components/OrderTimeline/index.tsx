@@ -18,7 +18,8 @@ interface Step {
 
 function payoutStep({ stage, paidAt, dueAt }: StagedTransfer, timeZone: string): Step {
   const label = ticketTexts().payout;
-  if (paidAt) return { label, when: formatDayTime(paidAt, timeZone), status: "completed" };
+  if (stage === "paid")
+    return { label, when: paidAt ? formatDayTime(paidAt, timeZone) : "", status: "completed" };
   const isDue = dueAt && (stage === "show" || stage === "new_key");
   return { label, when: isDue ? ticketTexts().due(formatDayTime(dueAt, timeZone)) : "" };
 }

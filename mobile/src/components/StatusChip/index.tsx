@@ -1,4 +1,4 @@
-import type { OrderStatus } from "@repasse/domain";
+import type { OrderStatus, OrderStory } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
 import { radii, spacing, tones, type Tone } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
@@ -22,6 +22,10 @@ const LOOKS: Record<OrderStatus, Look> = {
 export const statusLook = (status: OrderStatus) =>
   lookUp(LOOKS, status, { tone: "neutral", icon: "info" });
 
+/** An order for a cancelled show must not look as if all were well. */
+export const storyLook = (status: OrderStatus, { happened }: OrderStory): Look =>
+  happened === "show_cancelled" ? { tone: "neutral", icon: "alert-circle" } : statusLook(status);
+
 export const statusName = (status: OrderStatus) =>
   lookUp(commonTexts().status, status, ticketTexts().unknownStatus);
 
@@ -37,8 +41,9 @@ export function Tag({ label, tone, icon }: { label: string; tone: Tone; icon?: I
   );
 }
 
-export function StatusChip({ status }: { status: OrderStatus }) {
-  return <Tag label={statusName(status)} {...statusLook(status)} />;
+export function StatusChip({ status, story }: { status: OrderStatus; story?: OrderStory }) {
+  const look = story ? storyLook(status, story) : statusLook(status);
+  return <Tag label={statusName(status)} {...look} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { Notice } from "@/components/Notice";
-import { statusLook } from "@/components/StatusChip";
+import { storyLook } from "@/components/StatusChip";
 import { Strong } from "@/components/Text";
 import { money } from "@/i18n/format";
 import { purchaseTexts } from "@/i18n/purchase";
@@ -48,7 +48,7 @@ export function Standing({ order, story }: { order: Order; story: OrderStory }) 
   return (
     <Notice
       tone={isLate ? "warning" : "note"}
-      icon={isLate ? "clock" : address ? "mail" : statusLook(order.status).icon}
+      icon={isLate ? "clock" : address ? "mail" : storyLook(order.status, story).icon}
     >
       {happened}
       {address && <Strong>{`\n${address}`}</Strong>}

@@ -16,7 +16,13 @@ import { StyleSheet, View } from "react-native";
 import { NextStep } from "./NextStep";
 import { TicketShape } from "./TicketShape";
 
-export function TicketFront({ order }: { order: Order }) {
+interface Props {
+  order: Order;
+  /** What this type of ticket needs at the gate. */
+  gateNote: string | undefined;
+}
+
+export function TicketFront({ order, gateNote }: Props) {
   const t = ticketTexts();
   const { show } = order;
   const story = useStory(order, "buyer");
@@ -29,7 +35,7 @@ export function TicketFront({ order }: { order: Order }) {
   const head = (
     <>
       <CoverArt eventId={order.eventId} imageUrl={show.imageUrl} style={styles.cover}>
-        <StatusChip status={order.status} />
+        <StatusChip status={order.status} story={story} />
       </CoverArt>
       <View style={styles.details}>
         <View style={styles.names}>
@@ -49,6 +55,11 @@ export function TicketFront({ order }: { order: Order }) {
             <Fact label={t.quantity}>{commonTexts().tickets(order.qty)}</Fact>
           </FactRow>
           {order.details ? <Text color="muted">{order.details}</Text> : null}
+          {gateNote ? (
+            <IconLine color="amber" icon="alert-triangle">
+              {gateNote}
+            </IconLine>
+          ) : null}
         </View>
       </View>
     </>

@@ -5,6 +5,7 @@ import { OrderNotFound } from "@/components/OrderNotFound";
 import { Screen } from "@/components/Screen";
 import { commonTexts } from "@/i18n/common";
 import { ticketTexts } from "@/i18n/ticket";
+import { typeNoteOf } from "@/app/(buy)/type-note";
 import { now } from "@/stores/clock";
 import { orderStory, type Order } from "@repasse/domain";
 import { useState } from "react";
@@ -39,7 +40,12 @@ export default function OrderPage({ route }: ScreenProps<"Order">) {
         {(order) => (
           <Flip
             flipped={flipped}
-            front={<TicketFront order={order} />}
+            front={
+              <TicketFront
+                order={order}
+                gateNote={event.data && typeNoteOf(event.data, order.ticketType)}
+              />
+            }
             back={<TicketBack order={order} event={event} />}
           />
         )}

@@ -32,7 +32,7 @@ export const OrderCard = memo(function OrderCard(props: { order: Order; featured
             of={order}
             thumbnail={!featured}
             detail={`${order.qty} × ${order.show.sectorName} · ${isHold ? money(order.totalCents) : order.ticketType}`}
-            tag={<StatusChip status={order.status} />}
+            tag={<StatusChip status={order.status} story={story} />}
           />
           <ShowChange of={order} />
           {reminders(story, order.show.timeZone).map(({ text, tone }, index) => (

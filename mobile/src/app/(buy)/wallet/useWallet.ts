@@ -8,13 +8,19 @@ import { useEffect, useMemo } from "react";
 import { storeTicketBacks } from "./offline";
 import { walletRows } from "./rows";
 
+const isBeingRefunded = ({ refundStatus, refundWaitsFor }: Order) =>
+  refundStatus === "pending" && refundWaitsFor === null;
+
 /** The upcoming and the past orders as one list, in which the past starts when the upcoming end. */
 export function useWallet() {
   const upcomingQuery = queries.orders({ group: "upcoming" });
   const stored = useCached(upcomingQuery)?.data.items ?? [];
   const upcoming = usePagedRead(upcomingQuery, { pollMs: pollingFor(stored) });
-  // An order that leaves one list arrives in the other.
-  const past = usePagedRead(queries.orders({ group: "past" }), {
+  const pastQuery = queries.orders({ group: "past" });
+  const refunding = useCached(pastQuery)?.data.items.filter(isBeingRefunded) ?? [];
+  const past = usePagedRead(pastQuery, {
+    pollMs: pollingFor(refunding),
+    // An order that leaves one list arrives in the other.
     along: stored.map(({ id }) => id).join(),
   });
   const now = useNow(MINUTE);

@@ -10,6 +10,7 @@ import { Text } from "@/components/Text";
 import { WriteButton } from "@/components/WriteButton";
 import { spacing } from "@/constants/theme";
 import { sellTexts } from "@/i18n/sell";
+import { typeNoteOf } from "@/app/(buy)/type-note";
 import { queries } from "@/lib/reads/queries";
 import { useRead } from "@/lib/reads/useRead";
 import { now } from "@/stores/clock";
@@ -41,7 +42,7 @@ function NewListingForm({ event, draft, onChangeShow }: Props & { event: EventDe
   const form = useNewListing(event.id, options, draft);
   const { quantityTotal: quantity, ticketType } = form.values;
   const priceCents = typedPriceField.safeParse(form.values.unitPriceCents).data;
-  const typeNote = Object.entries(event.typeNotes).find(([type]) => type === ticketType)?.[1];
+  const typeNote = typeNoteOf(event, ticketType);
   const lacksChoice = Object.keys(options).some((name) => name in form.errors);
   const choice = (name: keyof typeof options) => ({
     options: options[name],

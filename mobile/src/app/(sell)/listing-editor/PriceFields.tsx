@@ -66,6 +66,6 @@ export function PriceFields({ quantity, committed = 0, price, place }: Props) {
 }
 
 const styles = StyleSheet.create({
-  words: { maxWidth: "100%" },
+  words: { flexGrow: 1, flexBasis: 120 },
   proceeds: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.strip },
 });

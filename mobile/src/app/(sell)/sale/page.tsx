@@ -10,7 +10,7 @@ import { OrderTimeline } from "@/components/OrderTimeline";
 import { Screen } from "@/components/Screen";
 import { ShowChange } from "@/components/ShowChange";
 import { Spread } from "@/components/Spread";
-import { statusLook } from "@/components/StatusChip";
+import { storyLook } from "@/components/StatusChip";
 import { Text } from "@/components/Text";
 import { spacing } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
@@ -63,7 +63,9 @@ function SaleDetail({ sale }: { sale: Order }) {
   const amount = saleAmount(sale, story);
   const [payout] = story.transfers;
   const isSettled = sale.status === "completed" && story.happened !== "show_cancelled";
-  const happened = <Notice icon={statusLook(sale.status).icon}>{standing(sale, story)}</Notice>;
+  const happened = (
+    <Notice icon={storyLook(sale.status, story).icon}>{standing(sale, story)}</Notice>
+  );
   const exchange = (
     <>
       <DeliveryEmail sale={sale} />
@@ -89,7 +91,7 @@ function SaleDetail({ sale }: { sale: Order }) {
               {money(amount.cents)}
             </Text>
           </View>
-          <SaleStatus sale={sale} />
+          <SaleStatus sale={sale} story={story} />
         </Spread>
         {!isSettled && happened}
         <SendBy sale={sale} story={story} />
