@@ -265,6 +265,50 @@ test("an edit survives an ended sign-in, and never overwrites another operator's
   await control(page, "Renamed", "heading").waitFor();
 });
 
+test("an operator pays a failed payout by hand, then settles the debt of its refund", async () => {
+  const market = await openMarket(demo);
+  const { seller } = market;
+  await savePixKey(demo, seller);
+  await demo.sandbox("PUT", "/bank/faults", { refuseKeys: [seller.email] });
+  await placeOrder(demo, market, "completed");
+  for (let tries = 0; tries < 5; tries++) await advanceClock(demo, 7 * HOUR);
+
+  const { page } = await joinTeam("Nina Sales");
+  await confirm(page, page, "Pause transfers");
+  await see(page, "Refunds and payouts are paused.");
+  await confirm(page, page, "Resume transfers");
+  await page
+    .getByRole("row", { name: /Payout failed: the bank refused it/ })
+    .getByRole("link")
+    .click();
+  await confirm(page, page, "Retry");
+  await advanceClock(demo, SECOND);
+  await page.reload();
+  await confirm(page, page, "Take, to pay by hand");
+  await check(page, "Payout");
+  await confirm(page, page, "Record the payment", "E12345678209906242100abcdefghijk");
+  await control(page, "Refund the buyer", "radio").check();
+  await see(page, "The payout has gone, so its amount becomes the seller's debt.");
+  await press(page, "Refund R$330.00");
+
+  await control(page, "Seller", "region")
+    .getByText(/owes R\$300.00/)
+    .waitFor();
+  await press(page, seller.name, "link");
+  await press(page, "Debts", "tab");
+  await confirm(page, page, "Write off");
+  await see(page, "Written off");
+  await confirm(page, page, "Trust", "Known to us");
+  await see(page, "Trusted");
+  await press(page, "Listings", "tab");
+  await confirm(page, page, "Remove listing", "Duplicate");
+  await see(page, "None so far.");
+  await confirm(page, page, "Issue a reset code");
+  await page.getByText(`send it only to ${seller.email}`).waitFor();
+  const [file] = await Promise.all([page.waitForEvent("download"), press(page, "Export data")]);
+  expect(await readFile(await file.path(), "utf8")).toContain(seller.email);
+});
+
 test("in Portuguese and on a phone, an operator edits what fans read", async () => {
   const { page } = await joinTeam("Davi Rocha", {
     locale: "pt-BR",

@@ -19,7 +19,7 @@ document.documentElement.lang = language;
 createRoot(document.getElementById("root")!).render(
   <MantineProvider theme={theme} cssVariablesResolver={tokenVariables} forceColorScheme="light">
     <QueryClientProvider client={queryClient}>
-      <Notifications position="bottom-center" />
+      <Notifications position="bottom-right" />
       <RouterProvider router={router} />
     </QueryClientProvider>
   </MantineProvider>,

@@ -16,6 +16,7 @@ import { VenuesPage } from "./pages/venues/VenuesPage";
 import { BrokenPage, MissingPage } from "./shell/DeadEnds";
 import { Shell } from "./shell/Shell";
 
+// No id begins with an underscore, so `_new` hides no record.
 const pages = [
   { index: true, Component: ToDoPage },
   { path: "search", Component: SearchPage },
@@ -25,10 +26,10 @@ const pages = [
   { path: "people/:id", Component: PersonPage },
   { path: "shows", Component: ShowsPage },
   { path: "shows/:id", Component: ShowPage },
-  { path: "new-show", Component: ShowPage },
+  { path: "shows/_new", Component: ShowPage },
   { path: "venues", Component: VenuesPage },
   { path: "venues/:id", Component: VenuePage },
-  { path: "new-venue", Component: VenuePage },
+  { path: "venues/_new", Component: VenuePage },
   { path: "books", Component: BooksPage },
   { path: "content", Component: ContentPage },
   { path: "team", Component: TeamPage },

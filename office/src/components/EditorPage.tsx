@@ -34,10 +34,10 @@ interface Props extends ComponentProps<typeof Page> {
 export function EditorPage(props: Props) {
   const { saveLabel, isDirty, isSaving, error, fieldErrors, onSave, onDiscard, ...page } = props;
   const blocker = useBlocker(
-    ({ currentLocation, nextLocation }) =>
+    ({ currentLocation, nextLocation, historyAction }) =>
       isDirty &&
       nextLocation.pathname !== currentLocation.pathname &&
-      nextLocation.state !== JUST_SAVED.state,
+      !(historyAction === "REPLACE" && nextLocation.state === JUST_SAVED.state),
   );
   useWindowEvent("beforeunload", (event) => isDirty && event.preventDefault());
   const messages = [...new Set(Object.values(fieldErrors).filter(Boolean).map(String))];

@@ -10,11 +10,11 @@ export function Facts({ facts }: { facts: Fact[] }) {
       {facts
         .filter(([, value]) => value || value === 0)
         .map(([label, value], index) => (
-          <Group key={index} justify="space-between" align="start" wrap="nowrap">
-            <Text component="dt" c="dimmed" maw="65%" flex="none">
+          <Group key={index} justify="space-between" gap="0 12px">
+            <Text component="dt" c="dimmed" flex="1 1 90px">
               {label}
             </Text>
-            <Text component="dd" fw={600} ta="right" className="typed">
+            <Text component="dd" fw={600} ta="right" ml="auto" className="typed">
               {value}
             </Text>
           </Group>

@@ -39,12 +39,18 @@ export const useIsSignedOut = () =>
   useQuery({ queryKey: SIGNED_OUT, queryFn: () => false, enabled: false }).data === true;
 
 const POLL_INTERVAL = 1000;
+/** Work that is stuck must not keep an unattended page signed in. */
+const MAX_POLLS = 600;
 
 export const useRead = <Reply>(path: string, pollsWhile?: (reply: Reply) => boolean) =>
   useQuery({
     queryKey: ["read", path],
     queryFn: () => call<Reply>("GET", path),
-    refetchInterval: ({ state }) => !!state.data && !!pollsWhile?.(state.data) && POLL_INTERVAL,
+    refetchInterval: ({ state: { data, dataUpdateCount, errorUpdateCount } }) =>
+      dataUpdateCount + errorUpdateCount < MAX_POLLS &&
+      !!data &&
+      !!pollsWhile?.(data) &&
+      POLL_INTERVAL,
   });
 
 /** What a form starts from. It is read once, so that nothing typed is replaced. */

@@ -2,8 +2,10 @@ import { notifications } from "@mantine/notifications";
 import { useMutation } from "@tanstack/react-query";
 import { refreshPage } from "./reads";
 
-export const announce = (message: string) =>
-  notifications.show({ message, role: "status", withCloseButton: false });
+export function announce(message: string) {
+  notifications.clean();
+  notifications.show({ message, role: "status", className: "toast", withCloseButton: false });
+}
 
 /** A write, after which the page is read again: after a refusal too, which may mean it was stale. */
 export const useAction = <Input = void, Reply = unknown>(

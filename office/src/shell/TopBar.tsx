@@ -1,10 +1,20 @@
-import { AppShell, Burger, Button, Group, Kbd, Menu, TextInput } from "@mantine/core";
+import {
+  AppShell,
+  Burger,
+  Button,
+  Group,
+  Kbd,
+  Menu,
+  Text,
+  TextInput,
+  useMatches,
+} from "@mantine/core";
 import { useHotkeys } from "@mantine/hooks";
 import { LANGUAGES, type Language } from "@repasse/domain";
 import type { Operator } from "@repasse/domain/operator";
 import { IconChevronDown, IconSearch, IconUser } from "@tabler/icons-react";
 import { useRef, type FormEvent } from "react";
-import { useNavigate } from "react-router";
+import { useLocation, useNavigate } from "react-router";
 import { call, withQuery } from "@/lib/api";
 import { language, LANGUAGE_NAMES, pickNames, switchLanguage } from "@/lib/language";
 import { describeError } from "@/lib/problems";
@@ -33,6 +43,9 @@ interface Props {
 
 export function TopBar({ operator, isMenuOpen, onToggleMenu }: Props) {
   const navigate = useNavigate();
+  const { pathname, search: queryString } = useLocation();
+  const searched = pathname === "/search" ? new URLSearchParams(queryString).get("q") : null;
+  const isWide = useMatches({ base: false, sm: true });
   const field = useRef<HTMLInputElement>(null);
   useHotkeys([["mod+K", () => field.current?.select()]], []);
 
@@ -54,7 +67,9 @@ export function TopBar({ operator, isMenuOpen, onToggleMenu }: Props) {
         />
         <form role="search" onSubmit={search} style={{ flex: "0 1 480px" }}>
           <TextInput
+            key={`${pathname} ${searched}`}
             ref={field}
+            defaultValue={searched ?? ""}
             aria-label={texts.search}
             placeholder={texts.search}
             maxLength={2000}
@@ -64,7 +79,7 @@ export function TopBar({ operator, isMenuOpen, onToggleMenu }: Props) {
                 Ctrl K
               </Kbd>
             }
-            rightSectionWidth={64}
+            rightSectionWidth={isWide ? 64 : 0}
             rightSectionPointerEvents="none"
           />
         </form>
@@ -73,11 +88,15 @@ export function TopBar({ operator, isMenuOpen, onToggleMenu }: Props) {
             <Button
               variant="subtle"
               ml="auto"
-              maw="45%"
+              flex="none"
+              px="xs"
+              aria-label={operator.name}
               leftSection={<IconUser size={18} />}
               rightSection={<IconChevronDown size={16} />}
             >
-              {operator.name}
+              <Text span inherit visibleFrom="sm">
+                {operator.name}
+              </Text>
             </Button>
           </Menu.Target>
           <Menu.Dropdown>

@@ -1,7 +1,3 @@
-body {
-  font-variant-numeric: tabular-nums;
-}
-
 .side-bar {
   background: var(--ink);
   color: var(--mutedOnDark);
@@ -56,6 +52,14 @@ body {
   color: var(--ink);
 }
 
+.toast {
+  background: var(--ink);
+}
+
+.toast * {
+  color: var(--white);
+}
+
 /* What people typed keeps its lines, wraps anywhere, and can't reorder the text around it. */
 .typed {
   white-space: pre-wrap;
@@ -70,6 +74,7 @@ body {
 }
 
 .data-table .figure {
+  font-variant-numeric: tabular-nums;
   text-align: right;
   white-space: nowrap;
 }

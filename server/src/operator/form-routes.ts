@@ -59,7 +59,7 @@ export const formRoutes: Routes = async (app, { context }) => {
   app.get(
     "/operator/venues/:id",
     { schema: { params: eventParams, response: replies(venueFormSchema) } },
-    async ({ params }) => found(await findVenueForm(db, params.id)),
+    async ({ params }) => found(await findVenueForm(db, params.id, context.clock.now())),
   );
   app.put(
     "/operator/venues",
@@ -70,10 +70,11 @@ export const formRoutes: Routes = async (app, { context }) => {
         { ...NOTHING_ELSE, venues: [venue] },
         {
           operatorId: operator.id,
-          precondition: async (tx) => refuseIfStale(await findVenueForm(tx, venue.id), version),
+          precondition: async (tx) =>
+            refuseIfStale(await findVenueForm(tx, venue.id, context.clock.now()), version),
         },
       );
-      return found(await findVenueForm(db, venue.id));
+      return found(await findVenueForm(db, venue.id, context.clock.now()));
     },
   );
 

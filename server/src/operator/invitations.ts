@@ -8,7 +8,7 @@ import { newSecret, sha256 } from "../base/secrets";
 import type { Context } from "../context";
 import { operators } from "../db/schema";
 import { recordAction } from "../journal/actions";
-import { hashPassword } from "../sign-in/passwords";
+import { hashNewPassword } from "../sign-in/passwords";
 import { codesOf, newCodeSecret, stepOf } from "./one-time-codes";
 import { startOperatorSession } from "./sessions";
 import { toOperator } from "./team";
@@ -80,7 +80,7 @@ export async function joinTeam(
 ): Promise<string> {
   const lastCodeStep = stepOf((await findInvitation(context, token)).secret, code);
   if (lastCodeStep === null) throw invalid({ code: "one_time_code_wrong" });
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashNewPassword(password);
   return context.database.transaction(async (tx) => {
     const now = context.clock.now();
     const [joined] = await tx

@@ -2,6 +2,7 @@ import { catalogueId, searchWords, type Page } from "@repasse/domain";
 import type { VenueForm, VenueRow } from "@repasse/domain/operator";
 import { sql } from "drizzle-orm";
 import { z } from "zod";
+import { dateIsOnSale } from "../catalogue/on-sale";
 import type { Context } from "../context";
 import { queryPage, type Db } from "../db/database";
 import { array } from "../db/fragments";
@@ -30,7 +31,7 @@ export async function listVenues(
   return toPage(rows, limit, ({ id }) => [id]);
 }
 
-export async function findVenueForm(db: Db, id: string): Promise<VenueForm | undefined> {
+export async function findVenueForm(db: Db, id: string, now: Date): Promise<VenueForm | undefined> {
   const [venue] = await queryPage<Omit<VenueForm, "version">>(
     db,
     sql`
@@ -40,8 +41,9 @@ export async function findVenueForm(db: Db, id: string): Promise<VenueForm | und
           select id, name, polygon from sectors where venue_id = v.id order by position) listed) as sectors,
         (select coalesce(json_object_agg(sector_id, tickets), '{}') from (
           select c.sector_id, sum(c.tickets) as tickets
-          from events e join offer_counts c on c.event_id = e.id
-          where e.venue_id = v.id group by c.sector_id) offered) as "ticketsOnOffer"
+          from events e join event_dates d on d.event_id = e.id
+          join offer_counts c on c.event_id = e.id and c.date_id = d.id
+          where e.venue_id = v.id and ${dateIsOnSale(now)} group by c.sector_id) offered) as "ticketsOnOffer"
       from venues v where v.id = ${id}`,
   );
   return venue && { ...venue, version: versionOf({ ...venue, ticketsOnOffer: null }) };

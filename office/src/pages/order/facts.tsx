@@ -69,12 +69,9 @@ export function Party({ title, person, said }: PartyProps) {
       <div>
         <PersonLink {...person} />
         <Text c="dimmed" className="typed">
-          {dotted(
-            person.email,
-            person.phone && formatMobile(person.phone),
-            person.claimReference && `${texts.reference} ${person.claimReference}`,
-          )}
+          {person.email ?? `${texts.reference} ${person.claimReference}`}
         </Text>
+        <Text c="dimmed">{person.phone && formatMobile(person.phone)}</Text>
         <Detail>
           {dotted(
             texts.record(purchases, sales, disputes),

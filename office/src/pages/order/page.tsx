@@ -17,9 +17,15 @@ import { RulingPanel } from "./RulingPanel";
 import { texts } from "./texts";
 import { TransferPanel } from "./TransferPanel";
 
+/** A transfer that waits between tries is queued too, but for minutes or hours. */
+const isSending = ({ transfers }: OrderFile) =>
+  transfers.some(
+    ({ state, mayHaveGone, trouble }) => state === "queued" && (mayHaveGone || !trouble),
+  );
+
 export function OrderPage() {
   const { id = "" } = useParams();
-  const file = useRead<OrderFile>(`/orders/${id}`);
+  const file = useRead<OrderFile>(`/orders/${id}`, isSending);
   return (
     <Page
       title={`${words.order} ${shortId(id)}`}

@@ -1,5 +1,6 @@
 import { Group, Loader, Text } from "@mantine/core";
 import type { ClosingImpact, PaidOutRefund, ShowForm } from "@repasse/domain/operator";
+import { useIsMutating } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { ActionDialog } from "@/components/ActionDialog";
 import { Callout } from "@/components/Callout";
@@ -77,10 +78,13 @@ const Row = ({ name, children }: { name: string; children: ReactNode }) => (
 
 function Impact({ path, verb }: { path: string; verb: "end" | "cancel" }) {
   const cancels = verb === "cancel";
+  // The server answers once all is undone, which takes a while for a big show.
+  const isRunning = useIsMutating() > 0;
+  const read = useRead<ClosingImpact>(path, () => isRunning);
   return (
     <>
       <Text>{cancels ? texts.cancelling : texts.ending}</Text>
-      <Loaded read={useRead<ClosingImpact>(path)}>
+      <Loaded read={read}>
         {(impact) => (
           <Callout tone="note">
             <Facts
@@ -103,7 +107,11 @@ function Impact({ path, verb }: { path: string; verb: "end" | "cancel" }) {
           </Callout>
         )}
       </Loaded>
-      <Detail>{words.final}</Detail>
+      <Detail>
+        {isRunning && read.data && read.data.status !== "on_sale"
+          ? texts.underWay(leftToUndo(read.data))
+          : words.final}
+      </Detail>
     </>
   );
 }

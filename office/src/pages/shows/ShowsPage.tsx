@@ -21,7 +21,7 @@ export function ShowsPage() {
     <Page
       title={words.shows}
       buttons={
-        <Button component={Link} to="/new-show" leftSection={<IconPlus size={16} />}>
+        <Button component={Link} to="/shows/_new" leftSection={<IconPlus size={16} />}>
           {texts.add}
         </Button>
       }

@@ -48,7 +48,12 @@ function Happened({ item }: { item: AttentionItem }) {
   const { kind, orderId, details, claimReference } = item;
   return (
     <>
-      <Text fw={600} lineClamp={2} style={{ overflowWrap: "anywhere" }}>
+      <Text
+        fw={600}
+        lineClamp={kind === "dispute" ? 2 : undefined}
+        miw={220}
+        style={{ overflowWrap: "anywhere" }}
+      >
         {headline(item)}
       </Text>
       <Detail>

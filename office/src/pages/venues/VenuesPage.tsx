@@ -26,7 +26,7 @@ export function VenuesPage() {
     <Page
       title={words.venues}
       buttons={
-        <Button component={Link} to="/new-venue" leftSection={<IconPlus size={16} />}>
+        <Button component={Link} to="/venues/_new" leftSection={<IconPlus size={16} />}>
           {texts.add}
         </Button>
       }
