@@ -18,6 +18,7 @@ import { withAbsoluteImage } from "./show";
 
 const eventKey = z.tuple([cursorTime, catalogueId]);
 
+/** Walks the dates in order until the page is full, from the start of the oldest still running. */
 export async function listEvents(
   context: Context,
   { q = "", cursor, limit }: PageRequest & { q?: string },
@@ -33,9 +34,10 @@ export async function listEvents(
         from event_dates d join events e on e.id = d.event_id
         where ${dateIsOnSale(now)} and ${eventMatches(q)}
           and d.starts_at >= least(${now}, (select min(starts_at) from running))
-          and d.id = (
-            select d.id from event_dates d where d.event_id = e.id and ${dateIsOnSale(now)}
-            order by d.starts_at, d.id limit 1)
+          and not exists (
+            select from event_dates sooner
+            where sooner.event_id = d.event_id and ${dateIsOnSale(now, "sooner")}
+              and (sooner.starts_at, sooner.id) < (d.starts_at, d.id))
           ${after && sql`and (d.starts_at, d.event_id) > (${after[0]}::timestamptz, ${after[1]})`}
         order by d.starts_at, d.event_id ${limitFor(limit)})
       select e.id, e.name, v.city, v.name as "venueName", v.time_zone as "timeZone",

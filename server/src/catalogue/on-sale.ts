@@ -2,8 +2,10 @@ import { sql, type SQLWrapper } from "drizzle-orm";
 
 // The SQL twins of the domain's `salesWindow` and `salesAreOpen`, for an event `e` and its date `d`.
 
-export const dateIsOnSale = (now: Date | SQLWrapper) =>
-  sql`(e.status = 'on_sale' and d.status = 'on_sale' and d.closes_at > ${now})`;
+export function dateIsOnSale(now: Date | SQLWrapper, alias = "d") {
+  const d = sql.raw(alias);
+  return sql`(e.status = 'on_sale' and ${d}.status = 'on_sale' and ${d}.closes_at > ${now})`;
+}
 
 export const dateIsCancelled = sql`(e.status = 'cancelled' or d.status = 'cancelled')`;
 

@@ -1,6 +1,7 @@
 export * from "./tables/accounts";
 export * from "./tables/catalogue";
 export * from "./tables/installation";
+export * from "./tables/listings";
 export * from "./tables/market";
 export * from "./tables/money";
 export * from "./tables/notices";

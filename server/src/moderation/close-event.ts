@@ -13,6 +13,7 @@ import { payoutStage } from "../ledger/state";
 import { sellersOn } from "../listings/sellers";
 import { notifyUsers } from "../notices/notify";
 import { undoOrdersOf } from "../orders/closed-events";
+import { leaveToOperator } from "../orders/paid-out";
 
 /** A whole event, or one of its dates. */
 export interface Closable {
@@ -103,6 +104,7 @@ export async function closeEvent(
       const isDate = and(eq(eventDates.eventId, eventId), eq(eventDates.id, dateId));
       await tx.update(eventDates).set({ status: "cancelled" }).where(isDate);
     }
+    await leaveToOperator(tx, sql`o.event_id = ${eventId}`, now);
     return wanted;
   });
   await undoOrdersOf(context, eventId);

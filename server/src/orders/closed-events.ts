@@ -5,10 +5,9 @@ import { joinDate } from "../catalogue/show";
 import type { Context } from "../context";
 import { query } from "../db/database";
 import { literals } from "../db/fragments";
-import { notifyOrders } from "../notices/notify";
 import { inBatches, orderSweep, type BatchWork } from "./batches";
 import { moveIfAllowed, selectIds } from "./move";
-import { reportPaidOut } from "./paid-out";
+import { leaveToOperator } from "./paid-out";
 
 /** An order that was claimed has a payout, and is found by `cancellation_pending`. */
 const mustBeUndone = sql`o.status in ${literals(OPEN_STATUSES)} and o.claimed_at is null
@@ -18,18 +17,8 @@ const mustBeUndone = sql`o.status in ${literals(OPEN_STATUSES)} and o.claimed_at
 const undo: BatchWork = async (context, tx, orderIds) => {
   const stayed = await moveIfAllowed(context, tx, orderIds, ["event_closed", "event_cancelled"]);
   const gone = stayed.filter(({ payout }) => payout === "gone");
-  if (gone.length === 0) return;
-  const paidOut = await query<{ id: string; eventId: string }>(
-    tx,
-    sql`update orders set cancellation_pending = false
-      where id in (${selectIds(gone)}) and cancellation_pending
-      returning id, event_id as "eventId"`,
-  );
-  const now = context.clock.now();
-  await notifyOrders(tx, "date_cancelled_after_payout", selectIds(paidOut), now);
-  for (const eventId of new Set(paidOut.map((order) => order.eventId).sort())) {
-    await reportPaidOut(tx, eventId, now);
-  }
+  if (gone.length > 0)
+    await leaveToOperator(tx, sql`o.id in (${selectIds(gone)})`, context.clock.now());
 };
 
 // These two finish what `undoOrdersOf` began, if its process stopped or a payout was under way.

@@ -1,9 +1,10 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import { dateIsCancelled } from "../catalogue/on-sale";
 import { joinDate } from "../catalogue/show";
 import { only, query, type Tx } from "../db/database";
 import { lowerFlag, raiseFlag } from "../journal/flags";
 import { payoutStage } from "../ledger/state";
+import { notifyOrders } from "../notices/notify";
 
 /** The `from` and `where` that find, as `o`, the unrefunded orders of cancelled dates whose payouts have gone. */
 export const paidOutOnCancelledDates = (eventId: string) => sql`
@@ -23,4 +24,19 @@ export async function reportPaidOut(tx: Tx, eventId: string, now: Date): Promise
   const kind = "paid_out_on_cancelled_event";
   if (orders === 0) await lowerFlag(tx, kind, eventId, now);
   else await raiseFlag(tx, kind, { eventId, amountCents, details: { orders } }, now);
+}
+
+/** Of these orders `o` that await their cancellation, hands over those whose payouts have gone. */
+export async function leaveToOperator(tx: Tx, which: SQL, now: Date): Promise<void> {
+  const paidOut = await query<{ id: string; eventId: string }>(
+    tx,
+    sql`update orders o set cancellation_pending = false
+      where ${which} and cancellation_pending and ${payoutStage} = 'gone'
+      returning id, event_id as "eventId"`,
+  );
+  const ids = paidOut.map(({ id }) => id);
+  await notifyOrders(tx, "date_cancelled_after_payout", ids, now);
+  for (const eventId of new Set(paidOut.map((order) => order.eventId).sort())) {
+    await reportPaidOut(tx, eventId, now);
+  }
 }
