@@ -62,8 +62,7 @@ lateral (
     case when t.id is null then -p.returned_cents else 0 end, 0,
     case when t.kind = 'refund' then t.amount_cents - p.amount_cents else 0 end,
     greatest(p.returned_cents + coalesce(t.amount_cents, 0) - p.amount_cents, 0)
-  where p.returned_cents > 0) m
-order by m.at;
+  where p.returned_cents > 0) m;
 --> statement-breakpoint
 insert into daily_totals (day, writer, payments, refunds, payouts, received_cents, refunded_cents,
   paid_out_cents, fee_cents, open_orders_cents, unsent_payouts_cents, unsent_refunds_cents, loss_cents)

@@ -4,7 +4,7 @@ import { noticeKinds } from "./support/mail";
 import { moneyOf } from "./support/money";
 import { useServer } from "./support/server";
 
-const api = useServer({ bankSettings: { PIX_SENDS_AT_ONCE: "1" } });
+const api = useServer({ bankSettings: { sendsAtOnce: 1 } });
 const money = moneyOf(api);
 money.balanceAfterEach();
 

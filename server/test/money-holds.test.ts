@@ -228,6 +228,16 @@ describe("refunding a completed order", () => {
     ]);
   });
 
+  test("a debt for part of the Pix grows to the whole payout with the refund", async () => {
+    const market = await api.market();
+    const order = await sell(market);
+    await money.forceReturn(order, { amountCents: 100_00 });
+    await ok(api.operator.post(`/orders/${order.id}/debt`, NOTE));
+    expect(await debtsOf(market.seller)).toMatchObject([{ amountCents: 85_00 }]);
+    await money.resolve(order, "refunded");
+    expect(await debtsOf(market.seller)).toMatchObject([{ amountCents: 150_00 }]);
+  });
+
   test("a debt leaves deletion to the spec's rules", async () => {
     const market = await api.market();
     const order = await sell(market);

@@ -14,8 +14,8 @@ export const errors = {
   ],
   nothing_to_release: [
     409,
-    "Nothing here waits to be released. A claim, a suspension, a debt or a new key must end first.",
-    "Nada aqui espera liberação. Uma reclamação, suspensão, dívida ou chave nova precisa terminar antes.",
+    "Nothing here waits for the show. Any other hold ends with its cause, or with a ruling on the order.",
+    "Nada aqui espera pelo show. Qualquer outra retenção termina com a sua causa, ou com uma decisão sobre o pedido.",
   ],
   refund_not_withdrawable: [
     409,

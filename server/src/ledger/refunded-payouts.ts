@@ -41,7 +41,10 @@ export async function settlePayoutAgainstRefund(tx: Tx, pix: PixOfOrder, now: Da
   // What the bank did by itself is a debt only if the operator says so.
   const isOperatorsCall =
     refund.reason === "forced_return" || refund.holds.includes("found_at_bank");
-  const isNewDebt = payout.sentCents > 0 && !payout.debtStatus && !isOperatorsCall;
-  if (isNewDebt) await openDebt(tx, payout.id, payout.sentCents, now);
+  const { sentCents, debtStatus, debtCents } = payout;
+  const isSettled = debtStatus === "repaid" || debtStatus === "written_off";
+  const isNewDebt =
+    !isOperatorsCall && !isSettled && sentCents > (debtStatus === "open" ? debtCents : 0);
+  if (isNewDebt) await openDebt(tx, payout.id, sentCents, now);
   if (isNewDebt || payout.holds.includes("debt")) await reviewPayee(tx, payout.recipientId, now);
 }

@@ -4,12 +4,11 @@ import { sql, type SQL } from "drizzle-orm";
 import { query, type Db } from "../db/database";
 import { iso } from "../db/fragments";
 import { transfers } from "../db/schema";
-import { REVIEW_HOLDS } from "./holds";
 import { isStillOwed } from "./rows";
 import { hasOpenAttempt, transferState } from "./state";
 
-/** The holds that the operator's `release` lifts. The others end with their causes. */
-export const RELEASABLE_HOLDS: HoldReason[] = ["show", "found_at_bank", ...REVIEW_HOLDS];
+/** The holds that the operator's `release` lifts. The others end with their causes, or a ruling. */
+export const RELEASABLE_HOLDS: HoldReason[] = ["show", "found_at_bank"];
 
 type Facts = Omit<Transfer, "actions"> & { isBeingSent: boolean; goesToKey: boolean };
 

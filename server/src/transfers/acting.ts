@@ -1,9 +1,9 @@
-import { found } from "@repasse/domain";
+import { found, Refusal, type ErrorCode } from "@repasse/domain";
 import type { Transfer } from "@repasse/domain/operator";
-import { eq, sql, type SQL } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Context } from "../context";
 import { only } from "../db/database";
-import { transfers } from "../db/schema";
+import { orders, transfers } from "../db/schema";
 import { recordAction } from "../journal/actions";
 import type { TransferRow } from "../ledger/rows";
 import { selectTransfers } from "../ledger/views";
@@ -15,23 +15,26 @@ export interface Signature {
   note?: string | null;
 }
 
-/** A live transfer before a void one. */
-const findFirst = async ({ database }: Context, where: SQL): Promise<TransferRow> =>
-  found(
-    (
-      await database.db
-        .select()
-        .from(transfers)
-        .where(where)
-        .orderBy(sql`status = 'void'`)
-    )[0],
-  );
+export const findTransfer = async ({ database }: Context, id: string) =>
+  found((await database.db.select().from(transfers).where(eq(transfers.id, id)))[0]);
 
-export const findTransfer = (context: Context, id: string) =>
-  findFirst(context, eq(transfers.id, id));
-
-export const findPayoutOf = (context: Context, orderId: string) =>
-  findFirst(context, sql`order_id = ${orderId} and kind = 'payout'`);
+/** Finds an order's payout, a live one before a void one. An order with none gets this refusal. */
+export const findPayoutOr =
+  (refusal: ErrorCode) =>
+  async ({ database: { db } }: Context, orderId: string): Promise<TransferRow> => {
+    const { payout } = found(
+      (
+        await db
+          .select({ id: orders.id, payout: transfers })
+          .from(orders)
+          .leftJoin(transfers, and(eq(transfers.orderId, orders.id), eq(transfers.kind, "payout")))
+          .where(eq(orders.id, orderId))
+          .orderBy(eq(transfers.status, "void"))
+      )[0],
+    );
+    if (!payout) throw new Refusal(refusal);
+    return payout;
+  };
 
 /** Runs an operator's action under the order's locks, records it, and answers with the transfer. */
 export const actOnTransfer = (

@@ -43,7 +43,7 @@ export const retryTransfer = (context: Context, target: TransferRow, signature: 
     },
   );
 
-/** Lifts the holds that wait for the show or for the operator's word. Repeating it changes nothing. */
+/** Sends a payout that waits for the show, or a refund held after a restore. Repeating it changes nothing. */
 export const releaseTransfer = (context: Context, target: TransferRow, signature: Signature) =>
   actOnTransfer(
     context,

@@ -23,7 +23,8 @@ import { askBank, attemptsOf } from "./bank-records";
 import { mayYetLand, recordOutcome } from "./results";
 import { inSendSlot } from "./send-slots";
 
-const AT_ONCE = 8;
+/** A cancelled show refunds thousands of orders at once. Keys are limited by the bank as well. */
+const AT_ONCE = { return: 16, key: 8 };
 
 const putOff = (
   { database, clock }: Context,
@@ -118,7 +119,7 @@ async function advance(context: Context, transfer: TransferRow) {
 export const sendTransfers = (route: TransferRoute): Sweep<TransferRow> => ({
   name: `transfers by ${route}`,
   pause: SECOND,
-  concurrency: AT_ONCE,
+  concurrency: AT_ONCE[route],
 
   claim({ database, clock }) {
     const now = clock.now();
@@ -130,7 +131,7 @@ export const sendTransfers = (route: TransferRoute): Sweep<TransferRow> => ({
           select id from transfers t
           where route = ${route} and due_at <= ${now} and status = 'pending'
             and (not ${transfersArePaused} or ${hasOpenAttempt})
-          order by due_at limit ${sql.raw(String(AT_ONCE))} for no key update skip locked))`,
+          order by due_at limit ${sql.raw(String(AT_ONCE[route]))} for no key update skip locked))`,
       )
       .returning();
   },

@@ -6,7 +6,7 @@ import {
   transferSchema,
 } from "@repasse/domain/operator";
 import { recordParams, replies, type Routes } from "../http/routes";
-import { findPayoutOf, findTransfer } from "./acting";
+import { findPayoutOr, findTransfer } from "./acting";
 import { handBackTransfer, settleTransfer, takeTransfer } from "./by-hand";
 import {
   chargeSeller,
@@ -26,8 +26,8 @@ const PLAIN_ACTIONS = [
   ["transfers/:id/retry", findTransfer, retryTransfer],
   ["transfers/:id/release", findTransfer, releaseTransfer],
   ["transfers/:id/withdraw", findTransfer, withdrawRefund],
-  ["orders/:id/release", findPayoutOf, releaseTransfer],
-  ["orders/:id/debt", findPayoutOf, chargeSeller],
+  ["orders/:id/release", findPayoutOr("nothing_to_release"), releaseTransfer],
+  ["orders/:id/debt", findPayoutOr("nothing_to_charge"), chargeSeller],
 ] as const;
 
 export const transferRoutes: Routes = async (app, { context }) => {
@@ -50,7 +50,7 @@ export const transferRoutes: Routes = async (app, { context }) => {
     "/operator/orders/:id/debt/settle",
     { schema: { ...oneTransfer, body: debtSettlementSchema } },
     async ({ params, body: { outcome, note }, operator }) => {
-      const payout = await findPayoutOf(context, params.id);
+      const payout = await findPayoutOr("no_open_debt")(context, params.id);
       return settleDebt(context, payout, { operatorId: operator.id, note }, outcome);
     },
   );

@@ -1,95 +1,70 @@
-import { DAY, HOUR, MINUTE } from "../support/client";
+// The rules as the docs describe them, written apart from the code that they check.
+
+const HOUR = 3_600_000;
+const after = (moment, hours = 0) => new Date(moment).getTime() + hours * HOUR;
 
 const FUNDED = ["paid", "delivered", "disputed"];
-const USER_MOVES = {
-  "seller deliver": ["paid", "delivered"],
-  "seller cancel": ["paid", "refunded"],
-  "buyer confirm": ["delivered", "completed"],
-  "buyer report": ["delivered", "disputed"],
-  "buyer cancel": ["reserved", "cancelled"],
+export const isFunded = ({ status }) => FUNDED.includes(status);
+
+const NEXT_STATUSES = {
+  reserved: ["paid", "cancelled"],
+  paid: ["delivered", "completed", "refunded"],
+  delivered: ["completed", "disputed", "refunded"],
+  disputed: ["completed", "refunded"],
+  completed: ["disputed", "refunded"],
+  refunded: ["completed"],
+  cancelled: [],
 };
 
-/** One event's market as the rules describe it, written apart from the code that it checks. */
-export class Model {
-  seconds = 0;
-  eventStatus = "on_sale";
-  faults = {};
-  listings = [];
-  orders = [];
-  deleted = new Set();
+export const isPossibleTimeline = (timeline) =>
+  timeline
+    .slice(1)
+    .every(({ status }, index) => NEXT_STATUSES[timeline[index].status].includes(status));
 
-  constructor(days) {
-    this.startsAt = days * DAY;
-  }
+const closeOf = ({ show }) => show.endsAt ?? show.startsAt;
+export const takesClaims = (order, now) => now < after(closeOf(order), 72);
 
-  get salesOpen() {
-    return this.eventStatus === "on_sale" && this.seconds < this.startsAt;
-  }
-
-  taken(listing) {
-    const live = this.orders.filter(
-      (order) => order.listing === listing && order.status !== "cancelled",
-    );
-    return live.reduce((sum, { qty }) => sum + qty, 0);
-  }
-
-  reservationOutcome(buyer, listing, qty) {
-    const holds = this.orders.filter(
-      (order) => order.buyer === buyer && order.status === "reserved",
-    );
-    if (this.deleted.has(buyer)) return "unauthorized";
-    if (buyer === listing.seller) return "own_listing";
-    if (!this.salesOpen) return "sales_closed";
-    if (listing.closed || this.taken(listing) + qty > listing.quantityTotal) return "quantity_gone";
-    return holds.length >= 3 ? "too_many_holds" : 201;
-  }
-
-  /** The server reads the bank's record of this order's charge. */
-  look(order) {
-    for (const pix of order.unseen.splice(0)) {
-      if (order.status === "reserved" && pix.amountCents === order.totalCents && pix.inTime)
-        order.status = "paid";
-    }
-  }
-
-  move(order, party, action) {
-    const move = `${party} ${action}`;
-    const [from, to] = USER_MOVES[move] ?? [];
-    if (this.deleted.has(order[party])) return "unauthorized";
-    if (order.lastMove === move && order.status === to) return 200;
-    if (order.status !== from) return "move_not_allowed";
-    Object.assign(order, { status: to, lastMove: move, movedAt: this.seconds });
-    if (move === "seller cancel") order.listing.closed = true;
-    return 200;
-  }
-
-  advance(seconds) {
-    this.seconds += seconds;
-    for (const order of this.orders) {
-      if (seconds > 0 && !this.faults.down) this.look(order);
-      const waited = this.seconds - order.movedAt;
-      if (order.status === "reserved" && waited >= 15 * MINUTE) order.status = "cancelled";
-      if (order.status === "delivered" && waited >= 72 * HOUR) order.status = "completed";
-      if (order.status === "paid" && this.seconds >= this.startsAt + 72 * HOUR)
-        order.status = "refunded";
-    }
-  }
-
-  closeEvent(how) {
-    if (this.eventStatus !== "cancelled") this.eventStatus = how === "end" ? "ended" : "cancelled";
-    for (const order of this.orders) {
-      if (order.status === "reserved") order.status = "cancelled";
-      if (how === "cancel" && FUNDED.includes(order.status)) order.status = "refunded";
-    }
-  }
-
-  ordersOf = (user) => this.orders.filter(({ buyer, seller }) => buyer === user || seller === user);
-  hasFundedOrder = (user) => this.ordersOf(user).some(({ status }) => FUNDED.includes(status));
-
-  deleteAccount(user) {
-    this.deleted.add(user);
-    for (const order of this.ordersOf(user))
-      if (order.status === "reserved") order.status = "cancelled";
-    for (const listing of this.listings) if (listing.seller === user) listing.closed = true;
-  }
+function mayClaim(order, now) {
+  const start = after(order.show.startsAt);
+  const isFirstOfItsKind = !order.claimedAt || (after(order.claimedAt) < start && now >= start);
+  return takesClaims(order, now) && isFirstOfItsKind;
 }
+
+const mayGiveUp = (order, now) =>
+  now >= after(order.deliverBy) ||
+  order.sellerSuspended ||
+  (order.formerStartsAt &&
+    Math.abs(after(order.formerStartsAt) - after(order.show.startsAt)) > 24 * HOUR);
+
+const FAN_MOVES = {
+  "seller deliver": ["paid", "delivered"],
+  "seller cancel": ["paid", "refunded"],
+  "buyer cancel": ["paid", "refunded", mayGiveUp],
+  "buyer confirm": ["delivered", "completed"],
+  "buyer report": ["delivered", "disputed"],
+  "buyer claim": ["completed", "disputed", mayClaim],
+};
+
+/** The status that a party's action leaves a paid-for order in. */
+export function statusAfter(order, move, now) {
+  const [from, to, isAllowed = () => true] = FAN_MOVES[move] ?? [];
+  const isFrozen = order.show.eventStatus === "cancelled";
+  return order.status === from && !isFrozen && isAllowed(order, now) ? to : order.status;
+}
+
+/** Whether the clock should have moved the order on by now. */
+export function isOverdue(order, now) {
+  const deadlines = {
+    reserved: () => after(order.reservedUntil, 3 / 60),
+    paid: () => Math.max(after(closeOf(order), 72), after(order.deliverBy)),
+    delivered: () => after(order.deliveredAt, 72),
+  };
+  const isUndone =
+    order.show.eventStatus === "cancelled" &&
+    ["reserved", "paid", "delivered"].includes(order.status);
+  return isUndone || now > (deadlines[order.status]?.() ?? Infinity) + 60_000;
+}
+
+/** What an order finally gives back to its buyer, of all that they paid for it. */
+export const buyersDue = (order, paidCents) =>
+  paidCents - (order.status === "completed" ? order.totalCents - order.returnedCents : 0);

@@ -1,14 +1,11 @@
 import { afterEach } from "vitest";
 import { DAY, ok } from "./client";
 
-/** Runs a statement for each of our own tables. The sandbox's bank and clock are outside them. */
-const forEachTable = (statement) => `
-  for name, columns in
-    select table_name, string_agg(quote_ident(column_name), ', ') from information_schema.columns
-    where table_schema = 'public' and is_generated = 'NEVER' group by table_name
-  loop execute format('${statement}', name, columns); end loop;`;
-
-const block = (body) => `do $$ declare name text; columns text; begin ${body} end $$`;
+/** Our own tables. The sandbox's bank and clock are in another schema, so a restore spares them. */
+const TABLES = `
+  select table_name as name, string_agg(quote_ident(column_name), ', ') as columns
+  from information_schema.columns
+  where table_schema = 'public' and is_generated = 'NEVER' group by table_name`;
 
 /** Helpers for refunds and payouts, on a client of `createClient` that also has `sql`. */
 export function moneyOf(api) {
@@ -48,13 +45,22 @@ export function moneyOf(api) {
 
     /** Copies our tables. The function that it returns puts the copy back, as a restore would. */
     async dump() {
-      const copy = forEachTable("create table dump.%1$I as select %2$s from public.%1$I");
-      await api.sql(block(`drop schema if exists dump cascade; create schema dump; ${copy}`));
+      const tables = await api.sql(TABLES);
+      const copies = tables.map(
+        ({ name }) => `select '${name}' as name, to_jsonb(t) as row from ${name} t`,
+      );
+      await api.sql("drop table if exists sandbox.dump");
+      await api.sql(`create table sandbox.dump as ${copies.join(" union all ")}`);
+      const refills = tables.map(
+        ({ name, columns }) => `delete from ${name};
+          insert into ${name} (${columns}) overriding system value select ${columns} from (
+            select r.* from sandbox.dump d, jsonb_populate_record(null::${name}, d.row) r
+            where d.name = '${name}') copied;`,
+      );
+      // The role keeps triggers and foreign keys from firing, as in pg_restore.
       return () =>
         api.sql(
-          block(`set local session_replication_role = replica;
-            ${forEachTable("delete from public.%1$I")}
-            ${forEachTable("insert into public.%1$I (%2$s) overriding system value select %2$s from dump.%1$I")}`),
+          `do $$ begin set local session_replication_role = replica; ${refills.join("")} end $$`,
         );
     },
 

@@ -89,7 +89,7 @@ export const transferCommands: Commands = ({ command, client }) => {
   );
   decision(
     "release <order>",
-    "send a payout that waits for the show or for your review",
+    "send a payout that waits for the show",
     (id) => route`/orders/${id}/release`,
     "The payout is released. Any hold shown above stays.",
   );
