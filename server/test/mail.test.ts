@@ -52,6 +52,24 @@ describe("mail", () => {
     ]);
   });
 
+  it("sends order mail ahead of alerts that have waited longer", async () => {
+    const [market, event] = await Promise.all([t.market(), t.addEvent()]);
+    const fan = await mail.confirm(market.buyer);
+    await ok(fan.put(`/alerts/${event.id}`, {}));
+    await mail.faults({ down: true });
+    await t.list(market.seller, event);
+    await t.advance(0);
+    await t.orderIn("paid", market);
+    await t.advance(DAY);
+
+    await mail.faults();
+    await t.advance(HOUR);
+    expect((await mail.subjects(fan.email)).slice(1)).toEqual([
+      expect.stringMatching(/^Você pagou/),
+      expect.stringMatching(/^Há ingressos/),
+    ]);
+  });
+
   it("is given up after 3 days", async () => {
     await mail.faults({ down: true });
     const user = await t.signUp();
@@ -107,11 +125,31 @@ describe("mail", () => {
 
     await mail.faults();
     await ok(user.delete("/me"));
-    await expect.poll(() => mail.subjects(email)).toEqual(["Your account was deleted"]);
+    await expect
+      .poll(() => mail.subjects(email), { timeout: 10_000 })
+      .toEqual(["Your account was deleted"]);
     for (const table of ["notices", "outgoing_mail", "mailed_codes", "alerts"]) {
       expect(await t.sql(`select from ${table} where user_id = '${user.id}'`)).toEqual([]);
     }
     expect(t.logLines.join()).not.toContain(user.email);
+  });
+
+  it("gives the claim reference in the farewell of someone who is still owed", async () => {
+    const market = await t.market();
+    const { seller } = market;
+    await t.faults({ refuseKeys: [seller.pixKey] });
+    await t.orderIn("completed", market);
+    for (let tries = 0; tries < 4; tries++) await t.advance(7 * HOUR);
+    await t.faults();
+    expect((await noticeKinds(t, seller)).slice(-2)).toEqual(["payout_refused", "payout_failed"]);
+
+    const { claimReference } = await ok(seller.get("/me/deletion"));
+    await ok(seller.delete("/me"));
+    const farewell = async () => (await mail.to(seller.email)).at(-1).text;
+    await expect.poll(farewell, { timeout: 10_000 }).toContain(claimReference);
+    expect(await farewell()).toContain(
+      "R$\u00a0300,00 a você, e esse valor não será enviado sozinho",
+    );
   });
 
   it("can be read in the demo's inbox", async () => {
