@@ -20,11 +20,14 @@ afterEach(async () => {
   expect(api.loggedErrors()).toEqual([]);
 });
 
-/** Returns the different things that the rounds returned. */
+/** Returns the different outcomes. With only one so far, it plays on a while for the other. */
 async function eachRound(play) {
   const seen = new Set();
-  for (let round = 0; round < rounds(13, 260); round++)
+  const usual = rounds(13, 260);
+  const isOneSided = () => seen.size === 1 && !seen.has(undefined);
+  for (let round = 0; round < (isOneSided() ? 4 * usual : usual); round++) {
     seen.add(await play(round, await api.market()));
+  }
   return [...seen].sort();
 }
 
