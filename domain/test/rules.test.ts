@@ -188,6 +188,7 @@ test.each([
   "Fila A. Cadeiras 101, 102, 103 e 104",
   "Bloco 12, assentos 9011 9012",
   "Assentos 1001-1002-1003",
+  "Fila 12 2031-2034",
   "Setor 3.Mesa 12, portão B, 21/01/2027",
   "Cadeiras 1 2 3 4 5 6 7 8 9 10",
   "Transferência instantânea",

@@ -9,11 +9,10 @@ import { takeTurnAtWideChange } from "../db/locks";
 import { eventDates, events } from "../db/schema";
 import { recordAction } from "../journal/actions";
 import { holdPayouts } from "../ledger/holds";
-import { payoutStage } from "../ledger/state";
 import { sellersOn } from "../listings/sellers";
 import { notifyUsers } from "../notices/notify";
 import { undoOrdersOf } from "../orders/closed-events";
-import { leaveToOperator } from "../orders/paid-out";
+import { isPaidOut, leaveToOperator } from "../orders/paid-out";
 
 /** A whole event, or one of its dates. */
 export interface Closable {
@@ -36,13 +35,14 @@ export async function readClosingImpact({ database }: Context, target: Closable)
     database.db,
     sql`
       with live as materialized (
-        select o.date_id, o.status, o.total_cents, o.fee_cents,
-          o.status in ('completed', 'disputed') and ${payoutStage} = 'gone' as is_paid_out
-        from ${datesOf(target)} join listings l on l.event_id = e.id and l.date_id = d.id
-        join orders o on o.listing_id = l.id
-        where o.status in ${literals(["reserved", ...PURCHASED_STATUSES])})
+        select o.status, o.total_cents, o.fee_cents, ${isPaidOut} as is_paid_out
+        from orders o where o.status in ${literals(["reserved", ...PURCHASED_STATUSES])}
+          and o.listing_id = any (array(
+            select l.id from ${datesOf(target)}
+            join listings l on l.event_id = e.id and l.date_id = d.id)))
       select e.id as "eventId", ${target.dateId ?? null}::text as "dateId", e.name,
-        ${target.dateId === undefined ? sql`e.status` : statusOfDate} as status,
+        ${target.dateId === undefined ? sql`e.status` : statusOfDate} as status, totals.*
+      from ${datesOf(target)}, (select
         ${count(sql`o.status = 'reserved'`)} as holds,
         ${count(isFunded)} as "fundedOrders", ${sum(total, isFunded)} as "fundedCents",
         ${count(sql`o.status = 'completed'`)} as "completedOrders",
@@ -50,7 +50,8 @@ export async function readClosingImpact({ database }: Context, target: Closable)
         ${count(sql`o.is_paid_out`)} as "paidOutOrders",
         ${sum(total, sql`o.is_paid_out`)} as "paidOutCents",
         ${sum(sql`o.total_cents - o.fee_cents`, sql`o.is_paid_out`)} as "lossCents"
-      from ${datesOf(target)} left join live o on o.date_id = d.id group by 1, 2, 3, 4`,
+        from live o) totals
+      limit 1`,
   );
   return found(impact);
 }

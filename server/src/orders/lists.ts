@@ -19,12 +19,10 @@ import { batchedVariants } from "../db/batched";
 import { only, query } from "../db/database";
 import { literals } from "../db/fragments";
 import { cursorTime, limitFor, readCursor, toPage } from "../http/paging";
+import { isPaidOut } from "./paid-out";
 import { ordersWithShow, seenBy, toOrder, type OrderRow } from "./views";
 
 type Listed = z.output<typeof ordersQuerySchema>;
-
-const isPaidOut = sql`exists (
-  select from transfers where order_id = o.id and kind = 'payout' and status = 'paid')`;
 
 /** The SQL twin of the domain's `saleStage`, for the orders `o` of this seller. */
 const inStage = (sellerId: SQL | string): Record<SaleStage, SQL> => ({

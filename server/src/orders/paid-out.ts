@@ -3,14 +3,17 @@ import { dateIsCancelled } from "../catalogue/on-sale";
 import { joinDate } from "../catalogue/show";
 import { only, query, type Tx } from "../db/database";
 import { lowerFlag, raiseFlag } from "../journal/flags";
-import { payoutStage } from "../ledger/state";
 import { notifyOrders } from "../notices/notify";
+
+/** For an order `o`. */
+export const isPaidOut = sql`exists (
+  select from transfers where order_id = o.id and kind = 'payout' and status = 'paid')`;
 
 /** The `from` and `where` that find, as `o`, the unrefunded orders of cancelled dates whose payouts have gone. */
 export const paidOutOnCancelledDates = (eventId: string) => sql`
   from listings l ${joinDate("l")} join orders o on o.listing_id = l.id
   where l.event_id = ${eventId} and ${dateIsCancelled} and o.status in ('completed', 'disputed')
-    and ${payoutStage} = 'gone'`;
+    and ${isPaidOut}`;
 
 /** Keeps the event's one item on the operator's list true: its orders whose payouts had gone. */
 export async function reportPaidOut(tx: Tx, eventId: string, now: Date): Promise<void> {
@@ -31,7 +34,7 @@ export async function leaveToOperator(tx: Tx, which: SQL, now: Date): Promise<vo
   const paidOut = await query<{ id: string; eventId: string }>(
     tx,
     sql`update orders o set cancellation_pending = false
-      where ${which} and cancellation_pending and ${payoutStage} = 'gone'
+      where ${which} and cancellation_pending and ${isPaidOut}
       returning id, event_id as "eventId"`,
   );
   const ids = paidOut.map(({ id }) => id);
