@@ -56,6 +56,12 @@ export default defineConfig(
     },
   },
   { files: ["**/*.{js,cjs,mjs}"], languageOptions: { globals: globals.node } },
+  {
+    files: ["office/**"],
+    settings: {
+      "import/resolver": { typescript: { project: `${import.meta.dirname}/office/tsconfig.json` } },
+    },
+  },
   { files: ["server/browser/**"], languageOptions: { globals: globals.browser } },
   {
     files: ["mobile/**"],

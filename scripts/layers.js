@@ -47,8 +47,8 @@ const STACKS = {
     operator
     notices
     story
-    schemas
     look
+    schemas
     rules links.ts
     input
     errors

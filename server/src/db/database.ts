@@ -40,12 +40,3 @@ export function only<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error("A statement that must return a row returned none");
   return row;
 }
-/** Builds a hot query once for each connection, since building costs more than running it. */
-export function prepared<Query>(build: (db: Db) => { prepare(name: string): Query }) {
-  const built = new WeakMap<Db, Query>();
-  return (db: Db): Query => {
-    const ready = built.get(db) ?? build(db).prepare("");
-    built.set(db, ready);
-    return ready;
-  };
-}
