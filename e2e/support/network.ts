@@ -26,7 +26,7 @@ export type Fault = keyof typeof FAULTS;
 export async function unreliableLine(page) {
   const line = {
     latency: 0,
-    faultFor: (_url: URL): Fault => "none",
+    faultFor: (() => "none") as (url: URL) => Fault,
     requests: [] as { at: number; name: string }[],
     /** The most times that one request was repeated within any five seconds. */
     worstRush() {

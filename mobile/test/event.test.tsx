@@ -12,6 +12,7 @@ import {
   market,
   openLink,
   pass,
+  PASSWORD,
   person,
   phone,
   press,
@@ -114,6 +115,18 @@ describe("a link", () => {
     await goOffline();
     await restart({ url });
     expectKept();
+  });
+
+  test("comes back to the same choice after an expired sign-in", async () => {
+    const { ana, bia } = await market();
+    const listing = await list(bia, { dateId: "sat" });
+    await ana.api.signOut();
+    await launch({ as: ana, url: linkTo({ listingId: listing.id }) });
+    await fill("E-mail", ana.email);
+    await fill("Password", PASSWORD);
+    await press("Sign in");
+    expect(button("Sat 13 Mar")).toBeSelected();
+    await see("1 ticket, with fee");
   });
 
   test("whose date can't be told says which date is shown", async () => {

@@ -31,10 +31,10 @@ const listOnScreen = () =>
 const callsTo = (name) => line.calls.filter((call) => call === name).length;
 
 describe("a stored wallet", () => {
-  async function openStored(change = (_order) => {}) {
+  async function openStored(added = {}) {
     const ana = await person("Ana Prado");
     const { entries, order } = storedBy010(ana.id);
-    change(order);
+    Object.assign(order, added);
     await AsyncStorage.multiSet(
       Object.entries(entries).map(([key, entry]) => [
         `repasse.cache:${key}`,
@@ -77,9 +77,7 @@ describe("a stored wallet", () => {
     ["promise", { delivery: "new" }],
     ["transfer reason", { transfers: [transfer] }],
     ["transfer state", { transfers: [{ ...transfer, status: "new" }], refundStatus: "new" }],
-  ])("opens with a %s that a newer server added", (_kind, added) =>
-    openStored((order) => Object.assign(order, added)),
-  );
+  ])("opens with a %s that a newer server added", (_kind, added) => openStored(added));
 
   test("has every upcoming order and the latest 200 past ones, however often the app starts", async () => {
     const { ana, listing } = await market();

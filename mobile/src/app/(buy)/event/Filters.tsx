@@ -1,7 +1,8 @@
 import type { Offer, Sector } from "@repasse/domain";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Chip, ChipRow } from "@/components/Chip";
 import { Text } from "@/components/Text";
+import { sizes } from "@/constants/theme";
 import { eventTexts, homeTexts } from "@/i18n/browsing";
 import { commonTexts } from "@/i18n/common";
 import { money } from "@/i18n/format";
@@ -48,6 +49,7 @@ function sectorOptions(sectors: Sector[], offers: Offer[]) {
 export function FilterChips({ event, choice, isMapFolded }: EventPart & { isMapFolded: boolean }) {
   const t = eventTexts();
   const { filter, offers, narrow, listings, rows } = choice;
+  const hasRoom = useWindowDimensions().width >= sizes.narrowPhone && isMapFolded;
   const { sectors } = event.venue;
   const sectorName = sectors.find(({ id }) => id === filter.sectorId)?.name;
   return (
@@ -86,7 +88,7 @@ export function FilterChips({ event, choice, isMapFolded }: EventPart & { isMapF
         value={filter.ticketType}
         onChoose={(ticketType) => narrow({ ticketType })}
       />
-      {isMapFolded && listings.data && !listings.hasMore && (
+      {hasRoom && listings.data && !listings.hasMore && (
         <Text color="purple" style={styles.count}>
           {t.listings(rows.length)}
         </Text>

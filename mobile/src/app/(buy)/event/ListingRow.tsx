@@ -93,7 +93,7 @@ export function ListingRow(props: Props) {
   return (
     <Card
       testID={`listing-${listing.id}`}
-      padding={spacing.md - 2}
+      padding={spacing.md}
       style={[styles.card, isChosen && styles.chosen]}
       {...(isSelectable && { accessibilityLabel: spoken, onPress: props.onSelect })}
     >
@@ -133,7 +133,7 @@ export function ListingRow(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingLeft: 14, borderWidth: 2, borderColor: colors.white },
+  card: { gap: spacing.xs, borderWidth: 2, borderColor: colors.white },
   chosen: { borderColor: colors.blue },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   stacked: { gap: spacing.sm },
@@ -155,5 +155,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tint,
   },
   // Its target reaches into the card's padding, and never up into the stepper.
-  share: { marginLeft: "auto", marginTop: -2, marginBottom: -10 },
+  share: { marginLeft: "auto", marginTop: -spacing.xs, marginBottom: -spacing.md },
 });

@@ -9,7 +9,7 @@ import {
   type EventDetail,
   type Listing,
 } from "@repasse/domain";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import type { ScreenProps, StackRoutes } from "@/lib/navigation/screens";
 import type { ListingFilter } from "@/lib/reads/listing-queries";
 import type { Read } from "@/lib/reads/useRead";
@@ -55,10 +55,12 @@ export function useShowFilter(
     ? event.ticketTypes.find((type) => type === wanted.ticketType)
     : wanted.ticketType;
   const minQty = MIN_QUANTITIES.find((quantity) => quantity === wanted.minQty);
-  const filter = useMemo<ListingFilter>(
-    () => ({ dateId: awaitsLink ? undefined : dateId, sectorId, ticketType, minQty }),
-    [awaitsLink, dateId, sectorId, ticketType, minQty],
-  );
+  const filter: ListingFilter = {
+    dateId: awaitsLink ? undefined : dateId,
+    sectorId,
+    ticketType,
+    minQty,
+  };
 
   return {
     filter,

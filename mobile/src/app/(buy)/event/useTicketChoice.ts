@@ -33,8 +33,12 @@ export function useTicketChoice(link: StackRoutes["Event"]) {
   const { holds, read: holdsRead } = useOwnHolds(eventId);
 
   const listingsBy = (by: ListingFilter) => (by.dateId ? queries.eventListings(eventId, by) : null);
-  const passes = useCallback((listing: Listing) => passesFilter(listing, filter), [filter]);
-  const wholeDate = listingsBy({ dateId: filter.dateId });
+  const { dateId, sectorId, ticketType, minQty } = filter;
+  const passes = useCallback(
+    (listing: Listing) => passesFilter(listing, { dateId, sectorId, ticketType, minQty }),
+    [dateId, sectorId, ticketType, minQty],
+  );
+  const wholeDate = listingsBy({ dateId });
   const listings = useFilteredRead(listingsBy(filter), wholeDate, passes, inStep);
 
   // A show that was opened once should work offline, and that includes its nearest other dates.
