@@ -52,8 +52,8 @@ const EFFECTS = pickNames<TransferAction>({
     "Ela ganha novas tentativas, a partir de agora.",
   ],
   release: [
-    "It stops waiting for the show and for your review, and is sent unless something else holds it.",
-    "Ela deixa de esperar o show e a sua análise, e sai se nada mais a retiver.",
+    "It stops waiting for the show, or for a check of the statement, and is sent unless something else holds it.",
+    "Ela deixa de esperar o show ou a conferência do extrato, e sai se nada mais a retiver.",
   ],
   withdraw: [
     "The payout that the bank shows stands, and the buyer gets no refund.",
