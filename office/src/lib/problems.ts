@@ -1,10 +1,4 @@
-import {
-  errorMessage,
-  fieldMessage,
-  isFieldCode,
-  refusalFrom,
-  type FieldCodes,
-} from "@repasse/domain";
+import { errorMessage, fieldMessage, isFieldCode, refusalFrom } from "@repasse/domain";
 import type { z } from "zod";
 import { Refused } from "./api";
 import { language, pickTexts } from "./language";
