@@ -19,9 +19,8 @@ export const BLOCKER_CODES = [
 ] as const;
 type BlockerCode = (typeof BLOCKER_CODES)[number];
 
-// A preview stops at these, so that it costs a large seller no more than a small one.
+// A preview lists this many at most, so that it costs a large seller no more than a small one.
 export const MAX_LISTED_BLOCKERS = 30;
-export const MAX_COUNTED_LISTINGS = 100;
 
 /** The facts of an order on which a deletion turns. */
 interface Dealing {

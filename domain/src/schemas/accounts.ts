@@ -169,7 +169,6 @@ export type Outstanding = z.infer<typeof outstandingSchema>;
 export const deletionPreviewSchema = outstandingSchema.extend({
   blockers: z.array(blockerSchema),
   hasMoreBlockers: z.boolean(),
-  /** Counted up to MAX_COUNTED_LISTINGS. */
   listings: z.int(),
   holds: z.int(),
   debtCents: cents.default(0),

@@ -87,7 +87,6 @@ export const deletionTexts = defineTexts({
     debt: (amount: string) => `You owe ${amount}`,
     debtStays:
       "An order was refunded after you were paid for it. Deleting your account doesn't cancel that.",
-    allListingsGo: "All your listings will be removed",
     word: "DELETE",
     typeToConfirm: (word: string) => `Type ${word} to confirm`,
     keep: "Keep my account",
@@ -195,7 +194,6 @@ export const deletionTexts = defineTexts({
     debt: (amount) => `Você deve ${amount}`,
     debtStays:
       "Um pedido foi reembolsado depois que você recebeu por ele. Excluir a conta não cancela essa dívida.",
-    allListingsGo: "Todos os seus anúncios serão removidos",
     word: "EXCLUIR",
     typeToConfirm: (word) => `Digite ${word} para confirmar`,
     keep: "Manter minha conta",

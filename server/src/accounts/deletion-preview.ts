@@ -2,7 +2,6 @@ import {
   blockersAmong,
   CLAIM_WINDOW,
   FUNDED_STATUSES,
-  MAX_COUNTED_LISTINGS,
   MAX_LISTED_BLOCKERS,
   shift,
   type DeletionPreview,
@@ -52,9 +51,8 @@ export async function previewDeletion(
     db,
     sql`
       select (select claim_reference from users where id = ${userId}) as "claimReference",
-        (select count(*)::int from (
-          select from listings where seller_id = ${userId} and state <> 'removed'
-          order by created_at desc limit ${sql.raw(String(MAX_COUNTED_LISTINGS))}) own) as listings,
+        (select count(*)::int from listings where seller_id = ${userId} and state <> 'removed')
+          as listings,
         (select count(*)::int from ${holdsOf(userId)} held) as holds,
         ${openDebtCentsOf(sql`${userId}`)} as "debtCents", unpaid.*, bought.*
       from (

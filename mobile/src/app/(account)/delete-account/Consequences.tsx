@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { MAX_COUNTED_LISTINGS, needsClaimReference, type DeletionPreview } from "@repasse/domain";
+import { needsClaimReference, type DeletionPreview } from "@repasse/domain";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
@@ -37,7 +37,6 @@ export function Consequences({ preview }: { preview: DeletionPreview }) {
     preview;
   const checkKey = { label: t.checkPixKey, onPress: () => navigation.navigate("PayoutSettings") };
   const openWallet = { label: t.viewTickets, onPress: () => openSection("Wallet") };
-  const listingsGo = listings < MAX_COUNTED_LISTINGS ? t.listingsGo(listings) : t.allListingsGo;
   return (
     <View style={styles.all}>
       {unpaidCents > 0 && (
@@ -85,7 +84,7 @@ export function Consequences({ preview }: { preview: DeletionPreview }) {
         <Divider />
         <Points title={t.keptTitle} points={[t.kept]} icon="archive" color={colors.muted} />
       </Card>
-      {listings > 0 && <Notice tone="warning" icon="tag" title={listingsGo} />}
+      {listings > 0 && <Notice tone="warning" icon="tag" title={t.listingsGo(listings)} />}
       {holds > 0 && <Notice tone="warning" icon="clock" title={t.holdsGo(holds)} />}
     </View>
   );

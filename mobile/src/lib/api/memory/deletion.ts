@@ -2,7 +2,6 @@ import {
   blockersAmong,
   claimDeadline,
   hasPassed,
-  MAX_COUNTED_LISTINGS,
   Refusal,
   roleIn,
   type DeletionPreview,
@@ -44,7 +43,7 @@ export function previewDeletion(records: Records, user: UserRecord): DeletionPre
   const listings = listingsOf(records, user).filter(({ state }) => state !== "removed");
   return {
     ...blockersAmong(orders, user.id),
-    listings: Math.min(listings.length, MAX_COUNTED_LISTINGS),
+    listings: listings.length,
     holds: orders.filter(({ status }) => status === "reserved").length,
     unpaidCents: sum(unpaid, ({ amountCents }) => amountCents),
     mustClaimCents: sum(needingKey, ({ amountCents }) => amountCents),
