@@ -53,6 +53,27 @@ test("the operator may still refund that order, as a loss and a debt", async () 
   expect(await api.attentionKinds(order)).toEqual(["debt"]);
 });
 
+test.each([
+  ["withdraw", ["payout 30000", "payout_return 10000", "payout 10000"], 0],
+  ["release", ["payout 30000", "payout_return 10000"], 200_00],
+])(
+  "with part of that payout sent back, %s leaves the right sum",
+  async (action, sent, debtCents) => {
+    const { order, seller } = await restoreBeforePayout();
+    const { endToEndId } = (await api.statement()).at(-1);
+    await ok(api.sandbox.post("/bank/return-payout", { endToEndId, amountCents: 100_00 }));
+    await money.resolve(order, "refunded");
+    await api.advance(0);
+    await ok(money.act(order, "refund", action));
+    await api.saveKey(seller, seller.pixKey);
+    await api.advance(0);
+    expect(await api.movements(seller)).toEqual(sent);
+    expect((await ok(seller.get(`/orders/${order.id}`))).transfers).toMatchObject([
+      { status: "paid", amountCents: debtCents || 300_00, debtCents },
+    ]);
+  },
+);
+
 test("a payout is found even if the bank has since taken the whole Pix back", async () => {
   const { order } = await restoreBeforePayout();
   await money.forceReturn(order);

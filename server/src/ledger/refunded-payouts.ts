@@ -5,6 +5,7 @@ import {
   changeTransfer,
   findLive,
   findOpenAttempt,
+  findPartlyKept,
   FINISHED,
   isStillOwed,
   lockTransfersOf,
@@ -24,7 +25,7 @@ export const openDebt = (tx: Tx, payoutId: string, debtCents: number, now: Date)
  */
 export async function settlePayoutAgainstRefund(tx: Tx, pix: PixOfOrder, now: Date) {
   const rows = await lockTransfersOf(tx, pix.orderId);
-  const payout = findLive(rows, pix.paymentId, "payout");
+  const payout = findLive(rows, pix.paymentId, "payout") ?? findPartlyKept(rows, pix.paymentId);
   const refund = findLive(rows, pix.paymentId, "refund");
   if (!payout || !refund) return;
 

@@ -69,6 +69,16 @@ export const findOpenAttempt = async (db: Db, transferId: string): Promise<Attem
 export const findLive = (rows: TransferRow[], paymentId: string, kind: TransferKind) =>
   rows.find((row) => row.paymentId === paymentId && row.kind === kind && row.status !== "void");
 
+/** A payout that was dropped after only part of it had come back. The rest is with the seller. */
+export const findPartlyKept = (rows: TransferRow[], paymentId: string) =>
+  rows.find(
+    (row) =>
+      row.paymentId === paymentId &&
+      row.kind === "payout" &&
+      row.status === "void" &&
+      row.sentCents > 0,
+  );
+
 export const isStillOwed = ({ status }: Pick<TransferRow, "status">) =>
   status === "pending" || status === "failed";
 

@@ -49,6 +49,7 @@ async function addTransfer(
       paymentId,
       recipientId: isPayout ? order.sellerId : order.buyerId,
       amountCents,
+      dueAt: now,
       createdAt: now,
     })
     .returning();
@@ -70,8 +71,7 @@ async function adopt(
   const owed = findLive(rows, pix.paymentId, kind);
   const { returnedCents, reference } = record;
   const amountCents = record.amountCents ?? owed?.amountCents ?? order.totalCents;
-  const transfer =
-    owed ?? (await addTransfer(locked, pix.paymentId, kind, amountCents - returnedCents));
+  const transfer = owed ?? (await addTransfer(locked, pix.paymentId, kind, amountCents));
   const outcome = { transferId: transfer.id, state: "done" as const, amountCents, returnedCents };
   await tx
     .insert(transferAttempts)
@@ -85,7 +85,8 @@ async function adopt(
   const refund = findLive(rows, pix.paymentId, "refund");
   if (kind === "payout" && refund && !owed)
     await addHold(tx, withId(refund.id), "found_at_bank", now);
-  if (kind === "payout" && owed) await settlePayoutAgainstRefund(tx, pix, now);
+  if (kind === "payout" && (owed || returnedCents > 0))
+    await settlePayoutAgainstRefund(tx, pix, now);
   await postMovements(tx, [pix.paymentId], kind, now, reference);
   if (kind === "refund" && !refund) await moveIfAllowed(context, tx, order.id, "forced_return");
 }

@@ -11,6 +11,7 @@ import { reviewPayee } from "../ledger/payee";
 import { openDebt, settlePayoutAgainstRefund } from "../ledger/refunded-payouts";
 import {
   changeTransfer,
+  findPartlyKept,
   FINISHED,
   isOpenAttemptOf,
   NO_TROUBLE,
@@ -69,9 +70,12 @@ export const withdrawRefund = (context: Context, target: TransferRow, signature:
     context,
     target,
     { ...signature, action: "withdraw_refund" },
-    async ({ tx, order, now }, transfer, shown) => {
+    async ({ tx, order, rows, now }, transfer, shown) => {
       if (!shown.actions.includes("withdraw")) throw new Refusal("refund_not_withdrawable");
       await changeTransfer(tx, transfer.id, { ...FINISHED, status: "void" });
+      const partlyKept = findPartlyKept(rows, transfer.paymentId);
+      if (partlyKept)
+        await changeTransfer(tx, partlyKept.id, { status: "failed", trouble: "came_back" });
       if (transfer.reason === "order_refunded")
         await applyMove(context, tx, order, "payout_stands");
       if (order.eventStatus === "cancelled") await reportPaidOut(tx, order.eventId, now);
