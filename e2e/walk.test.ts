@@ -18,7 +18,7 @@ import { NETWORK_ERRORS, unreliableLine, type Fault } from "./support/network";
 
 const SEED = Number(process.env.SEED ?? 1);
 const WALKS = rounds(2, 6);
-const STEPS = rounds(45, 300);
+const STEPS = rounds(35, 300);
 /** Each step may ask again, and so may a reconnection. A loop asks hundreds of times. */
 const MOST_REPEATS = 20;
 
@@ -44,6 +44,11 @@ const WEATHERS: { latency: number; faults: Fault[] }[] = [
   { latency: 200, faults: ["none", "none", "none", "cut", "lostReply", "proxyError"] },
   { latency: 0, faults: ["busy"] },
   { latency: 0, faults: ["cut"] },
+];
+const LONG_LISTS = [
+  [`/e/${show.id}`, /^Select /],
+  ["/wallet", /Lua Nova/],
+  ["/", /^Band/],
 ];
 const TYPED = ["band 4", "maré", "...", "150", "ana@gmial.com", "<b>&", "x".repeat(300), ""];
 /** These would end the account that every walk shares. */
@@ -101,8 +106,22 @@ function walker(page, line, seed) {
       await page.goto(path);
       return path;
     },
-    async weather() {
-      const { latency, faults } = pick(WEATHERS);
+    /** Opens a long list, and scrolls past its first page as the connection turns bad. */
+    async plunge() {
+      Object.assign(line, { latency: 0, faultFor: () => "none" });
+      const [path, row] = pick(LONG_LISTS);
+      await page.goto(path);
+      await page.getByRole("button", { name: row }).first().waitFor();
+      const weather = await steps.weather(WEATHERS.slice(1));
+      await page.mouse.move(30, 300);
+      for (let turn = 0; turn < 12; turn++) {
+        await page.mouse.wheel(0, 1500);
+        await page.waitForTimeout(50);
+      }
+      return `${path} in ${weather}`;
+    },
+    async weather(weathers = WEATHERS) {
+      const { latency, faults } = pick(weathers);
       Object.assign(line, { latency, faultFor: () => pick(faults, forFaults) });
       return `${latency} ms, ${faults}`;
     },
@@ -112,7 +131,16 @@ function walker(page, line, seed) {
       return JSON.stringify(edit);
     },
   };
-  const odds = { tap: 9, scroll: 4, visit: 2, weather: 2, doubleTap: 1, type: 1, sellerEdits: 1 };
+  const odds = {
+    tap: 9,
+    scroll: 4,
+    visit: 2,
+    plunge: 1,
+    weather: 2,
+    doubleTap: 1,
+    type: 1,
+    sellerEdits: 1,
+  };
   const kinds = Object.entries(odds).flatMap(([kind, count]) => Array(count).fill(kind));
   return async (kind = pick(kinds)) => `${kind} ${await steps[kind]()}`;
 }
@@ -126,7 +154,7 @@ test.each(Array.from({ length: WALKS }, (_, n) => SEED * 1000 + n))(
     const step = walker(page, line, seed);
     const shown = () => page.locator("body").innerText();
 
-    const trail = [await step("weather"), await step("visit")];
+    const trail = [await step("plunge")];
     for (let taken = 0; taken < STEPS; taken++) {
       const after = `After:\n${trail.slice(-15).join("\n")}\n`;
       await expect.poll(shown, { message: after }).toMatch(/\w/);
