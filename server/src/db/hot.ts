@@ -5,12 +5,12 @@ import { DRIZZLE_OPTIONS, type Db } from "./database";
 const dialect = new PgDialect(DRIZZLE_OPTIONS);
 const placeholders = new Proxy({}, { get: (_, name: string) => sql.placeholder(name) });
 
-/** Each hot statement's name by its text, so that a test can check every one's plan. */
+/** Each hot statement's name by its text, for the connection that plans it and the test of those plans. */
 export const HOT_STATEMENTS = new Map<string, string>();
 
 /**
  * For the few statements that an on-sale night runs thousands of times a second. The text is built
- * once, which costs more than running it. Everything else uses `query`.
+ * once and planned once, since each costs more than running it. Everything else uses `query`.
  */
 export function hotStatement<Params extends object, Row>(
   name: string,
@@ -21,5 +21,22 @@ export function hotStatement<Params extends object, Row>(
   return async (db: Db, values: Params): Promise<Row[]> => {
     const statement = db._.session.prepareQuery(built, undefined, undefined, false);
     return ((await statement.execute(values as Record<string, unknown>)) as { rows: Row[] }).rows;
+  };
+}
+
+interface Buildable<Result> {
+  prepare(name: string): { execute(values: Record<string, unknown>): Promise<Result> };
+}
+
+/** Builds a frequent query of drizzle's once for each connection. It is planned like any other. */
+export function builtOnce<Params extends object, Result>(
+  build: (db: Db, params: Record<keyof Params, Placeholder>) => Buildable<Result>,
+) {
+  const built = new WeakMap<Db, ReturnType<Buildable<Result>["prepare"]>>();
+  return (db: Db, values: Params): Promise<Result> => {
+    const ready =
+      built.get(db) ?? build(db, placeholders as Record<keyof Params, Placeholder>).prepare("");
+    built.set(db, ready);
+    return ready.execute(values as Record<string, unknown>);
   };
 }

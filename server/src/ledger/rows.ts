@@ -1,7 +1,7 @@
 import type { TransferKind } from "@repasse/domain";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Db, Tx } from "../db/database";
-import { hotStatement } from "../db/hot";
+import { builtOnce, hotStatement } from "../db/hot";
 import { transferAttempts, transfers } from "../db/schema";
 
 export type TransferRow = typeof transfers.$inferSelect;
@@ -37,18 +37,22 @@ const lockOrderAndPayee = hotStatement<{ orderId: string }, never>(
       where (select count(*) from locked) >= 0 and order_id = ${orderId} and kind = 'payout'`)}`,
 );
 
+const lockRows = builtOnce<{ orderId: string }, TransferRow[]>((db, { orderId }) =>
+  db
+    .select()
+    .from(transfers)
+    .where(eq(transfers.orderId, orderId))
+    .orderBy(transfers.id)
+    .for("no key update"),
+);
+
 /**
  * Locks an order's parties, the order and its transfers, which keeps any move out. To make a move
  * as well, call `lockOrder` first.
  */
 export async function lockTransfersOf(tx: Tx, orderId: string): Promise<TransferRow[]> {
   await lockOrderAndPayee(tx, { orderId });
-  return tx
-    .select()
-    .from(transfers)
-    .where(eq(transfers.orderId, orderId))
-    .orderBy(transfers.id)
-    .for("no key update");
+  return lockRows(tx, { orderId });
 }
 
 /** The transfers, named `t`, that meet a condition. Locked by id, since two changes may overlap. */

@@ -102,14 +102,18 @@ export function notifyOrders(tx: Tx, kind: OrderNoticeKind, orderIds: Ids, now: 
   return writeNotices(tx, wanted, now, withReminders(areTheOrders, now));
 }
 
+const toRecipients = (news: TransferNews, areTheTransfers: SQL) => sql`
+  select t.recipient_id, t.kind || '_' || ${news}, o.id, o.event_id, o.date_id, t.amount_cents
+  from transfers t join orders o on o.id = t.order_id
+  where ${areTheTransfers} and t.amount_cents > 0`;
+
 export const notifyTransfers = (tx: Tx, news: TransferNews, transferIds: Ids, now: Date) =>
-  writeNotices(
-    tx,
-    sql`select t.recipient_id, t.kind || '_' || ${news}, o.id, o.event_id, o.date_id, t.amount_cents
-      from transfers t join orders o on o.id = t.order_id
-      where ${isAmong("t.id", transferIds)} and t.amount_cents > 0`,
-    now,
-  );
+  writeNotices(tx, toRecipients(news, isAmong("t.id", transferIds)), now);
+
+export const notifyOfSending = hotStatement<{ transferId: string; now: Date }, never>(
+  "notice of a sent transfer",
+  ({ transferId, now }) => insertNotices(toRecipients("sent", sql`t.id = ${transferId}`), now),
+);
 
 export const notifyUsers = (
   tx: Tx,

@@ -28,16 +28,16 @@ export const millisecondsLeft = ({ reservedUntil }: Pick<Order, "reservedUntil">
 const selectAndOpen = hotStatement<{ token: string; now: Date }, Bill>(
   "open bill",
   ({ token, now }) => sql`
-    with opened as (
+    with o as materialized (select * from orders where payment_token = ${token}),
+    opened as (
       update orders set payment_ref = replace(id::text, '-', '')
-      where id = (select id from orders where payment_token = ${token})
-        and payment_ref is null and status = 'reserved' and reserved_until > ${now}
+      where id = (select id from o where reserved_until > ${now})
+        and payment_ref is null and status = 'reserved'
       returning id)
     select o.id, o.status, o.qty, o.total_cents as "totalCents", o.pix_code as "pixCode",
       ${iso("o.reserved_until")} as "reservedUntil", e.name as "eventName", s.name as "sectorName",
       exists (select from opened) as "isFirstOpen"
-    from orders o join listings l on l.id = o.listing_id ${joinShow}
-    where o.payment_token = ${token}`,
+    from o join listings l on l.id = o.listing_id ${joinShow}`,
 );
 
 /** Commits the txid before the bank hears of it, so that no charge exists that we don't know of. */

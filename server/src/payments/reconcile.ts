@@ -99,11 +99,14 @@ export const reconcile: Sweep<Progress> = {
   handle: runPass,
 };
 
-const someHoldHasACharge = sql`exists (
-  select from orders where status = 'reserved' and payment_ref is not null)`;
+/** A hold whose time is up is asked about by the sweep that lapses it. */
+const someHoldHasACharge = (now: Date) => sql`(
+  select true from orders
+  where status = 'reserved' and reserved_until > ${now} and payment_ref is not null
+  order by reserved_until limit 1)`;
 
 /** Finds a lost callback's Pix in seconds. One listing serves every open page, in every process. */
 export const watchOpenCharges = chore("open charges", 2 * SECOND, async (context) => {
-  const [progress] = await claimPass(context, "live", someHoldHasACharge);
+  const [progress] = await claimPass(context, "live", someHoldHasACharge(context.clock.now()));
   if (progress) await runPass(context, progress);
 });

@@ -3,7 +3,8 @@ import type { TransferTrouble } from "@repasse/domain/operator";
 import { eq, getTableColumns, sql } from "drizzle-orm";
 import { v7 as newId } from "uuid";
 import type { Context } from "../context";
-import { only, type Db } from "../db/database";
+import { only } from "../db/database";
+import { builtOnce } from "../db/hot";
 import { transferAttempts, transfers } from "../db/schema";
 import { raiseFlag } from "../journal/flags";
 import { addHold } from "../ledger/holds";
@@ -18,12 +19,13 @@ import { recordSent } from "./sent";
 
 // The bank's records outrank ours, which a restore may have turned back.
 
-export const attemptsOf = (db: Db, { orderId, paymentId }: PixOfOrder): Promise<Attempt[]> =>
+export const attemptsOf = builtOnce<PixOfOrder, Attempt[]>((db, { orderId, paymentId }) =>
   db
     .select(getTableColumns(transferAttempts))
     .from(transfers)
     .innerJoin(transferAttempts, eq(transferAttempts.transferId, transfers.id))
-    .where(sql`${transfers.orderId} = ${orderId} and ${transfers.paymentId} = ${paymentId}`);
+    .where(sql`${transfers.orderId} = ${orderId} and ${transfers.paymentId} = ${paymentId}`),
+);
 
 export interface PixHistory extends PixOfOrder {
   attempts: Attempt[];

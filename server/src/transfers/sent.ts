@@ -2,7 +2,7 @@ import { HOUR, keyEnding, shift } from "@repasse/domain";
 import type { Tx } from "../db/database";
 import { reviewPayee } from "../ledger/payee";
 import { changeTransfer, FINISHED, type TransferRow } from "../ledger/rows";
-import { notifyTransfers } from "../notices/notify";
+import { notifyOfSending } from "../notices/notify";
 
 export const firstCheckAt = (now: Date) => shift(now, HOUR);
 
@@ -28,7 +28,7 @@ export async function recordSent(tx: Tx, transfer: TransferRow, sent: Sent, now:
       keyEnding: sent.pixKey ? keyEnding(sent.pixKey) : null,
     }),
   });
-  if (isWhole) await notifyTransfers(tx, "sent", [transfer.id], now);
+  if (isWhole) await notifyOfSending(tx, { transferId: transfer.id, now });
   // Another payout must now cover the debt.
   if (transfer.holds.includes("debt")) await reviewPayee(tx, transfer.recipientId, now);
 }

@@ -12,10 +12,10 @@ const size = { events: 200, listings: 6000, orders: 30_000, onOneDate: 500, sale
 const { catalogue, rows } = marketOf(size, 5000);
 const api = useServer({ openDatabase: () => upgradeFrom(FIRST_RELEASE, `${rows}; analyze`) });
 
-/** The steps of a plan that read a large table, or an index of one, from end to end. */
+/** The steps of a plan that read a large table, or an index of one, with no key. */
 function* wholeReads(step, large) {
   const isBounded =
-    step["Index Cond"] || step["Recheck Cond"] || step["Node Type"] === "ModifyTable";
+    / = /.test(step["Index Cond"] ?? step["Recheck Cond"]) || step["Node Type"] === "ModifyTable";
   if (large.includes(step["Relation Name"]) && !isBounded) {
     yield `${step["Node Type"]} of ${step["Index Name"] ?? step["Relation Name"]}`;
   }
