@@ -83,7 +83,8 @@ test(
       endOnFailure: true,
     });
 
-    expect(api.loggedErrors().filter((line) => !line.includes("the bank answered"))).toEqual([]);
+    const isBanksFault = (line) => /the bank answered|no reply from the bank/.test(line);
+    expect(api.loggedErrors().filter((line) => !isBanksFault(line))).toEqual([]);
     const reached = await api.sql("select distinct status, cause from order_history");
     const missing = (wanted, field) =>
       wanted.filter((one) => !reached.some((row) => row[field] === one));

@@ -68,7 +68,12 @@ export const FAN_STEPS = {
 
   wait: (world, a) =>
     advance(world, pick([7 * MINUTE, 18 * MINUTE, 2 * HOUR, 25 * HOUR, 73 * HOUR], a)),
-  waitPastRefunds: (world) => advance(world, world.isFarOff ? 91 * DAY : DAY),
+
+  /** Only once, so that no notice expires before its mail is checked. */
+  async waitPastRefunds(world) {
+    await advance(world, world.isFarOff && !world.hasWaitedLong ? 91 * DAY : DAY);
+    world.hasWaitedLong = true;
+  },
 
   async saveKey(world, a) {
     const user = pick(liveUsers(world), a);
