@@ -7,10 +7,9 @@ import { ErrorBoundary } from "@/components/ErrorBoundary";
 import { BehindMenu, Menu } from "@/components/Menu";
 import { colors, radii, sizes } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";
-import { useUserId } from "@/stores/session";
 import EventPage from "./(buy)/event/page";
 import HomePage from "./(buy)/home/page";
-import { storeWallet } from "./(buy)/wallet/offline";
+import { useWalletKeptOffline } from "./(buy)/wallet/offline";
 import { notePayment } from "./launch-link";
 import { lazyPage, usePagesPreloaded } from "./lazy-page";
 import { linking } from "./links";
@@ -86,11 +85,7 @@ function pageTitle(_options: unknown, route?: { name: string }) {
 export function Routes({ onReady }: { onReady: () => void }) {
   useSessionEnding();
   usePagesPreloaded();
-  // The tickets must be there at a venue with no signal, even if the Wallet was never opened.
-  const userId = useUserId();
-  useEffect(() => {
-    if (userId) void storeWallet();
-  }, [userId]);
+  useWalletKeptOffline();
 
   return (
     <NavigationContainer

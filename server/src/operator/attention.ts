@@ -13,6 +13,7 @@ import { query, queryPage } from "../db/database";
 import { array, iso, literals } from "../db/fragments";
 import { cursorTime, limitFor, readCursor, toPage } from "../http/paging";
 import { waitingMoney } from "../ledger/waiting";
+import { wasDisputed } from "./order-lists";
 
 /** Everything that waits for a person. Only what orders the list is read here, for all its rows. */
 const waitingItems = (now: Date) => sql`(
@@ -22,7 +23,7 @@ const waitingItems = (now: Date) => sql`(
   select 'dispute', o.id::text,
     (select max(at) from order_history where order_id = o.id and status = 'disputed'),
     o.id, null, null, null, null
-  from orders o where o.status = 'disputed'
+  from orders o where o.status = 'disputed' and ${wasDisputed}
   union all
   select 'undelivered', o.id::text, d.starts_at, o.id, null, null, null, null
   from orders o join event_dates d on d.event_id = o.event_id and d.id = o.date_id

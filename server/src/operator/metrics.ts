@@ -30,11 +30,12 @@ export function measureRequests(app: FastifyInstance, context: Context) {
   });
 }
 
-async function readFigures({ database: { db } }: Context) {
+async function readFigures({ database: { db }, clock }: Context) {
   const totals = await query<Record<"holds" | "payments" | "refunds" | "payouts", number>>(
     db,
     sql`
-      select (select count(*) from orders where status = 'reserved')::float8 as holds,
+      select (select count(*) from orders where status = 'reserved' and reserved_until > ${clock.now()})
+          ::float8 as holds,
         coalesce(sum(payments), 0)::float8 as payments, coalesce(sum(refunds), 0)::float8 as refunds,
         coalesce(sum(payouts), 0)::float8 as payouts
       from daily_totals`,

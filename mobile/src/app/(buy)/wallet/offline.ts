@@ -1,8 +1,10 @@
 import { queries } from "@/lib/reads/queries";
-import { entryFor, peek, prefetch } from "@/lib/cache/store";
+import { entryFor, fetchQuery, peek, prefetch, useCache } from "@/lib/cache/store";
 import { isOffline } from "@/stores/connection";
+import { useUserId } from "@/stores/session";
 import { ORDER_GROUPS, type Order } from "@repasse/domain";
 import { Image } from "expo-image";
+import { useEffect, useRef } from "react";
 
 /** The event on a ticket's back. The cache drops it last, and its map is downloaded with it. */
 export function ticketEvent(eventId: string) {
@@ -35,6 +37,22 @@ export async function storeTicketBacks() {
 export async function storeWallet() {
   await Promise.all(lists().map(prefetch));
   await storeTicketBacks();
+}
+
+/**
+ * The tickets must be there at a venue with no signal, even if the Wallet was never opened. A start
+ * with no signal stores them at the next reconnection.
+ */
+export function useWalletKeptOffline() {
+  const userId = useUserId();
+  const revision = useCache((cache) => cache.revision);
+  const storedFor = useRef<string | null>(null);
+  useEffect(() => {
+    if (storedFor.current === userId) return;
+    storedFor.current = userId;
+    if (!userId) return;
+    Promise.all(lists().map(fetchQuery)).then(storeTicketBacks, () => (storedFor.current = null));
+  }, [userId, revision]);
 }
 
 export const isStoredAs = ({ id, status }: Order) =>

@@ -25,3 +25,6 @@ CREATE INDEX transfers_by_typed_id ON transfers (upper(provider_ref COLLATE "C")
   WHERE provider_ref IS NOT NULL;
 --> statement-breakpoint
 CREATE INDEX order_history_disputes ON order_history (order_id, at) WHERE status = 'disputed';
+--> statement-breakpoint
+-- Until it has seen the new columns, the planner would guess at them.
+ANALYZE orders, listings, transfers, payments, movements;
