@@ -61,6 +61,21 @@ describe("cancelling a date", () => {
   const cancel = (event, dateId = "main") =>
     api.operator.post(`/events/${event.id}/dates/${dateId}/cancel`);
 
+  test("what the bank has taken back is left out of the sum to refund", async () => {
+    const market = await api.market();
+    const order = await api.orderIn("completed", market);
+    await api.advance(0);
+    const [{ endToEndId }] = (await api.file(order)).payments;
+    await ok(api.sandbox.post("/bank/force-return", { endToEndId, amountCents: 100_00 }));
+    await ok(cancel(market.event));
+    const path = `/events/${market.event.id}/refund-paid-out`;
+    const sums = { orders: 1, refundCents: 230_00, lossCents: 300_00 };
+    expect(await ok(api.operator.get(path))).toEqual(sums);
+    expect(await ok(api.operator.post(path))).toEqual(sums);
+    await api.advance(0);
+    expect((await api.movements(order)).at(-1)).toBe("refund 23000");
+  });
+
   test("orders that were paid out make one item, which one step refunds", async () => {
     const market = await api.market();
     const { event, buyer, seller } = market;

@@ -42,6 +42,15 @@ test("a payout that only the bank knows is recorded, and its order is not refund
   expect((await money.totals()).lossCents).toBe(0);
 });
 
+test("its seller can't be charged while the refund may still be dropped", async () => {
+  const { order } = await restoreBeforePayout();
+  await api.advance(6 * DAY);
+  const charge = await api.operator.post(`/orders/${order.id}/debt`, {});
+  await ok(money.act(order, "refund", "withdraw"));
+  expect(await api.attentionKinds(order)).toEqual([]);
+  expect(outcome(charge)).toBe("nothing_to_charge");
+});
+
 test("the operator may still refund that order, as a loss and a debt", async () => {
   const { order } = await restoreBeforePayout();
   await money.resolve(order, "refunded");

@@ -31,8 +31,8 @@ export const kindNames = pickNames<AttentionKind>({
     "Concluído antes do cancelamento",
   ],
   debt: [
-    "A seller owes a refund made after the payout",
-    "Um vendedor deve um reembolso feito após o repasse",
+    "A seller was paid for a Pix that went back to the buyer",
+    "Um vendedor recebeu por um Pix que voltou ao comprador",
   ],
   forced_return: ["The bank took a payment back", "O banco devolveu um pagamento"],
   partial_return: [

@@ -30,6 +30,11 @@ function actionsFor(transfer: Facts): TransferAction[] {
 const chosen = (where: SQL) =>
   sql`t.id in (select ${transfers.id} from ${transfers} where ${where})`;
 
+/** For a payout `t`. Until the operator decides on that refund, its loss is not final. */
+const refundMayBeDropped = sql`exists (
+  select from transfers r where r.order_id = t.order_id and r.payment_id = t.payment_id
+    and r.kind = 'refund' and 'found_at_bank' = any (r.holds))`;
+
 /** Transfers as the operator sees them, oldest first. */
 export async function selectTransfers(db: Db, where: SQL): Promise<Transfer[]> {
   const rows = await query<Facts>(
@@ -44,7 +49,8 @@ export async function selectTransfers(db: Db, where: SQL): Promise<Transfer[]> {
         ${hasOpenAttempt} as "isBeingSent",
         ${hasOpenAttempt} or (t.taken_at is not null and t.status <> 'paid' and t.check_at is not null)
           as "mayHaveGone",
-        case when t.kind = 'payout' and t.debt_status is null then greatest(least(t.sent_cents,
+        case when t.kind = 'payout' and t.debt_status is null and not ${refundMayBeDropped}
+          then greatest(least(t.sent_cents,
           (select sum(loss_cents) from movements where payment_id = t.payment_id)), 0) else 0 end::float8
           as "chargeableCents"
       from transfers t join users u on u.id = t.recipient_id

@@ -10,17 +10,19 @@ import { paidOutOnCancelledDates, reportPaidOut } from "../orders/paid-out";
 
 async function findPaidOut({ database: { db } }: Context, eventId: string) {
   found((await db.select().from(events).where(eq(events.id, eventId)))[0]);
-  return query<{ id: string; totalCents: number; feeCents: number }>(
+  return query<{ id: string; refundCents: number; lossCents: number }>(
     db,
-    sql`select o.id, o.total_cents as "totalCents", o.fee_cents as "feeCents"
+    sql`select o.id, (o.total_cents - o.fee_cents)::float8 as "lossCents",
+        (o.total_cents - (select returned_cents from payments where order_id = o.id and accepted))::float8
+          as "refundCents"
       ${paidOutOnCancelledDates(eventId)} order by o.seller_id`,
   );
 }
 
 const totalsOf = (orders: Awaited<ReturnType<typeof findPaidOut>>): PaidOutRefund => ({
   orders: orders.length,
-  refundCents: orders.reduce((sum, order) => sum + order.totalCents, 0),
-  lossCents: orders.reduce((sum, order) => sum + order.totalCents - order.feeCents, 0),
+  refundCents: orders.reduce((sum, order) => sum + order.refundCents, 0),
+  lossCents: orders.reduce((sum, order) => sum + order.lossCents, 0),
 });
 
 export const previewPaidOutRefund = async (context: Context, eventId: string) =>

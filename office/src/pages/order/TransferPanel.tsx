@@ -30,6 +30,10 @@ const texts = pickNames({
     "A try went out whose outcome is unknown. Check the bank's statement before you pay by hand.",
     "Saiu uma tentativa de resultado desconhecido. Confira o extrato antes de pagar à mão.",
   ],
+  releasingRefund: [
+    "The buyer is refunded although the seller was paid. That payout becomes our loss and the seller's debt.",
+    "O comprador é reembolsado, embora o vendedor tenha recebido. Esse repasse vira perda nossa e dívida do vendedor.",
+  ],
   charge: ["Charge the seller", "Cobrar do vendedor"],
   charging: [
     "What the bank took back becomes the seller's debt, and their payouts are held to cover it.",
@@ -52,8 +56,8 @@ const EFFECTS = pickNames<TransferAction>({
     "Ela ganha novas tentativas, a partir de agora.",
   ],
   release: [
-    "It stops waiting for the show, or for a check of the statement, and is sent unless something else holds it.",
-    "Ela deixa de esperar o show ou a conferência do extrato, e sai se nada mais a retiver.",
+    "It stops waiting for the show, and is sent unless something else holds it.",
+    "Ela deixa de esperar o show, e sai se nada mais a retiver.",
   ],
   withdraw: [
     "The payout that the bank shows stands, and the buyer gets no refund.",
@@ -127,7 +131,11 @@ export function TransferPanel({ transfer }: { transfer: Transfer }) {
               })
             }
           >
-            <Text>{EFFECTS[action]}</Text>
+            <Text>
+              {action === "release" && transfer.kind === "refund"
+                ? texts.releasingRefund
+                : EFFECTS[action]}
+            </Text>
             {summary}
             {warning}
           </ActionDialog>

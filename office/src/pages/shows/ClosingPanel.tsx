@@ -108,7 +108,7 @@ function Impact({ path, verb }: { path: string; verb: "end" | "cancel" }) {
         )}
       </Loaded>
       <Detail>
-        {isRunning && read.data && read.data.status !== "on_sale"
+        {isRunning && read.data?.status === (cancels ? "cancelled" : "ended")
           ? texts.underWay(leftToUndo(read.data))
           : words.final}
       </Detail>

@@ -31,7 +31,7 @@ const ADVICE: Record<AttentionKind, string> = {
   paid_out_on_cancelled_event: "Paid out before the cancellation. `refund-paid-out` refunds all.",
   completed_on_cancelled_event:
     "Completed before the event was cancelled. Decide, then `close` it.",
-  debt: "The buyer was refunded after the payout. Record it as repaid, or write it off.",
+  debt: "The Pix went back after the payout. `settle-debt` records it as repaid or written off.",
   forced_return: "The bank returned this payment by itself. Look into it, then `close` it.",
   partial_return: "The bank returned part of this payment. `resolve` the order, then `close` it.",
   payout_returned: "A payout came back from the seller's bank. Look into it, then `close` it.",

@@ -40,9 +40,10 @@ function readAccess(address: string, givenToken = "") {
 }
 
 function whatIsMissing(path: string) {
-  const [, records = "", id, verb] = path.split("/").map(decodeURIComponent);
+  const [, records = "", id, verb, dateId] = path.split("/").map(decodeURIComponent);
   if (records === "reset-codes") return "No account has that e-mail.";
   if (verb === "close") return `The order "${id}" has no open item of that kind.`;
+  if (verb === "dates") return `There is no event "${id}" with a date "${dateId}".`;
   return `There is no ${records.slice(0, -1)} with the id "${id}".`;
 }
 
