@@ -23,6 +23,7 @@ export function formatPlainAmount(cents: number, language: Language): string {
 
 // Not Intl: its output differs between Hermes on iOS, Hermes on Android and browsers.
 export function formatMoney(cents: number, language: Language): string {
+  if (cents < 0) return `-${formatMoney(-cents, language)}`;
   const { symbol, thousands } = NOTATION[language];
   return symbol + formatPlainAmount(cents, language).replace(/\B(?=(\d{3})+\D)/g, thousands);
 }

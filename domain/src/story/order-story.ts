@@ -31,7 +31,7 @@ export type StagedTransfer = OrderTransfer & { stage: TransferStage };
 export interface OrderStory extends Situation {
   role: Role;
   actions: StoryAction[];
-  /** The move that this party's cancelling would be, which says why they may. */
+  /** The move that the buyer's cancelling would be, which says why they may. */
   cancelCause: MoveCause | null;
   /** This party's own payout or refunds. */
   transfers: StagedTransfer[];
@@ -82,8 +82,7 @@ function nextChange({ show, deliverBy }: Order, { next }: Situation, now: Date):
 /** What has happened to an order, what comes next and by when, and what this party can do. */
 export function orderStory(order: Order, role: Role, now: Date): OrderStory {
   const situation = situationOf(order, now);
-  const causeOf = (action: OrderAction) => causeOfAction(action, role, movable(order), now);
-  const may: Allows = (action) => causeOf(action) !== undefined;
+  const may: Allows = (action) => causeOfAction(action, role, movable(order), now) !== undefined;
   const openings: Openings =
     role === "buyer"
       ? buyerActions(order, situation, may, now)
@@ -94,7 +93,7 @@ export function orderStory(order: Order, role: Role, now: Date): OrderStory {
     ...situation,
     role,
     actions: (Object.keys(openings) as StoryAction[]).filter((action) => openings[action]),
-    cancelCause: causeOf("cancel") ?? null,
+    cancelCause: causeOfAction("cancel", "buyer", movable(order), now) ?? null,
     transfers: transfers.map((transfer) => ({ ...transfer, stage: transferStage(transfer) })),
     isMoneyHeld:
       isOneOf(PURCHASED_STATUSES, order.status) &&

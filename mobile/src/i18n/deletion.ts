@@ -31,7 +31,8 @@ export const deletionTexts = defineTexts({
       order_paid: {
         title: "Sale to deliver",
         how: "Send the tickets and wait for your payout, or tell the buyer that you can't deliver.",
-        by: (when: string) => `If they aren't sent by ${when}, the buyer is refunded.`,
+        by: (when: string) =>
+          `If you are late, the buyer may cancel. With nothing sent by ${when}, the refund is automatic.`,
       },
       order_delivered: {
         title: "Sale awaiting confirmation",
@@ -133,14 +134,15 @@ export const deletionTexts = defineTexts({
       },
       order_disputed: {
         title: "Compra em disputa",
-        how: "Resolve-se quando nossa equipe analisar seu relato ou contestação e o pedido for concluído ou reembolsado.",
+        how: "Resolve-se quando nossa equipe analisar seu relato ou reclamação e o pedido for concluído ou reembolsado.",
       },
     },
     seller: {
       order_paid: {
         title: "Venda a entregar",
         how: "Envie os ingressos e aguarde seu pagamento, ou avise que não consegue entregar.",
-        by: (when) => `Sem envio até ${when}, o comprador recebe o reembolso.`,
+        by: (when) =>
+          `Se você atrasar, o comprador pode cancelar. Sem envio até ${when}, o reembolso é automático.`,
       },
       order_delivered: {
         title: "Venda aguardando confirmação",
@@ -149,7 +151,7 @@ export const deletionTexts = defineTexts({
       },
       order_disputed: {
         title: "Venda em disputa",
-        how: "Resolve-se quando nossa equipe analisar o relato ou a contestação, e você receber ou o comprador for reembolsado.",
+        how: "Resolve-se quando nossa equipe analisar o relato ou a reclamação, e você receber ou o comprador for reembolsado.",
       },
     },
     payout: {
@@ -188,7 +190,7 @@ export const deletionTexts = defineTexts({
     protectionEnds: (count) =>
       `Sua proteção termina para ${counted(count, "ingresso", "ingressos")}`,
     protectionEndsHow:
-      "Você fica com o que o vendedor enviou. Mas não poderá contestar se for barrado na entrada, e não poderemos avisar se o show mudar ou for cancelado.",
+      "Você fica com o que o vendedor enviou. Mas não poderá reclamar se for barrado na entrada, e não poderemos avisar se o show mudar ou for cancelado.",
     viewTickets: "Ver ingressos",
     claimWith: "Para pedir um valor ao suporte depois, você vai precisar desta referência:",
     debt: (amount) => `Você deve ${amount}`,

@@ -48,6 +48,11 @@ export const saleStoryTexts = defineTexts({
     refundIfUndelivered: ["The buyer is refunded on", " if this is still undelivered."],
     confirm: ["With no report, the order completes on", "."],
     claim: ["If the ticket is refused at the gate, the buyer can claim until", "."],
+    mayCancel: {
+      date_moved: "The show has moved, so the buyer may cancel before delivery.",
+      seller_suspended:
+        "Your account is suspended, so the buyer may cancel before delivery, and your payout will be held.",
+    },
     returned: (amount: string) => `The bank has taken back ${amount} of the buyer's Pix.`,
   },
   "pt-BR": {
@@ -97,6 +102,11 @@ export const saleStoryTexts = defineTexts({
     refundIfUndelivered: ["Sem entrega até", ", o comprador é reembolsado."],
     confirm: ["Sem relato de problema até", ", o pedido é concluído."],
     claim: ["Se o ingresso for barrado na entrada, o comprador pode reclamar até", "."],
+    mayCancel: {
+      date_moved: "O show mudou, então o comprador pode cancelar antes da entrega.",
+      seller_suspended:
+        "Sua conta está suspensa: o comprador pode cancelar antes da entrega, e seu pagamento ficará retido.",
+    },
     returned: (amount) => `O banco estornou ${amount} do Pix do comprador.`,
   },
 });

@@ -51,7 +51,8 @@ export const sellTexts = defineTexts({
       within_24h: "Within 24 h of payment",
       before_show: "By the day before the show",
     } satisfies Record<DeliveryPromise, string>,
-    deliveryHint: "Buyers see this promise, and can cancel for a refund if you're late.",
+    deliveryHint:
+      "Buyers see this promise, and can cancel for a refund if you're late. Close to the show you have less time: as little as 1 h.",
     howToTransfer: "How these tickets are transferred",
     priceHint: (price: string, withFee: string) =>
       `${price} each. Buyers pay ${withFee} with the fee.`,
@@ -152,7 +153,8 @@ export const sellTexts = defineTexts({
     detailsHint: (limit) => `Como "Fileira F, assentos 11–12, juntos". Até ${limit} caracteres.`,
     delivery: "Quando você vai enviar os ingressos?",
     promises: { within_24h: "Até 24 h após o pagamento", before_show: "Até a véspera do show" },
-    deliveryHint: "Quem compra vê esta promessa e pode cancelar com reembolso se você atrasar.",
+    deliveryHint:
+      "Quem compra vê esta promessa e pode cancelar com reembolso se você atrasar. Perto do show o prazo é menor, e pode ser de só 1 h.",
     howToTransfer: "Como estes ingressos são transferidos",
     priceHint: (price, withFee) => `${price} cada. Quem compra paga ${withFee} com a taxa.`,
     youReceive: "Você recebe",

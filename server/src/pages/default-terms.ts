@@ -40,10 +40,10 @@ O comprador paga o preço mais uma taxa de 10%, e vê o total antes. Os ingresso
 # Entrega
 O vendedor envia os ingressos para o e-mail que o comprador escolheu, até o prazo mostrado no pedido. Passado o prazo, quem não recebeu nada pode cancelar e ter tudo de volta. Um pedido ainda sem entrega 72 horas após o show é reembolsado.
 
-# Relatos e contestações
+# Relatos e reclamações
 Após a entrega, o comprador tem 72 horas para relatar um problema. Confirmar, ou não dizer nada, conclui o pedido.
 
-Até 72 horas após o show, o comprador de um pedido concluído pode contestar o ingresso: uma vez antes do início do show e uma vez depois. A nossa equipe ouve os dois lados e decide. A contestação garante a análise, não o reembolso.
+Até 72 horas após o show, o comprador de um pedido concluído pode reclamar do ingresso: uma vez antes do início do show e uma vez depois. A nossa equipe ouve os dois lados e decide. A reclamação garante a análise, não o reembolso.
 
 # Shows cancelados ou adiados
 Os pedidos de uma data cancelada são reembolsados, com a taxa. Se o vendedor já tiver recebido, a nossa equipe cuida do reembolso. Se a data mudar mais de 24 horas ou trocar de local, o comprador pode cancelar um pedido ainda não entregue.
@@ -51,10 +51,10 @@ Os pedidos de uma data cancelada são reembolsados, com a taxa. Se o vendedor j�
 # Venda
 Um anúncio tem de 1 a 10 ingressos, de R$ 10,00 a R$ 20.000,00 cada. O vendedor recebe o preço inteiro, na sua chave Pix, quando o pedido é concluído.
 
-Enquanto os compradores ainda podem contestar, uma conta recebe no máximo ${limit} ao todo. Um pagamento que passaria disso espera o fim do prazo de contestação. Se um pedido for reembolsado depois do pagamento, o vendedor deve esse valor, e os pagamentos seguintes ficam retidos para cobri-lo.
+Enquanto os compradores ainda podem reclamar, uma conta recebe no máximo ${limit} ao todo. Um pagamento que passaria disso espera o fim do prazo de reclamação. Se um pedido for reembolsado depois do pagamento, o vendedor deve esse valor, e os pagamentos seguintes ficam retidos para cobri-lo.
 
 # Contas
 A nossa equipe pode remover um anúncio ou suspender uma conta. Uma conta suspensa não anuncia nem compra, e os seus pagamentos ficam retidos.
 
-Você pode excluir a sua conta quando ela não tiver pedido pago, entregue ou em disputa, nem pagamento pendente. Depois disso, não é mais possível contestar os seus ingressos.`,
+Você pode excluir a sua conta quando ela não tiver pedido pago, entregue ou em disputa, nem pagamento pendente. Depois disso, não é mais possível reclamar dos seus ingressos.`,
 };

@@ -51,7 +51,7 @@ export const FAQ_ENTRIES: Record<string, Entry> = {
     ],
     "pt-BR": [
       "E se eu for barrado na entrada?",
-      "Mesmo com o pedido concluído, você pode contestar até 72 horas após o show: uma vez antes do início e uma vez depois. A nossa equipe ouve os dois lados e decide. A contestação garante a análise, não o reembolso. Leve o comprovante que o tipo de ingresso exigir, como o da meia-entrada.",
+      "Mesmo com o pedido concluído, você pode reclamar até 72 horas após o show: uma vez antes do início e uma vez depois. A nossa equipe ouve os dois lados e decide. A reclamação garante a análise, não o reembolso. Leve o comprovante que o tipo de ingresso exigir, como o da meia-entrada.",
     ],
   },
   refunds: {
@@ -101,7 +101,7 @@ export const FAQ_ENTRIES: Record<string, Entry> = {
     ],
     "pt-BR": [
       "Quando o vendedor recebe?",
-      "Quando o comprador confirma, ou 72 horas após a entrega sem relato de problema, na sua chave Pix. Enquanto os compradores ainda podem contestar, pagamos a cada conta só até um limite, que você vê antes de anunciar. Um pagamento que passaria dele espera, inteiro, até 72 horas após o show. Se um comprador for reembolsado depois de você receber, você deve devolver esse valor.",
+      "Quando o comprador confirma, ou 72 horas após a entrega sem relato de problema, na sua chave Pix. Enquanto os compradores ainda podem reclamar, pagamos a cada conta só até um limite, que você vê antes de anunciar. Um pagamento que passaria dele espera, inteiro, até 72 horas após o show. Se um comprador for reembolsado depois de você receber, você deve devolver esse valor.",
     ],
   },
   deletion: {
@@ -111,7 +111,7 @@ export const FAQ_ENTRIES: Record<string, Entry> = {
     ],
     "pt-BR": [
       "Posso excluir a minha conta?",
-      "Sim, em Conta, desde que não haja pedido pago, entregue ou em disputa, nem pagamento pendente para você. Apagamos os seus dados pessoais e removemos os seus anúncios. Você deixa de poder contestar ingressos de shows que ainda vão acontecer. Se pudermos lhe dever algum valor, você recebe uma referência para pedi-lo ao suporte.",
+      "Sim, em Conta, desde que não haja pedido pago, entregue ou em disputa, nem pagamento pendente para você. Apagamos os seus dados pessoais e removemos os seus anúncios. Você deixa de poder reclamar de ingressos de shows que ainda vão acontecer. Se pudermos lhe dever algum valor, você recebe uma referência para pedi-lo ao suporte.",
     ],
   },
 };

@@ -4,10 +4,9 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { EmailField } from "@/components/EmailField";
-import { Icon } from "@/components/Icon";
 import { IconLine } from "@/components/IconLine";
 import { TextField } from "@/components/TextField";
-import { colors, spacing } from "@/constants/theme";
+import { spacing } from "@/constants/theme";
 import { checkoutTexts } from "@/i18n/checkout";
 import type { Checkout } from "./useCheckout";
 
@@ -24,14 +23,7 @@ export function DeliveryFields({ event, checkout }: { event: EventDetail; checko
 
   return (
     <Card style={styles.card}>
-      <EmailField
-        icon="mail"
-        label={t.email}
-        hint={t.emailHint}
-        trailing={<Icon name="edit-2" size={16} color={colors.muted} />}
-        {...form.field("deliveryEmail")}
-        {...typing}
-      />
+      <EmailField label={t.email} hint={t.emailHint} {...form.field("deliveryEmail")} {...typing} />
       {event.note ? <IconLine icon="info">{event.note}</IconLine> : null}
       {hasNote ? (
         <TextField

@@ -16,6 +16,7 @@ import { VenueMap } from "@/components/VenueMap";
 import { spacing } from "@/constants/theme";
 import { checkoutTexts } from "@/i18n/checkout";
 import { money } from "@/i18n/format";
+import { useHasPassed } from "@/stores/clock";
 import { EventHeading } from "../EventHeading";
 import type { Terms } from "../OrderTotal";
 import { dateName, showDayTime } from "../show-day";
@@ -32,6 +33,7 @@ export function OrderSummary({ event, date, listing, terms: { qty, unitPriceCent
   const t = checkoutTexts();
   const { venue } = event;
   const sector = venue.sectors.find(({ id }) => id === listing.sectorId);
+  const hasStarted = useHasPassed(date.startsAt);
   const typeNote = typeNoteOf(event, listing.ticketType);
   const { subtotalCents, feeCents, totalCents } = priceOrder(qty, unitPriceCents);
   return (
@@ -40,6 +42,11 @@ export function OrderSummary({ event, date, listing, terms: { qty, unitPriceCent
         event={event}
         detail={`${dateName(date, venue.timeZone, showDayTime)} · ${venue.name}`}
       />
+      {hasStarted && (
+        <Notice tone="warning" icon="clock">
+          {t.alreadyStarted}
+        </Notice>
+      )}
       <Card outlined padding={spacing.md} style={styles.seat}>
         <View style={styles.map}>
           <VenueMap bare venue={venue} selectedSectorId={listing.sectorId} />

@@ -19,6 +19,7 @@ import { quantityCommitted, type OwnListing } from "@repasse/domain";
 import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { ListingSummary } from "../ListingSummary";
+import { SuspensionNotice } from "../SuspensionNotice";
 import { DeleteListing } from "./DeleteListing";
 import { PriceFields } from "./PriceFields";
 import { PromiseFields } from "./PromiseFields";
@@ -51,6 +52,7 @@ function EditListingForm({ listing, onDeleted }: { listing: OwnListing; onDelete
 
   return (
     <>
+      <SuspensionNotice />
       <Card style={styles.card}>
         <ListingSummary listing={listing} />
         {quantityCommitted(listing) > 0 && (

@@ -30,10 +30,13 @@ import { Payout } from "./Payout";
 import { SaleActions } from "./SaleActions";
 
 /** What has happened, and whatever follows from it with no deadline. */
-function standing({ status, returnedCents }: Order, { happened, next }: OrderStory): string {
+function standing({ status, returnedCents }: Order, story: OrderStory): string {
+  const { happened, next, cancelCause } = story;
   const t = saleStoryTexts();
   return [
     lookUp(t.happened, happened, ticketTexts().changed),
+    (cancelCause === "date_moved" || cancelCause === "seller_suspended") &&
+      t.mayCancel[cancelCause],
     returnedCents > 0 && status !== "refunded" && t.returned(money(returnedCents)),
     next?.step === "review" && t.review,
     next?.step === "refund" && t.refund,
