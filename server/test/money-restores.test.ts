@@ -148,3 +148,22 @@ test.each([
   expect(await api.order(order)).toMatchObject({ status: "refunded", refundStatus: "paid" });
   expect(await api.attentionKinds(order)).toEqual(["found_at_bank"]);
 });
+
+test("a refund to the buyer's key, made after the payout, is found as a loss", async () => {
+  const market = await api.market({ days: 120 });
+  await api.saveKey(market.buyer);
+  const order = await api.orderIn("paid", market);
+  await api.advance(91 * DAY);
+  await complete(market, order);
+  const restore = await money.dump();
+  await money.resolve(order, "refunded");
+  await api.advance(0);
+  await restore();
+
+  await api.advance(DAY);
+  expect(await api.attentionKinds(order)).toEqual(["found_at_bank"]);
+  await money.resolve(order, "refunded");
+  await api.advance(0);
+  expect(await api.movements(market.buyer)).toEqual(["payout 33000"]);
+  expect(await api.attentionKinds(order)).toEqual(["debt", "found_at_bank"]);
+});

@@ -57,7 +57,7 @@ export const CHECKS: Record<string, { message: string; offenders: SQL }> = {
           when o.status = 'refunded' then refund.id is not null
             and (payout.id is null or payout.status = 'paid' or 'order_refunded' = any (payout.holds))
           when o.status = 'completed' then payout.id is not null and coalesce(refund.status = 'paid', true)
-          when o.status = 'disputed' then refund.id is null
+          when o.status = 'disputed' then coalesce(refund.status = 'paid', true)
             and (payout.id is null or payout.status = 'paid' or 'claim' = any (payout.holds))
           else payout.id is null and refund.id is null end, false)`,
   },

@@ -3,6 +3,7 @@ import type { TransferTrouble } from "@repasse/domain/operator";
 import { and, eq, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { only, type Db } from "../db/database";
+import { iso } from "../db/fragments";
 import { hotStatement } from "../db/hot";
 import { transferAttempts, transfers } from "../db/schema";
 import { postMovements } from "../ledger/movements";
@@ -28,6 +29,7 @@ interface Readiness {
   /** A refund of which some has already gone back by other means. */
   isOvertaken: boolean;
   isOldOrder: boolean;
+  pixSettledAt: string;
   pixKey: string | null;
 }
 
@@ -36,7 +38,8 @@ const readFacts = hotStatement<{ id: string }, Readiness>(
   ({ id }) => sql`
     select ${obstacle} as obstacle, ${transfersArePaused} as "isPaused",
       t.kind = 'refund' and t.amount_cents > p.amount_cents - p.returned_cents as "isOvertaken",
-      o.delivery is null as "isOldOrder", u.pix_key as "pixKey"
+      o.delivery is null as "isOldOrder", ${iso("p.settled_at")} as "pixSettledAt",
+      u.pix_key as "pixKey"
     from transfers t join payments p on p.end_to_end_id = t.payment_id
     join orders o on o.id = t.order_id join users u on u.id = t.recipient_id
     where t.id = ${id}`,

@@ -1,4 +1,4 @@
-import { DAY, HOUR, SECOND, shift } from "@repasse/domain";
+import { DAY, hasPassed, HOUR, SECOND, shift } from "@repasse/domain";
 import { and, eq, sql } from "drizzle-orm";
 import { nullIfUnavailable } from "../bank/bank";
 import type { Context } from "../context";
@@ -34,11 +34,11 @@ async function check(context: Context, transfer: TransferRow) {
       recordCameBack(context, locked, attempt, record.returnedCents),
     );
   }
-  // It ended without the bank's word on it, so the bank may have a payout that we lack.
-  if (sent.length === 0) {
-    const { isOldOrder } = await readReadiness(context, db, transfer);
+  // The bank may have a transfer to a key that we lack: if this one ended without the bank's word,
+  // or if the Pix is too old for a refund to show among its returns.
+  const { isOldOrder, pixSettledAt } = await readReadiness(context, db, transfer);
+  if (sent.length === 0 || hasPassed(shift(pixSettledAt, RETURN_WINDOW), context.clock.now()))
     await findUnrecorded(context, { ...transfer, attempts, isOldOrder });
-  }
   return { isOver: own.length === 0 };
 }
 
