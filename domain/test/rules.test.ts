@@ -41,6 +41,7 @@ describe("money", () => {
   test.each([
     [33000, "R$330.00", "R$\u00a0330,00"],
     [5, "R$0.05", "R$\u00a00,05"],
+    [-160000, "-R$1,600.00", "-R$\u00a01.600,00"],
     [123456789, "R$1,234,567.89", "R$\u00a01.234.567,89"],
   ])("%i cents", (cents, english, portuguese) => {
     expect(formatMoney(cents, "en")).toBe(english);

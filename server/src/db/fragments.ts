@@ -10,3 +10,6 @@ export const literals = (values: readonly string[]) => sql.raw(`('${values.join(
 /** One array parameter. Left bare, drizzle would spread the array into a list. */
 export const array = (values: readonly string[], type: "text" | "uuid") =>
   sql`${sql.param(values)}::${sql.raw(type)}[]`;
+
+/** Always true. Counting a step's rows makes PostgreSQL take all its locks before going on. */
+export const after = (step: string) => sql.raw(`(select count(*) from ${step}) >= 0`);

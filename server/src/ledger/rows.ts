@@ -1,6 +1,7 @@
 import type { TransferKind } from "@repasse/domain";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Db, Tx } from "../db/database";
+import { after } from "../db/fragments";
 import { builtOnce, hotStatement } from "../db/hot";
 import { transferAttempts, transfers } from "../db/schema";
 
@@ -21,7 +22,6 @@ export async function lockPayees(tx: Tx, userIds: SQL) {
   await tx.execute(payeeLocks(userIds));
 }
 
-// Counting a step's rows makes PostgreSQL take its locks before going on.
 const lockOrderAndPayee = hotStatement<{ orderId: string }, never>(
   "lock an order's money",
   ({ orderId }) => sql`
@@ -30,11 +30,11 @@ const lockOrderAndPayee = hotStatement<{ orderId: string }, never>(
         (select array[buyer_id, seller_id] from orders where id = ${orderId})::uuid[])
       order by id for share),
     locked as materialized (
-      select from orders where (select count(*) from parties) >= 0 and id = ${orderId}
+      select from orders where ${after("parties")} and id = ${orderId}
       for no key update)
     ${payeeLocks(sql`
       select recipient_id from transfers
-      where (select count(*) from locked) >= 0 and order_id = ${orderId} and kind = 'payout'`)}`,
+      where ${after("locked")} and order_id = ${orderId} and kind = 'payout'`)}`,
 );
 
 const lockRows = builtOnce<{ orderId: string }, TransferRow[]>((db, { orderId }) =>

@@ -2,7 +2,7 @@ import type { DeliveryPromise, HistoryCause, Movable, PayoutProgress } from "@re
 import { sql } from "drizzle-orm";
 import { statusOfDate } from "../catalogue/on-sale";
 import { query, type Tx } from "../db/database";
-import { array, iso } from "../db/fragments";
+import { after, array, iso } from "../db/fragments";
 import { hotStatement } from "../db/hot";
 import { payoutStage } from "../ledger/state";
 
@@ -39,9 +39,6 @@ export const idsOf = (orders: { id: string }[]) =>
     orders.map(({ id }) => id),
     "uuid",
   );
-
-/** Always true. Counting a step's rows makes PostgreSQL take all its locks before going on. */
-const after = (step: string) => sql.raw(`(select count(*) from ${step}) >= 0`);
 
 const lock = hotStatement<{ ids: readonly string[] }, { order: LockedOrder }>(
   "lock orders",

@@ -6,7 +6,7 @@ import { countLockWaits, lockListings } from "../support/postgres";
 import { useTwoServers } from "../support/process";
 
 const ROOT = join(import.meta.dirname, "../../..");
-const GUARD = "and quantity_reserved + quantity_sold + ${hold.qty} <= quantity_total";
+const GUARD = "and quantity_reserved + quantity_sold + w.qty <= quantity_total";
 
 /** The listing stays locked until each process has as many holds at the database as it allows. */
 async function race(api, { tickets = 10, fans = 200, whileLocked = async () => {} } = {}) {
