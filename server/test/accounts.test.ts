@@ -1,7 +1,15 @@
 import { userSchema } from "@repasse/domain";
 import { describe, expect, test } from "vitest";
 import typedInput from "../../domain/test/fixtures/typed-input.json";
-import { DAY, HOUR, MINUTE, ok, outcome, PASSWORD, times } from "./support/client";
+import {
+  DAY_SECONDS,
+  HOUR_SECONDS,
+  MINUTE_SECONDS,
+  ok,
+  outcome,
+  PASSWORD,
+  times,
+} from "./support/client";
 import { useServer } from "./support/server";
 
 const api = useServer({ env: { TRUST_PROXY: "loopback" } });
@@ -50,7 +58,7 @@ describe("signing in", () => {
     const blocked = await signIn(email, PASSWORD, from("203.0.113.5"));
     expect(Number(blocked.headers.get("retry-after"))).toBeGreaterThan(800);
     expect((await signIn(email, PASSWORD, from("203.0.113.6"))).status).toBe(200);
-    await api.advance(15 * MINUTE);
+    await api.advance(15 * MINUTE_SECONDS);
     expect((await signIn(email, PASSWORD, from("203.0.113.5"))).status).toBe(200);
   });
 
@@ -58,9 +66,9 @@ describe("signing in", () => {
     const [leaving, idle, active] = await times(3, () => api.signUp());
     await ok(leaving.post("/auth/logout"));
     expect(await isSignedIn(leaving)).toBe(false);
-    await api.advance(179 * DAY);
+    await api.advance(179 * DAY_SECONDS);
     await ok(active.get("/me"));
-    await api.advance(DAY);
+    await api.advance(DAY_SECONDS);
     expect([await isSignedIn(idle), await isSignedIn(active)]).toEqual([false, true]);
   });
 });
@@ -211,7 +219,7 @@ describe("a reset code", () => {
     const [user, other] = await times(2, () => api.signUp());
     const code = await issue(user);
     expect((await reset(other, code)).status).toBe(422);
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     expect((await reset(user, code)).status).toBe(422);
 
     const second = await issue(user);
@@ -228,11 +236,11 @@ describe("a reset code", () => {
       const key = { pixKeyType: "email", pixKey, currentPassword: "a new password" };
       return (await ok(again.put("/payout-settings", key))).pixKeyHeldUntil;
     };
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     expect(await heldUntil(user.pixKey)).toBeNull();
     const left = Date.parse(await heldUntil("other@example.com")) - (await api.now()).getTime();
     expect(Math.round(left / 3_600_000)).toBe(23);
-    await api.advance(23 * HOUR);
+    await api.advance(23 * HOUR_SECONDS);
     expect(await heldUntil("third@example.com")).toBeNull();
   });
 

@@ -1,5 +1,13 @@
 import { describe, expect, it } from "vitest";
-import { DAY, HOUR, MINUTE, ok, outcome, times, VENUE } from "./support/client";
+import {
+  DAY_SECONDS,
+  HOUR_SECONDS,
+  MINUTE_SECONDS,
+  ok,
+  outcome,
+  times,
+  VENUE,
+} from "./support/client";
 import { mailOf } from "./support/mail";
 import { useServers } from "./support/server";
 
@@ -7,10 +15,10 @@ const t = useServers();
 const mail = mailOf(t);
 
 async function waitingFan(wish = {}, dateIds = ["main"]) {
-  const start = (await t.now()).getTime() + 10 * DAY * 1000;
+  const start = (await t.now()).getTime() + 10 * DAY_SECONDS * 1000;
   const dates = dateIds.map((id, index) => ({
     id,
-    startsAt: new Date(start + index * DAY * 1000).toISOString(),
+    startsAt: new Date(start + index * DAY_SECONDS * 1000).toISOString(),
   }));
   const [event, seller, fan] = await Promise.all([
     t.addEvent({ dates }),
@@ -55,16 +63,16 @@ describe("an alert", () => {
     expect(await told(fan)).toEqual([150_00]);
     const second = await t.list(seller, event, { unitPriceCents: 120_00 });
     await ok(fan.put(`/alerts/${event.id}`, { maxPriceCents: 500_00 }));
-    expect(await told(fan, 59 * MINUTE)).toEqual([150_00]);
-    expect(await told(fan, 2 * MINUTE)).toEqual([150_00, 120_00]);
+    expect(await told(fan, 59 * MINUTE_SECONDS)).toEqual([150_00]);
+    expect(await told(fan, 2 * MINUTE_SECONDS)).toEqual([150_00, 120_00]);
 
     const third = await t.list(seller, event);
     await t.advance(0);
     for (const { id } of [first, second, third]) await ok(seller.delete(`/listings/${id}`));
-    expect(await told(fan, 2 * HOUR)).toHaveLength(2);
+    expect(await told(fan, 2 * HOUR_SECONDS)).toHaveLength(2);
     await t.list(seller, event);
     expect(await told(fan)).toHaveLength(3);
-    expect(await told(fan, DAY)).toHaveLength(3);
+    expect(await told(fan, DAY_SECONDS)).toHaveLength(3);
   });
 
   it("tells of tickets that come back from a lapsed hold, and ends with a purchase", async () => {
@@ -73,7 +81,7 @@ describe("an alert", () => {
     const fan = await t.signUp();
     await ok(fan.put(`/alerts/${market.event.id}`));
     expect(await told(fan)).toEqual([]);
-    expect(await told(fan, 20 * MINUTE)).toEqual([150_00]);
+    expect(await told(fan, 20 * MINUTE_SECONDS)).toEqual([150_00]);
 
     await t.orderIn("paid", { ...market, buyer: fan });
     expect(await alertsOf(fan)).toEqual([]);
@@ -115,14 +123,14 @@ describe("an alert", () => {
     expect(await told(fan)).toEqual([150_00]);
     await ok(seller.delete(`/listings/${listing.id}`));
     await mail.faults();
-    await t.advance(HOUR);
+    await t.advance(HOUR_SECONDS);
     expect(await alertMail(fan)).toEqual([]);
   });
 
   it("ends when its dates close, and can't be set for them", async () => {
     const { event, fan } = await waitingFan({ dateId: "main" }, ["main", "second"]);
     const put = async (wish, id = event.id) => outcome(await fan.put(`/alerts/${id}`, wish));
-    await t.advance(10.5 * DAY);
+    await t.advance(10.5 * DAY_SECONDS);
     expect(await alertsOf(fan)).toEqual([]);
     expect(await put({ dateId: "main" })).toBe("sales_closed");
     expect(await put({ dateId: "third" })).toBe("invalid_fields");

@@ -1,6 +1,6 @@
 import { isBalanced } from "@repasse/domain/operator";
 import { beforeAll, expect, test } from "vitest";
-import { DAY, HOUR, MINUTE, ok, outcome } from "./support/client";
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS, ok, outcome } from "./support/client";
 import { moneyOf } from "./support/money";
 import { useServer } from "./support/server";
 
@@ -21,7 +21,7 @@ beforeAll(async () => {
   const now = await api.now();
   const lateEvening = new Date(now).setUTCHours(48 + 2, 30, 0, 0);
   const dayAt = (time) => new Date(time).toISOString().slice(0, 10);
-  [firstDay, secondDay] = [dayAt(lateEvening - DAY * 1000), dayAt(lateEvening)];
+  [firstDay, secondDay] = [dayAt(lateEvening - DAY_SECONDS * 1000), dayAt(lateEvening)];
   await api.advance(Math.round((lateEvening - now.getTime()) / 1000));
 
   const market = await api.market({ quantityTotal: 9 });
@@ -29,9 +29,9 @@ beforeAll(async () => {
   await api.orderIn("paid", market);
   sold = (await money.completeUnder(undefined, market)).order;
   firstDayAsItEnded = await books(firstDay);
-  await api.advance(40 * MINUTE);
+  await api.advance(40 * MINUTE_SECONDS);
   await money.resolve(sold, "refunded");
-  await api.advance(2 * HOUR);
+  await api.advance(2 * HOUR_SECONDS);
 });
 
 test("each day has its own movements, and a day that has ended never changes", async () => {
@@ -101,10 +101,10 @@ test.each([
   [{ mtlsWebhook: true }, /no webhook/],
 ])("the audit fails under %o", async (faults, message) => {
   await api.faults(faults);
-  await api.advance(2 * HOUR);
+  await api.advance(2 * HOUR_SECONDS);
   const { problems } = await ok(api.operator.get("/audit"));
   await api.faults();
-  await api.advance(2 * HOUR);
+  await api.advance(2 * HOUR_SECONDS);
   expect(problems).toContainEqual({
     check: "bank",
     subject: "bank",

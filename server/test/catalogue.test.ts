@@ -2,14 +2,14 @@ import { eventDetailSchema, eventSummarySchema, listingSchema } from "@repasse/d
 import { describe, expect, test } from "vitest";
 import typedSearch from "../../domain/test/fixtures/typed-search.json";
 import { createReadSharer } from "../src/http/shared-reads";
-import { DAY, ok, outcome, times, VENUE } from "./support/client";
+import { DAY_SECONDS, ok, outcome, times, VENUE } from "./support/client";
 import { useServer } from "./support/server";
 
 const api = useServer();
 
 const search = (q, limit?) => api.all(api.anyone, `/events?q=${encodeURIComponent(q)}`, limit);
 const inDays = async (days) =>
-  new Date((await api.now()).getTime() + days * DAY * 1000).toISOString();
+  new Date((await api.now()).getTime() + days * DAY_SECONDS * 1000).toISOString();
 
 describe("browsing", () => {
   test("search finds what fans type, a page at a time", async () => {
@@ -42,14 +42,14 @@ describe("browsing", () => {
       { firstDate: dates[0].startsAt, lowestPriceCents: 50_00 },
     ]);
 
-    await api.advance(DAY);
+    await api.advance(DAY_SECONDS);
     expect(await search("two nights")).toMatchObject([
       { firstDate: dates[1].startsAt, dateCount: 1, lowestPriceCents: 80_00 },
     ]);
     expect(
       eventDetailSchema.strict().parse(await ok(api.anyone.get(`/events/${event.id}`))).offers,
     ).toEqual([{ dateId: "later", sectorId: "floor", available: 6, lowestPriceCents: 80_00 }]);
-    await api.advance(4 * DAY);
+    await api.advance(4 * DAY_SECONDS);
     expect(await search("two nights")).toEqual([]);
   });
 

@@ -1,13 +1,13 @@
 import { createHash } from "node:crypto";
 import { deletionPreviewSchema } from "@repasse/domain";
 import { afterEach, describe, expect, test, vi } from "vitest";
-import { DAY, HOUR, MINUTE, ok, outcome, PASSWORD } from "./support/client";
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS, ok, outcome, PASSWORD } from "./support/client";
 import { useServer } from "./support/server";
 
 const api = useServer({ env: { LOG_LEVEL: "debug" } });
 afterEach(async () => {
   await api.faults();
-  await api.advance(HOUR);
+  await api.advance(HOUR_SECONDS);
   await api.expectBooksToBalance();
 });
 
@@ -17,7 +17,8 @@ const resolve = (order, result, note?) =>
 
 async function refusePayouts(seller) {
   await api.faults({ refuseKeys: [seller.pixKey] });
-  for (const wait of [0, 10 * MINUTE, HOUR, 6 * HOUR]) await api.advance(wait);
+  for (const wait of [0, 10 * MINUTE_SECONDS, HOUR_SECONDS, 6 * HOUR_SECONDS])
+    await api.advance(wait);
 }
 
 /** Only a completed order has a payout. */
@@ -32,7 +33,7 @@ async function orderWith(status, payoutStatus) {
 
 const deliverAndWait = async ({ seller, order }) => {
   await ok(seller.post(`/orders/${order.id}/deliver`));
-  await api.advance(72 * HOUR);
+  await api.advance(72 * HOUR_SECONDS);
 };
 const confirm = ({ buyer, order }) => ok(buyer.post(`/orders/${order.id}/confirm`));
 
@@ -95,7 +96,7 @@ describe("deleting", () => {
 
     await ok(user.delete("/me"));
     for (const hold of holds) await ok(api.pay(hold, { force: true }));
-    await api.advance(15 * MINUTE);
+    await api.advance(15 * MINUTE_SECONDS);
     for (const hold of holds)
       expect(await api.order(hold)).toMatchObject({ status: "cancelled", refundStatus: "paid" });
     expect(await api.all(api.anyone, `/events/${selling.event.id}/listings`)).toEqual([]);
@@ -121,21 +122,21 @@ describe("deleting", () => {
     expect((await preview(market.buyer)).unpaidCents).toBe(330_00);
     await ok(market.buyer.delete("/me"));
     await api.faults();
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     expect(await api.movements(order)).toEqual(["payment 33000", "refund 33000"]);
   });
 
   test("while a refund to the user's key is of unknown outcome, pays it once", async () => {
     const market = await api.market({ days: 120 });
     const order = await api.orderIn("paid", market);
-    await api.advance(91 * DAY);
+    await api.advance(91 * DAY_SECONDS);
     await ok(market.seller.post(`/orders/${order.id}/cancel`));
     await api.advance(0);
     await api.faults({ loseReplies: true });
     await api.saveKey(market.buyer);
     await api.advance(0);
     await ok(market.buyer.delete("/me"));
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     expect(await api.movements(market.buyer)).toEqual(["payout 33000"]);
     expect((await api.order(order)).refundStatus).toBe("paid");
   });
@@ -162,7 +163,7 @@ describe("what outlasts the account", () => {
 
   test("with nothing owed and no ticket to protect, the farewell has no reference", async () => {
     const { buyer } = await orderWith("completed", "paid");
-    await api.advance(34 * DAY);
+    await api.advance(34 * DAY_SECONDS);
     const { claimReference, ticketsAhead } = await preview(buyer);
     await ok(buyer.delete("/me"));
     expect(ticketsAhead).toBe(0);

@@ -1,5 +1,13 @@
 import { describe, expect, test } from "vitest";
-import { MINUTE, ok, OPERATOR_TOKEN, outcome, PASSWORD, times, VENUE } from "./support/client";
+import {
+  MINUTE_SECONDS,
+  ok,
+  OPERATOR_TOKEN,
+  outcome,
+  PASSWORD,
+  times,
+  VENUE,
+} from "./support/client";
 import { useServer } from "./support/server";
 
 const ODD_VALUES = [
@@ -229,7 +237,7 @@ describe("with another public address and payouts by hand", () => {
   test("URLs come from PUBLIC_URL, and a payout goes straight to the operator's list", async () => {
     const order = await api.orderIn("completed", await api.market());
     expect(new URL(order.paymentUrl).origin).toBe(PUBLIC_URL);
-    await api.advance(15 * MINUTE);
+    await api.advance(15 * MINUTE_SECONDS);
     expect(await api.attentionKinds(order)).toEqual(["transfer_by_hand"]);
     expect(await api.order(order)).toMatchObject({
       payoutStatus: "pending",

@@ -1,5 +1,13 @@
 import { afterEach, describe, expect, it } from "vitest";
-import { DAY, HOUR, MINUTE, ok, outcome, PASSWORD, times } from "./support/client";
+import {
+  DAY_SECONDS,
+  HOUR_SECONDS,
+  MINUTE_SECONDS,
+  ok,
+  outcome,
+  PASSWORD,
+  times,
+} from "./support/client";
 import { mailOf, noticeKinds } from "./support/mail";
 import { useServer } from "./support/server";
 
@@ -39,12 +47,12 @@ describe("mail", () => {
     await mail.faults({ down: true });
     const market = await t.market({ hasKey: false });
     await t.orderIn("delivered", market);
-    await t.advance(DAY);
+    await t.advance(DAY_SECONDS);
     expect(await mail.to(market.buyer.email)).toEqual([]);
 
     await mail.faults();
-    await t.advance(5 * MINUTE);
-    await t.advance(5 * MINUTE);
+    await t.advance(5 * MINUTE_SECONDS);
+    await t.advance(5 * MINUTE_SECONDS);
     expect(await mail.subjects(market.buyer.email)).toEqual([
       "Confirme seu e-mail",
       "Você pagou R$\u00a0330,00 por 2 ingressos · Maré Alta",
@@ -60,10 +68,10 @@ describe("mail", () => {
     await t.list(market.seller, event);
     await t.advance(0);
     await t.orderIn("paid", market);
-    await t.advance(DAY);
+    await t.advance(DAY_SECONDS);
 
     await mail.faults();
-    await t.advance(HOUR);
+    await t.advance(HOUR_SECONDS);
     expect((await mail.subjects(fan.email)).slice(1)).toEqual([
       expect.stringMatching(/^Você pagou/),
       expect.stringMatching(/^Há ingressos/),
@@ -73,9 +81,9 @@ describe("mail", () => {
   it("is given up after 3 days", async () => {
     await mail.faults({ down: true });
     const user = await t.signUp();
-    await t.advance(3 * DAY - HOUR);
+    await t.advance(3 * DAY_SECONDS - HOUR_SECONDS);
     expect(await waiting(user)).toHaveLength(1);
-    await t.advance(2 * HOUR);
+    await t.advance(2 * HOUR_SECONDS);
     expect(await waiting(user)).toEqual([]);
     expect((await me(user)).emailRefused).toBe(false);
   });
@@ -103,7 +111,7 @@ describe("mail", () => {
     await t.advance(0);
     await t.sql(`create table saved as select * from outgoing_mail where user_id = '${user.id}'`);
     await mail.faults();
-    await t.advance(MINUTE);
+    await t.advance(MINUTE_SECONDS);
     await t.sql("insert into outgoing_mail overriding system value select * from saved");
     await t.sql("drop table saved");
 
@@ -139,7 +147,7 @@ describe("mail", () => {
     const { seller } = market;
     await t.faults({ refuseKeys: [seller.pixKey] });
     await t.orderIn("completed", market);
-    for (let tries = 0; tries < 4; tries++) await t.advance(7 * HOUR);
+    for (let tries = 0; tries < 4; tries++) await t.advance(7 * HOUR_SECONDS);
     await t.faults();
     expect((await noticeKinds(t, seller)).slice(-2)).toEqual(["payout_refused", "payout_failed"]);
 
@@ -192,7 +200,7 @@ describe("a forgotten password", () => {
     expect(outcome(await t.anyone.post("/auth/confirm-email", { code: confirmation }))).toBe(
       "invalid_fields",
     );
-    await t.advance(HOUR);
+    await t.advance(HOUR_SECONDS);
     expect(outcome(await reset(slow, slowCode))).toBe("invalid_fields");
   });
 
@@ -207,9 +215,9 @@ describe("a forgotten password", () => {
     expect(await resetCodes(user)).toHaveLength(5);
     expect(await mail.to("nobody@example.com")).toEqual([]);
 
-    await t.advance(59 * MINUTE);
+    await t.advance(59 * MINUTE_SECONDS);
     await ok(forgot(user.email));
-    await t.advance(2 * MINUTE);
+    await t.advance(2 * MINUTE_SECONDS);
     await ok(forgot(user.email));
     expect(await resetCodes(user)).toHaveLength(6);
   });

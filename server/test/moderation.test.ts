@@ -1,11 +1,11 @@
 import { afterEach, describe, expect, test } from "vitest";
-import { DAY, HOUR, MINUTE, ok, outcome, times } from "./support/client";
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS, ok, outcome, times } from "./support/client";
 import { useServer } from "./support/server";
 
 const api = useServer();
 afterEach(async () => {
   await api.faults();
-  await api.advance(HOUR);
+  await api.advance(HOUR_SECONDS);
   await api.expectBooksToBalance();
 });
 
@@ -85,7 +85,7 @@ describe("cancelling a date", () => {
     expect(outcome(await cancel(event, "none"))).toBe("not_found");
     expect(await ok(cancel(event))).toMatchObject({ status: "cancelled", paidOutOrders: 2 });
     await ok(api.operator.post(`/events/${event.id}/cancel`));
-    await api.advance(DAY);
+    await api.advance(DAY_SECONDS);
     expect(await itemsAbout(event)).toMatchObject([
       { kind: "paid_out_on_cancelled_event", amountCents: 330_00, details: { orders: 2 } },
     ]);
@@ -110,10 +110,10 @@ describe("cancelling a date", () => {
     const [payout] = (await api.file(order)).transfers;
     await ok(api.operator.post(`/transfers/${payout.id}/take`));
     await ok(cancel(market.event));
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     expect((await api.order(order)).status).toBe("completed");
     await ok(api.operator.post(`/transfers/${payout.id}/hand-back`));
-    await api.advance(5 * MINUTE);
+    await api.advance(5 * MINUTE_SECONDS);
     expect(await api.order(order)).toMatchObject({ status: "refunded", refundStatus: "paid" });
   });
 });
@@ -169,7 +169,7 @@ describe("fair use", () => {
     await api.faults({ down: true });
     for (let holds = 0; holds < 5; holds++) {
       await api.openPage(await ok(api.tryReserving(buyer, listing)));
-      await api.advance(20 * MINUTE);
+      await api.advance(20 * MINUTE_SECONDS);
     }
     expect(outcome(await api.tryReserving(buyer, listing))).toBe(201);
   });
@@ -186,11 +186,11 @@ describe("fair use", () => {
     }
     for (let sales = 0; sales < 7; sales++) await api.orderIn("paid", market, { qty: 1 });
     for (const buyer of hoarders.slice(1)) await abandon(buyer, 5);
-    await api.advance(MINUTE);
+    await api.advance(MINUTE_SECONDS);
     expect(await itemsAbout(event)).toEqual([]);
 
     await abandon(hoarders[0], 1);
-    await api.advance(MINUTE);
+    await api.advance(MINUTE_SECONDS);
     const [item] = await itemsAbout(event);
     expect(item).toMatchObject({ kind: "unpaid_holds", details: { holds: 28, unpaid: 21 } });
     expect(item.details.userIds.toSorted()).toEqual(hoarders.map(({ id }) => id).sort());

@@ -1,5 +1,5 @@
 import { describe, expect, test, vi } from "vitest";
-import { DAY, HOUR, MINUTE, ok, outcome, times } from "./support/client";
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS, ok, outcome, times } from "./support/client";
 import { noticeKinds } from "./support/mail";
 import { moneyOf } from "./support/money";
 import { useServer } from "./support/server";
@@ -37,7 +37,7 @@ describe("a refused payout", () => {
 
   test("can be retried once it has failed", async () => {
     const { order, seller } = await money.completeUnder(({ pixKey }) => ({ refuseKeys: [pixKey] }));
-    await waitOut(10 * MINUTE, HOUR, 6 * HOUR);
+    await waitOut(10 * MINUTE_SECONDS, HOUR_SECONDS, 6 * HOUR_SECONDS);
     expect(await money.payout(order)).toMatchObject({
       state: "failed",
       actions: ["retry", "take"],
@@ -54,7 +54,14 @@ describe("a bank that gives its reasons only in callbacks", () => {
   test("low balance uses no try, and is not blamed on the seller", async () => {
     const faults = { silentFailures: true, lowBalance: true };
     const { order, seller } = await money.completeUnder(() => faults);
-    await waitOut(MINUTE, 10 * MINUTE, HOUR, 6 * HOUR, DAY, MINUTE);
+    await waitOut(
+      MINUTE_SECONDS,
+      10 * MINUTE_SECONDS,
+      HOUR_SECONDS,
+      6 * HOUR_SECONDS,
+      DAY_SECONDS,
+      MINUTE_SECONDS,
+    );
     expect(await money.payout(order)).toMatchObject({ status: "pending", attempts: 0 });
     expect(await api.attention(order)).toMatchObject([
       { kind: "transfer_stalled", reasons: ["bank_blocked"] },
@@ -65,7 +72,7 @@ describe("a bank that gives its reasons only in callbacks", () => {
   test("a failure with no known reason reaches the operator", async () => {
     const faults = { silentFailures: true, lowBalance: true, loseCallbacks: true };
     const { order } = await money.completeUnder(() => faults);
-    await api.advance(MINUTE);
+    await api.advance(MINUTE_SECONDS);
     expect(await api.attention(order)).toMatchObject([{ reasons: ["unexplained"] }]);
   });
 });
@@ -73,9 +80,9 @@ describe("a bank that gives its reasons only in callbacks", () => {
 describe("a payout that comes back", () => {
   test.each([1, 0])("is owed again, with %i callbacks", async (callbacks) => {
     const { order, seller } = await money.completeUnder();
-    await api.advance(2 * DAY);
+    await api.advance(2 * DAY_SECONDS);
     await money.returnPayout(order, { callbacks });
-    await api.advance(callbacks ? 0 : DAY);
+    await api.advance(callbacks ? 0 : DAY_SECONDS);
     expect(await ok(seller.get(`/orders/${order.id}`))).toMatchObject({
       payoutStatus: "failed",
       transfers: [{ cameBack: true, paidAt: null, endToEndId: null }],
@@ -107,9 +114,9 @@ describe("the operator can always, in the end, take a stuck payout", () => {
   test("that gets a 500 every time, and the present key is then used", async () => {
     const { order, seller } = await money.completeUnder(({ pixKey }) => ({ crashKeys: [pixKey] }));
     await api.saveKey(seller);
-    await api.advance(30 * MINUTE);
+    await api.advance(30 * MINUTE_SECONDS);
     expect(await act(order, "take")).toBe("transfer_not_free");
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     expect(await api.movements(seller)).toEqual([]);
     expect(await ok(money.act(order, "payout", "take"))).toMatchObject({ mayHaveGone: true });
     expect(await act(order, "hand-back")).toBe(200);
@@ -119,17 +126,17 @@ describe("the operator can always, in the end, take a stuck payout", () => {
 
   test("whose every request goes unanswered", async () => {
     const { order } = await money.completeUnder(() => ({ loseReplies: true, lowBalance: true }));
-    await api.advance(2 * HOUR);
+    await api.advance(2 * HOUR_SECONDS);
     expect(await act(order, "take")).toBe("transfer_not_free");
-    await api.advance(50 * MINUTE);
+    await api.advance(50 * MINUTE_SECONDS);
     await api.faults({ down: true });
-    await api.advance(15 * MINUTE);
+    await api.advance(15 * MINUTE_SECONDS);
     expect([await act(order, "take"), await act(order, "hand-back")]).toEqual([200, 200]);
   });
 
   test("that the bank acknowledged and can't find, and settle it from the statement", async () => {
     const { order, seller } = await money.completeUnder(() => ({ hidePayouts: true }));
-    await api.advance(2 * HOUR);
+    await api.advance(2 * HOUR_SECONDS);
     expect(await api.attention(order)).toMatchObject([{ reasons: ["lost_by_bank"] }]);
     const { endToEndId } = (await api.statement()).findLast(
       ({ pixKey }) => pixKey === seller.pixKey,
@@ -138,15 +145,15 @@ describe("the operator can always, in the end, take a stuck payout", () => {
       200, 200,
     ]);
     await api.faults();
-    await api.advance(DAY);
+    await api.advance(DAY_SECONDS);
     expect(await money.payout(order)).toMatchObject({ sentCents: 300_00, providerRef: endToEndId });
   });
 
   test("and one that went after all is not sent twice when it is handed back", async () => {
     const { order, seller } = await money.completeUnder(() => ({ hidePayouts: true }));
-    await api.advance(2 * HOUR);
+    await api.advance(2 * HOUR_SECONDS);
     expect([await act(order, "take"), await act(order, "hand-back")]).toEqual([200, 200]);
-    await api.advance(2 * HOUR);
+    await api.advance(2 * HOUR_SECONDS);
     expect(await api.movements(seller)).toEqual(["payout 30000"]);
   });
 });
@@ -158,7 +165,7 @@ test("a refund that would exceed its Pix goes to the operator, never to the buye
   await api.faults({ hideReturns: true });
   await money.forceReturn(order, { callbacks: 0 });
   await ok(market.seller.post(`/orders/${order.id}/cancel`));
-  await api.advance(DAY);
+  await api.advance(DAY_SECONDS);
   expect(await money.refund(order)).toMatchObject({
     state: "by_hand",
     trouble: "already_returned",

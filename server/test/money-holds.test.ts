@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { DAY, HOUR, ok, outcome, PASSWORD } from "./support/client";
+import { DAY_SECONDS, HOUR_SECONDS, ok, outcome, PASSWORD } from "./support/client";
 import { noticeKinds } from "./support/mail";
 import { moneyOf } from "./support/money";
 import { useServers } from "./support/server";
@@ -49,9 +49,9 @@ describe("the early limit", () => {
     expect(outcome(await money.act(order, "payout", "take"))).toBe("transfer_not_free");
 
     await api.saveKey(seller, seller.pixKey);
-    await api.advance(13 * DAY - HOUR);
+    await api.advance(13 * DAY_SECONDS - HOUR_SECONDS);
     expect(await api.movements(seller)).toHaveLength(2);
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     expect(await api.movements(seller)).toHaveLength(3);
     expect((await ok(seller.get("/payout-settings"))).earlyPaidCents).toBe(0);
     expect(await noticeKinds(api, seller, order)).toEqual([
@@ -71,7 +71,7 @@ describe("the early limit", () => {
     expect(await holdsOf(order)).toEqual(["show"]);
 
     await claim(market, paid[0]);
-    await api.advance(14 * DAY);
+    await api.advance(14 * DAY_SECONDS);
     expect((await ok(seller.get("/payout-settings"))).earlyPaidCents).toBe(1000_00);
     await money.resolve(paid[0], "completed");
     expect(await api.movements(seller)).toHaveLength(3);
@@ -80,10 +80,10 @@ describe("the early limit", () => {
   test("the wait follows a date that moves", async () => {
     const { event, seller, order } = await pastTheLimit();
     await api.addEvent({ id: event.id, days: 20 });
-    await api.advance(14 * DAY);
+    await api.advance(14 * DAY_SECONDS);
     expect(await holdsOf(order)).toEqual(["show"]);
     await api.addEvent({ id: event.id, days: 1 });
-    await api.advance(4 * DAY + HOUR);
+    await api.advance(4 * DAY_SECONDS + HOUR_SECONDS);
     expect(await api.movements(seller)).toHaveLength(3);
   });
 
@@ -116,7 +116,7 @@ describe("each hold has its reason", () => {
       "nothing_to_release",
     );
     await money.resolve(order, "completed");
-    await api.advance(DAY);
+    await api.advance(DAY_SECONDS);
     expect(await api.attention(order)).toMatchObject([
       { kind: "payout_held", reasons: ["suspension"] },
     ]);
@@ -138,12 +138,12 @@ describe("each hold has its reason", () => {
     const seller = await api.saveKey({ ...market.seller, ...api.as(token) });
     const after = await sell({ ...market, seller });
 
-    await api.advance(23 * HOUR);
+    await api.advance(23 * HOUR_SECONDS);
     expect([await holdsOf(before), await holdsOf(after)]).toEqual([["new_key"], ["new_key"]]);
     expect((await api.order(after)).payoutDueAt).toBe(
       (await ok(seller.get("/me"))).pixKeyHeldUntil,
     );
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     expect(await api.movements(seller)).toEqual(["payout 15000", "payout 15000"]);
   });
 
@@ -152,7 +152,7 @@ describe("each hold has its reason", () => {
     const market = await api.market({ quantityTotal: 9 });
     const [sold, byHand] = [await sell(market), await sell(market)];
     const refunded = await api.orderIn("refunded", market);
-    await api.advance(DAY);
+    await api.advance(DAY_SECONDS);
     expect([await api.movements(market.seller), await api.movements(refunded)]).toEqual([
       [],
       ["payment 33000"],
@@ -273,7 +273,7 @@ describe("refunding a completed order", () => {
     await api.faults();
     await api.advance(0);
     expect((await money.refund(order)).holdReasons).toEqual(["payout_under_way"]);
-    await api.advance(2 * HOUR);
+    await api.advance(2 * HOUR_SECONDS);
     expect([(await money.payout(order)).status, (await money.refund(order)).status]).toEqual([
       status,
       "paid",
@@ -285,7 +285,7 @@ describe("refunding a completed order", () => {
     const order = await sell(await api.market({ hasKey: false }));
     await ok(money.act(order, "payout", "take"));
     await money.resolve(order, "refunded");
-    await api.advance(DAY);
+    await api.advance(DAY_SECONDS);
     expect(await api.movements(order)).toEqual(["payment 16500"]);
     await ok(money.act(order, "payout", "hand-back"));
     await api.advance(0);

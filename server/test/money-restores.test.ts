@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { DAY, HOUR, MINUTE, ok, outcome } from "./support/client";
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS, ok, outcome } from "./support/client";
 import { moneyOf } from "./support/money";
 import { useServers } from "./support/server";
 
@@ -25,7 +25,7 @@ async function restoreBeforePayout() {
 
 test("a payout that only the bank knows is recorded, and its order is not refunded too", async () => {
   const { order, seller } = await restoreBeforePayout();
-  await api.advance(6 * DAY);
+  await api.advance(6 * DAY_SECONDS);
   expect([await api.movements(order), await api.movements(seller)]).toEqual([
     ["payment 33000"],
     ["payout 30000"],
@@ -44,7 +44,7 @@ test("a payout that only the bank knows is recorded, and its order is not refund
 
 test("its seller can't be charged while the refund may still be dropped", async () => {
   const { order } = await restoreBeforePayout();
-  await api.advance(6 * DAY);
+  await api.advance(6 * DAY_SECONDS);
   const charge = await api.operator.post(`/orders/${order.id}/debt`, {});
   await ok(money.act(order, "refund", "withdraw"));
   expect(await api.attentionKinds(order)).toEqual([]);
@@ -100,9 +100,9 @@ test.each([
   const restore = await money.dump();
   await api.faults(faults);
   await complete(market, order);
-  for (let tries = 0; tries < 6; tries++) await api.advance(6 * MINUTE);
+  for (let tries = 0; tries < 6; tries++) await api.advance(6 * MINUTE_SECONDS);
   await api.faults();
-  await api.advance(6 * MINUTE);
+  await api.advance(6 * MINUTE_SECONDS);
   await restore();
 
   const first = { pixKey: market.seller.pixKey };
@@ -120,7 +120,7 @@ test("a payout that was in flight at the dump is found by its id", async () => {
   const { order, seller } = await money.completeUnder(() => ({ loseReplies: true }));
   const restore = await money.dump();
   await api.faults();
-  await api.advance(HOUR);
+  await api.advance(HOUR_SECONDS);
   await restore();
   await api.advance(0);
   expect((await api.order(order)).payoutStatus).toBe("paid");
@@ -135,14 +135,14 @@ test.each([
   const { buyer, seller } = market;
   await api.saveKey(buyer);
   const order = await api.orderIn("paid", market);
-  await api.advance(daysBefore * DAY);
+  await api.advance(daysBefore * DAY_SECONDS);
   await ok(seller.post(`/orders/${order.id}/deliver`));
   const restore = await money.dump();
   await money.resolve(order, "refunded");
   await api.advance(0);
   await restore();
 
-  await api.advance(4 * DAY);
+  await api.advance(4 * DAY_SECONDS);
   expect(await api.movements(seller)).toEqual([]);
   expect([...(await api.movements(order)), ...(await api.movements(buyer))]).toHaveLength(2);
   expect(await api.order(order)).toMatchObject({ status: "refunded", refundStatus: "paid" });
@@ -153,14 +153,14 @@ test("a refund to the buyer's key, made after the payout, is found as a loss", a
   const market = await api.market({ days: 120 });
   await api.saveKey(market.buyer);
   const order = await api.orderIn("paid", market);
-  await api.advance(91 * DAY);
+  await api.advance(91 * DAY_SECONDS);
   await complete(market, order);
   const restore = await money.dump();
   await money.resolve(order, "refunded");
   await api.advance(0);
   await restore();
 
-  await api.advance(DAY);
+  await api.advance(DAY_SECONDS);
   expect(await api.attentionKinds(order)).toEqual(["found_at_bank"]);
   await money.resolve(order, "refunded");
   await api.advance(0);

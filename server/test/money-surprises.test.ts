@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, test, vi } from "vitest";
-import { DAY, HOUR, MINUTE, ok, outcome } from "./support/client";
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS, ok, outcome } from "./support/client";
 import { useServer } from "./support/server";
 
 const api = useServer();
@@ -7,7 +7,7 @@ let byHandCents = 0;
 
 afterEach(async () => {
   await api.faults();
-  await api.advance(DAY);
+  await api.advance(DAY_SECONDS);
   await api.expectBooksToBalance({ byHandCents });
 });
 
@@ -23,20 +23,20 @@ const onTransfer = async (order, action, body?) =>
 
 test("a Pix that the bank lists half an hour late is still refunded", async () => {
   const order = await api.orderIn("reserved", await api.market());
-  await api.advance(30 * MINUTE);
+  await api.advance(30 * MINUTE_SECONDS);
   await ok(api.pay(order, { force: true, callbacks: 0 }));
   await api.sql(
     `update sandbox.bank_movements set at = at - interval '29 minutes' where txid = '${order.paymentRef}'`,
   );
-  await api.advance(HOUR);
+  await api.advance(HOUR_SECONDS);
   expect(await api.movements(order)).toEqual(REFUNDED);
 });
 
 test("a forced return with no callback is found within a day, even after the payout", async () => {
   const order = await api.orderIn("completed", await api.market());
-  await api.advance(10 * DAY);
+  await api.advance(10 * DAY_SECONDS);
   await forceReturn(order, 0);
-  await api.advance(DAY);
+  await api.advance(DAY_SECONDS);
   expect(await api.attentionKinds(order)).toEqual(["forced_return"]);
 });
 
@@ -57,7 +57,7 @@ describe("a payout that got no answer, and that the bank doesn't know", () => {
   test("is sent again with the same id", async () => {
     const { order, seller } = await unansweredPayout();
     await api.faults();
-    await api.advance(2 * HOUR);
+    await api.advance(2 * HOUR_SECONDS);
     expect(await api.movements(seller)).toEqual(["payout 30000"]);
     expect(await attemptIds(order)).toHaveLength(1);
   });
@@ -66,7 +66,7 @@ describe("a payout that got no answer, and that the bank doesn't know", () => {
     const { order, seller } = await unansweredPayout();
     await forceReturn(order, 0);
     await api.faults();
-    for (const wait of [10 * MINUTE, HOUR, HOUR]) await api.advance(wait);
+    for (const wait of [10 * MINUTE_SECONDS, HOUR_SECONDS, HOUR_SECONDS]) await api.advance(wait);
     expect(await api.movements(seller)).toEqual([]);
     await ok(api.operator.post(`/orders/${order.id}/resolve`, { outcome: "refunded" }));
     await api.advance(0);
@@ -76,9 +76,9 @@ describe("a payout that got no answer, and that the bank doesn't know", () => {
   test("stays open while its request may yet land, and can be taken after", async () => {
     const { order } = await unansweredPayout();
     await api.faults({ lowBalance: true });
-    await api.advance(50 * MINUTE);
+    await api.advance(50 * MINUTE_SECONDS);
     expect(outcome(await onTransfer(order, "take"))).toBe("transfer_not_free");
-    await api.advance(15 * MINUTE);
+    await api.advance(15 * MINUTE_SECONDS);
     expect(await ok(onTransfer(order, "take"))).toMatchObject({ status: "pending", attempts: 0 });
   });
 });
@@ -88,11 +88,11 @@ test("a payout that the bank acknowledged is never sent again, though lookups ca
   const send = vi.spyOn(api.context().bank, "sendPayout");
   const market = await api.market();
   const order = await api.orderIn("completed", market);
-  for (const wait of [0, 2 * HOUR, 2 * HOUR]) await api.advance(wait);
+  for (const wait of [0, 2 * HOUR_SECONDS, 2 * HOUR_SECONDS]) await api.advance(wait);
   expect(send.mock.calls.filter(([{ pixKey }]) => pixKey === market.seller.pixKey)).toHaveLength(1);
   expect(await api.attentionKinds(order)).toEqual(["transfer_stalled"]);
   lookup.mockRestore();
-  await api.advance(HOUR);
+  await api.advance(HOUR_SECONDS);
   expect((await api.order(order)).payoutStatus).toBe("paid");
 });
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { DAY, HOUR, MINUTE, ok, outcome } from "./support/client";
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS, ok, outcome } from "./support/client";
 import { moneyOf } from "./support/money";
 import { useServers } from "./support/server";
 
@@ -20,7 +20,7 @@ describe("the payment page", () => {
     const market = await api.market();
     await api.addEvent({ id: market.event.id, name: '<script>alert("x")</script>' });
     const order = await api.orderIn("reserved", market);
-    await api.advance(10 * MINUTE);
+    await api.advance(10 * MINUTE_SECONDS);
     const { body: html, headers } = await api.openPage(order);
     expect(html).toContain("000201");
     for (const text of ["<script>alert", market.buyer.email, market.buyer.name])
@@ -30,7 +30,7 @@ describe("the payment page", () => {
       paymentRef: order.paymentRef,
       reservedUntil: order.reservedUntil,
     });
-    await api.advance(5 * MINUTE + 1);
+    await api.advance(5 * MINUTE_SECONDS + 1);
     expect((await api.pay(order)).status).toBe(409);
     expect((await api.openPage(order)).headers.get("location")).toContain(
       `/pay/return?order=${order.id}`,
@@ -61,7 +61,7 @@ describe("the buyer has the order or the money back, exactly once", () => {
   test("repeated callbacks", async () => {
     const order = await charged();
     await ok(api.pay(order, { callbacks: 5 }));
-    await api.advance(10 * MINUTE);
+    await api.advance(10 * MINUTE_SECONDS);
     expect((await api.order(order)).timeline.map(({ status }) => status)).toEqual([
       "reserved",
       "paid",
@@ -72,15 +72,15 @@ describe("the buyer has the order or the money back, exactly once", () => {
   test("a lost callback is made up for within 5 minutes", async () => {
     const order = await charged();
     await ok(api.pay(order, { callbacks: 0 }));
-    await api.advance(5 * MINUTE);
+    await api.advance(5 * MINUTE_SECONDS);
     expect((await api.order(order)).status).toBe("paid");
   });
 
   test("a hold paid in time is found when it lapses, and a late callback changes nothing", async () => {
     const order = await charged();
-    await api.advance(14.5 * MINUTE);
+    await api.advance(14.5 * MINUTE_SECONDS);
     const { endToEndId } = await ok(api.pay(order, { callbacks: 0 }));
-    await api.advance(MINUTE);
+    await api.advance(MINUTE_SECONDS);
     await ok(callBack({ pix: [{ endToEndId, txid: order.paymentRef, valor: "330.00" }] }));
     expect(await api.order(order)).toMatchObject({ status: "paid", refundStatus: "none" });
   });
@@ -113,7 +113,7 @@ describe("the buyer has the order or the money back, exactly once", () => {
   test.each([329_99, 330_01, 1])("a wrong amount of %i cents", async (amountCents) => {
     const order = await charged();
     await ok(api.pay(order, { amountCents }));
-    await api.advance(15 * MINUTE);
+    await api.advance(15 * MINUTE_SECONDS);
     expect(await api.order(order)).toMatchObject({
       status: "cancelled",
       refundStatus: "paid",
@@ -124,9 +124,9 @@ describe("the buyer has the order or the money back, exactly once", () => {
 
   test.each([0, 1])("a late payment, with %i callbacks", async (callbacks) => {
     const order = await charged();
-    await api.advance(16 * MINUTE);
+    await api.advance(16 * MINUTE_SECONDS);
     await ok(api.pay(order, { force: true, callbacks }));
-    await api.advance(5 * MINUTE);
+    await api.advance(5 * MINUTE_SECONDS);
     expect(await api.order(order)).toMatchObject({ status: "cancelled", refundStatus: "paid" });
     expect(await api.movements(order)).toEqual(REFUNDED);
   });
@@ -135,11 +135,11 @@ describe("the buyer has the order or the money back, exactly once", () => {
     const order = await charged();
     await api.faults({ down: true });
     await ok(api.pay(order));
-    await api.advance(17 * MINUTE);
+    await api.advance(17 * MINUTE_SECONDS);
     expect(await api.order(order)).toMatchObject({ status: "cancelled", refundStatus: "none" });
-    await api.advance(20 * DAY);
+    await api.advance(20 * DAY_SECONDS);
     await api.faults();
-    await api.advance(5 * MINUTE);
+    await api.advance(5 * MINUTE_SECONDS);
     expect(await api.movements(order)).toEqual(REFUNDED);
   });
 
@@ -148,7 +148,7 @@ describe("the buyer has the order or the money back, exactly once", () => {
     const order = await api.orderIn("paid", market);
     await api.faults({ loseReplies: true });
     await ok(market.seller.post(`/orders/${order.id}/cancel`));
-    for (let hour = 0; hour < 3; hour++) await api.advance(HOUR);
+    for (let hour = 0; hour < 3; hour++) await api.advance(HOUR_SECONDS);
     expect((await api.order(order)).refundStatus).toBe("paid");
     expect(await api.movements(order)).toEqual(REFUNDED);
   });
@@ -156,7 +156,7 @@ describe("the buyer has the order or the money back, exactly once", () => {
   test("after 90 days a refund goes to the buyer's own key, and waits for one", async () => {
     const market = await api.market({ days: 120 });
     const order = await api.orderIn("paid", market);
-    await api.advance(91 * DAY);
+    await api.advance(91 * DAY_SECONDS);
     await ok(api.operator.post(`/events/${market.event.id}/cancel`));
     await api.advance(0);
     expect(await api.order(order)).toMatchObject({
@@ -188,9 +188,9 @@ describe("money that the bank takes back", () => {
   test.each([0, 1])("in part holds the payout, with %i callbacks", async (callbacks) => {
     const market = await api.market();
     const order = await api.orderIn("delivered", market);
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     await forceReturn(order, { amountCents: 100_00, callbacks });
-    await api.advance(72 * HOUR);
+    await api.advance(72 * HOUR_SECONDS);
     expect(await api.order(order)).toMatchObject({
       payoutStatus: "pending",
       payoutWaitsFor: "operator",
@@ -203,16 +203,17 @@ describe("money that the bank takes back", () => {
 describe("payouts", () => {
   async function failedPayout() {
     const sale = await completeUnder(({ pixKey }) => ({ refuseKeys: [pixKey] }));
-    for (const wait of [10 * MINUTE, HOUR, 6 * HOUR]) await api.advance(wait);
+    for (const wait of [10 * MINUTE_SECONDS, HOUR_SECONDS, 6 * HOUR_SECONDS])
+      await api.advance(wait);
     return sale;
   }
 
   test("are retried after 10 min, 1 h and 6 h, then fail until a key is saved", async () => {
     const { order, seller } = await completeUnder(({ pixKey }) => ({ refuseKeys: [pixKey] }));
-    for (const [index, wait] of [10 * MINUTE, HOUR, 6 * HOUR].entries()) {
-      await api.advance(wait - MINUTE);
+    for (const [index, wait] of [10 * MINUTE_SECONDS, HOUR_SECONDS, 6 * HOUR_SECONDS].entries()) {
+      await api.advance(wait - MINUTE_SECONDS);
       expect(await payoutOf(order)).toMatchObject({ status: "pending", attempts: index + 1 });
-      await api.advance(MINUTE);
+      await api.advance(MINUTE_SECONDS);
     }
     expect(await payoutOf(order)).toMatchObject({ status: "failed", attempts: 4 });
     expect(await api.attentionKinds(order)).toEqual(["payout_failed"]);
@@ -224,11 +225,11 @@ describe("payouts", () => {
 
   test.each([{ down: true }, { lowBalance: true }])("use no try under %o", async (fault) => {
     const { order, seller } = await completeUnder(() => fault);
-    for (let step = 0; step < 6; step++) await api.advance(7 * HOUR);
+    for (let step = 0; step < 6; step++) await api.advance(7 * HOUR_SECONDS);
     expect(await payoutOf(order)).toMatchObject({ status: "pending", attempts: 0 });
     expect(await api.attentionKinds(order)).toEqual(["transfer_stalled"]);
     await api.faults();
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     expect(await api.movements(seller)).toEqual(["payout 30000"]);
   });
 
@@ -236,7 +237,7 @@ describe("payouts", () => {
     const { order, seller } = await completeUnder(() => ({ loseReplies: true }));
     const first = { pixKey: seller.pixKey };
     await api.saveKey(seller);
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     expect([await api.movements(first), await api.movements(seller)]).toEqual([
       ["payout 30000"],
       [],
@@ -247,7 +248,7 @@ describe("payouts", () => {
   test("with no key, one waits and uses no try", async () => {
     const market = await api.market({ hasKey: false });
     const order = await api.orderIn("completed", market);
-    await api.advance(9 * DAY);
+    await api.advance(9 * DAY_SECONDS);
     expect(await api.order(order)).toMatchObject({
       payoutStatus: "pending",
       payoutWaitsFor: "key",
@@ -267,7 +268,7 @@ describe("payouts", () => {
     await ok(api.operator.post(`${path}/take`));
     expect(outcome(await api.operator.post(`${path}/take`))).toBe("transfer_not_free");
     await api.saveKey(seller);
-    await api.advance(DAY);
+    await api.advance(DAY_SECONDS);
     expect(await api.attentionKinds(order)).toEqual(["transfer_taken"]);
     await ok(api.operator.post(`${path}/settle`, settlement));
     await ok(api.operator.post(`${path}/settle`, settlement));

@@ -1,6 +1,6 @@
 import { NOTICE_KINDS, wordNotice } from "@repasse/domain";
 import { afterAll, describe, expect, it } from "vitest";
-import { DAY, HOUR, ok, outcome, PASSWORD, times } from "./support/client";
+import { DAY_SECONDS, HOUR_SECONDS, ok, outcome, PASSWORD, times } from "./support/client";
 import {
   expectMailOfEveryNotice,
   expectNoticesOfEveryMove,
@@ -13,7 +13,7 @@ const t = useServer();
 const mail = mailOf(t);
 const kinds = (user, order?) => noticeKinds(t, user, order);
 const inDays = async (days) =>
-  new Date((await t.now()).getTime() + days * DAY * 1000).toISOString();
+  new Date((await t.now()).getTime() + days * DAY_SECONDS * 1000).toISOString();
 
 describe("notices", () => {
   afterAll(async () => expectNoticesOfEveryMove(t.sql, await t.now()));
@@ -41,7 +41,7 @@ describe("notices", () => {
     const market = await t.market({ hasKey: false });
     await t.orderIn("cancelled", market);
     await t.orderIn("reserved", market);
-    await t.advance(HOUR);
+    await t.advance(HOUR_SECONDS);
     expect([await kinds(market.buyer), await kinds(market.seller)]).toEqual([[], []]);
   });
 
@@ -68,7 +68,7 @@ describe("notices", () => {
     const order = await t.orderIn("paid", market);
     const news = async (hours, user) => {
       const before = await kinds(user, order);
-      await t.advance(hours * HOUR);
+      await t.advance(hours * HOUR_SECONDS);
       return (await kinds(user, order)).slice(before.length);
     };
 
@@ -93,10 +93,10 @@ describe("notices", () => {
     const before = await mail.subjects(seller.email);
 
     await mail.faults({ down: true });
-    await t.advance(22 * HOUR);
+    await t.advance(22 * HOUR_SECONDS);
     await ok(seller.post(`/orders/${late.id}/deliver`));
     await mail.faults();
-    await t.advance(HOUR);
+    await t.advance(HOUR_SECONDS);
     expect(await kinds(seller, early)).toEqual(["sale_made"]);
     expect(await kinds(seller, late)).toEqual(["sale_made", "send_soon"]);
     expect(await mail.subjects(seller.email)).toEqual(before);
@@ -106,7 +106,7 @@ describe("notices", () => {
     const market = await t.market({ days: 30 });
     const order = await t.orderIn("completed", market);
     await t.addEvent({ id: market.event.id, dates: [{ id: "main", startsAt: await inDays(3) }] });
-    await t.advance(2.1 * DAY);
+    await t.advance(2.1 * DAY_SECONDS);
     expect((await kinds(market.buyer, order)).slice(2)).toEqual(["date_moved", "show_tomorrow"]);
   });
 
@@ -141,9 +141,9 @@ describe("notices", () => {
 
   it("are kept for 180 days", async () => {
     const user = await t.signUpSeller();
-    await t.advance(179 * DAY);
+    await t.advance(179 * DAY_SECONDS);
     expect(await kinds(user)).toEqual(["pix_key_changed"]);
-    await t.advance(2 * DAY);
+    await t.advance(2 * DAY_SECONDS);
     expect(await kinds(user)).toEqual([]);
   });
 });

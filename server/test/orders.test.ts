@@ -1,6 +1,6 @@
 import { orderSchema, ownListingSchema } from "@repasse/domain";
 import { afterEach, describe, expect, test } from "vitest";
-import { DAY, HOUR, MINUTE, ok, outcome, times } from "./support/client";
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS, ok, outcome, times } from "./support/client";
 import { useServers } from "./support/server";
 
 const api = useServers();
@@ -42,7 +42,7 @@ describe("reserving", () => {
     ]);
     await ok(seller.patch(`/listings/${listing.id}`, { status: "paused" }));
     expect(await attempt(await api.signUp())).toBe("quantity_gone");
-    await api.advance(DAY);
+    await api.advance(DAY_SECONDS);
     expect(await attempt(buyer)).toBe("sales_closed");
     expect(outcome(await api.tryListing(seller, event))).toBe("sales_closed");
   });
@@ -63,9 +63,9 @@ describe("the spec's checks", () => {
   test("5: an unpaid hold is cancelled after 15 minutes, and its tickets return", async () => {
     const market = await api.market({ quantityTotal: 2 });
     const order = await api.orderIn("reserved", market);
-    await api.advance(14 * MINUTE);
+    await api.advance(14 * MINUTE_SECONDS);
     expect(await api.stock(market.seller, market.listing)).toMatchObject({ status: "sold_out" });
-    await api.advance(MINUTE);
+    await api.advance(MINUTE_SECONDS);
     expect(await api.order(order)).toMatchObject({ status: "cancelled", paymentUrl: null });
     expect(await api.stock(market.seller, market.listing)).toMatchObject({
       status: "active",
@@ -78,13 +78,13 @@ describe("the spec's checks", () => {
     const order = await api.orderIn("delivered", market);
     expect(statuses(order)).toEqual(["reserved", "paid", "delivered"]);
     expect((await ok(market.buyer.get("/me"))).nextToConfirm.orderId).toBe(order.id);
-    await api.advance(72 * HOUR - MINUTE);
+    await api.advance(72 * HOUR_SECONDS - MINUTE_SECONDS);
     expect(await api.order(order)).toMatchObject({ status: "delivered", payoutStatus: "none" });
     await api.faults({ down: true });
-    await api.advance(MINUTE);
+    await api.advance(MINUTE_SECONDS);
     expect(await api.order(order)).toMatchObject({ status: "completed", payoutStatus: "pending" });
     await api.faults();
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     expect(await api.order(order)).toMatchObject({ payoutStatus: "paid" });
     expect(await api.movements(market.seller)).toEqual(["payout 30000"]);
   });
@@ -174,7 +174,7 @@ describe("moves", () => {
     const market = await api.market();
     const order = await api.orderIn("delivered", market);
     await api.sql(`update orders set claimed_until = '2999-01-01' where id = '${order.id}'`);
-    await api.advance(72 * HOUR);
+    await api.advance(72 * HOUR_SECONDS);
     expect((await api.order(order)).status).toBe("delivered");
     expect(outcome(await market.buyer.post(`/orders/${order.id}/report`, { reason: "Late" }))).toBe(
       "move_not_allowed",
@@ -185,7 +185,7 @@ describe("moves", () => {
     "a dispute waits for the operator, who sets %s",
     async (result) => {
       const order = await api.orderIn("disputed", await api.market());
-      await api.advance(10 * DAY);
+      await api.advance(10 * DAY_SECONDS);
       expect(await api.attentionKinds(order)).toEqual(["dispute"]);
       const resolve = (wanted) =>
         api.operator.post(`/orders/${order.id}/resolve`, { outcome: wanted });
@@ -202,7 +202,7 @@ describe("moves", () => {
     const [paid] = await times(2, () => api.orderIn("reserved", market, { qty: 1 }));
     await ok(market.seller.patch(`/listings/${market.listing.id}`, { status: "paused" }));
     await ok(api.pay(paid));
-    await api.advance(15 * MINUTE);
+    await api.advance(15 * MINUTE_SECONDS);
     expect(await api.stock(market.seller, market.listing)).toMatchObject({
       status: "paused",
       quantitySold: 1,
@@ -216,11 +216,11 @@ describe("when the date comes", () => {
     const market = await api.market({ days: 1 });
     const order = await api.orderIn("paid", market);
     await api.addEvent({ id: market.event.id, days: 5 });
-    await api.advance(4 * DAY + HOUR);
+    await api.advance(4 * DAY_SECONDS + HOUR_SECONDS);
     expect(await api.attentionKinds(order)).toEqual([]);
-    await api.advance(DAY);
+    await api.advance(DAY_SECONDS);
     expect(await api.attentionKinds(order)).toEqual(["undelivered"]);
-    await api.advance(71 * HOUR);
+    await api.advance(71 * HOUR_SECONDS);
     expect(await api.order(order)).toMatchObject({ status: "refunded", refundStatus: "paid" });
   });
 
@@ -229,11 +229,11 @@ describe("when the date comes", () => {
     const order = await api.orderIn("paid", market);
     const idsIn = async (group) =>
       (await api.all(market.buyer, `/orders?group=${group}`)).map(({ id }) => id);
-    await api.advance(DAY + 11 * HOUR);
+    await api.advance(DAY_SECONDS + 11 * HOUR_SECONDS);
     await ok(market.seller.post(`/orders/${order.id}/deliver`, { note: " Sent\u0000 " }));
     expect(await api.attentionKinds(order)).toEqual(["delivered_late"]);
     expect([await idsIn("upcoming"), await idsIn("past")]).toEqual([[order.id], []]);
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     expect([await idsIn("upcoming"), await idsIn("past")]).toEqual([[], [order.id]]);
     expect((await api.order(order)).deliveryNote).toBe("Sent");
   });
@@ -276,7 +276,7 @@ describe("closing an event", () => {
     await api.saveKey(seller);
     await ok(api.operator.post(`/events/${event.id}/cancel`));
     expect((await ok(api.operator.post(`/events/${event.id}/end`))).status).toBe("cancelled");
-    await api.advance(DAY);
+    await api.advance(DAY_SECONDS);
     expect(await api.order(orders.at(-1))).toMatchObject({
       payoutStatus: "none",
       refundStatus: "paid",
@@ -301,13 +301,13 @@ test("one order that can't be moved doesn't hold up the others", async () => {
   await api.sql(
     `alter table orders add constraint stuck check (id <> '${stuck.id}' or status = 'reserved')`,
   );
-  await api.advance(15 * MINUTE);
+  await api.advance(15 * MINUTE_SECONDS);
   expect([(await api.order(stuck)).status, (await api.order(other)).status]).toEqual([
     "reserved",
     "cancelled",
   ]);
   await api.sql("alter table orders drop constraint stuck");
-  await api.advance(5 * MINUTE);
+  await api.advance(5 * MINUTE_SECONDS);
   expect((await api.order(stuck)).status).toBe("cancelled");
 });
 

@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 import { afterEach, describe, expect, test, vi } from "vitest";
 import { NoReply } from "../src/bank/http";
 import { bankProblems } from "../src/payments/health";
-import { DAY, HOUR, MINUTE, ok, outcome, times } from "./support/client";
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS, ok, outcome, times } from "./support/client";
 import { useServer } from "./support/server";
 
 const api = useServer();
@@ -10,7 +10,7 @@ const api = useServer();
 afterEach(async () => {
   vi.restoreAllMocks();
   await api.faults();
-  await api.advance(DAY);
+  await api.advance(DAY_SECONDS);
   await api.expectBooksToBalance();
 });
 
@@ -39,7 +39,7 @@ describe("a hold at its deadline", () => {
     const paid = await tenHolds();
     for (const order of paid) await ok(api.pay(order, { callbacks: 0 }));
     await api.faults({ down: true });
-    await api.advance(15 * MINUTE - 8);
+    await api.advance(15 * MINUTE_SECONDS - 8);
     await api.faults();
     await api.advance(20);
     expect(await statusesOf(paid)).toEqual(Array(10).fill("paid"));
@@ -52,13 +52,13 @@ describe("a hold at its deadline", () => {
     silenceListings();
     await ok(api.pay(paid, { callbacks: 0 }));
     await api.faults({ down: true });
-    await api.advance(16.5 * MINUTE);
+    await api.advance(16.5 * MINUTE_SECONDS);
     expect(await statusesOf([unpaid, paid])).toEqual(["reserved", "reserved"]);
     await api.advance(30);
     expect(await api.order(unpaid)).toMatchObject({ status: "cancelled", nothingCharged: false });
 
     await api.faults();
-    await api.advance(3 * MINUTE);
+    await api.advance(3 * MINUTE_SECONDS);
     expect((await api.order(unpaid)).nothingCharged).toBe(true);
     expect((await api.order(paid)).nothingCharged).toBe(false);
     expect(await api.movements(paid)).toEqual(REFUNDED);
@@ -72,7 +72,7 @@ describe("a hold at its deadline", () => {
       if (held.length > 0) askedWhileHeld.add(txid);
       throw new NoReply("Reading a charge", "TIMEOUT");
     });
-    await api.advance(18 * MINUTE);
+    await api.advance(18 * MINUTE_SECONDS);
     expect(await statusesOf(holds)).toEqual(Array(30).fill("cancelled"));
     expect(askedWhileHeld.size).toBeGreaterThanOrEqual(8);
     expect(askedWhileHeld.size).toBeLessThanOrEqual(16);
@@ -80,7 +80,7 @@ describe("a hold at its deadline", () => {
 
   test("stops saying that nothing was charged when a late Pix comes", async () => {
     const order = await newHold();
-    await api.advance(16 * MINUTE);
+    await api.advance(16 * MINUTE_SECONDS);
     await ok(api.pay(order, { force: true }));
     expect(await api.order(order)).toMatchObject({
       nothingCharged: false,
@@ -113,7 +113,7 @@ describe("giving up a hold", () => {
     const given = await ok(giveUp(market.buyer, order));
     expect(given).toMatchObject({ status: "cancelled", nothingCharged: false });
     await api.faults();
-    await api.advance(3 * MINUTE);
+    await api.advance(3 * MINUTE_SECONDS);
     expect((await api.order(order)).nothingCharged).toBe(true);
   });
 
@@ -157,7 +157,7 @@ describe("a database that has lost track, as after a restore", () => {
     const order = await newHold();
     await forgetCharge(order);
     await ok(api.pay(order, { callbacks: 0 }));
-    await api.advance(2 * MINUTE);
+    await api.advance(2 * MINUTE_SECONDS);
     expect(await api.order(order)).toMatchObject({ status: "paid", paymentRef: order.paymentRef });
   });
 
@@ -166,9 +166,9 @@ describe("a database that has lost track, as after a restore", () => {
     await forgetCharge(order);
     await api.faults({ down: true });
     await ok(api.pay(order, { callbacks: 0 }));
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     await api.faults();
-    await api.advance(2 * MINUTE);
+    await api.advance(2 * MINUTE_SECONDS);
     expect(await api.movements(order)).toEqual(REFUNDED);
     expect((await api.order(order)).nothingCharged).toBe(false);
   });
@@ -181,7 +181,7 @@ describe("a database that has lost track, as after a restore", () => {
       await api.context().bank.createCharge(charge);
       ids.push((await ok(api.pay({ paymentRef: txid }, { callbacks: 0 }))).endToEndId);
     }
-    for (const wait of [2 * MINUTE, HOUR]) await api.advance(wait);
+    for (const wait of [2 * MINUTE_SECONDS, HOUR_SECONDS]) await api.advance(wait);
     expect(
       await api.sql("select pix_id, amount_cents::int from flags where kind = 'unknown_pix'"),
     ).toEqual([{ pix_id: ids[0], amount_cents: 77_00 }]);
@@ -192,11 +192,11 @@ describe("a database that has lost track, as after a restore", () => {
 
 test("marks that a wrong clock left in the future come back, and no Pix is missed", async () => {
   const order = await newHold();
-  await api.advance(HOUR);
+  await api.advance(HOUR_SECONDS);
   await ok(api.pay(order, { force: true, callbacks: 0 }));
   await api.sql(`update reconciliations
     set read_until = read_until + interval '1 day', due_at = due_at + interval '1 day'`);
-  await api.advance(30 * MINUTE);
+  await api.advance(30 * MINUTE_SECONDS);
   expect(await api.movements(order)).toEqual(REFUNDED);
   const now = (await api.now()).toISOString();
   expect(
@@ -210,7 +210,7 @@ test("a listed Pix that can't be read goes to the operator, and reconciliation g
     options.onUnreadable(order.paymentRef);
     yield [];
   });
-  await api.advance(HOUR);
+  await api.advance(HOUR_SECONDS);
   expect(await api.attentionKinds(order)).toEqual(["unreadable_pix"]);
   expect(await bankProblems(api.context())).toEqual([]);
 });
@@ -226,7 +226,7 @@ test("a bank that marks Brasília's time as UTC dates no Pix before its order", 
 
   // With the bank down the hold is still there, so only the Pix's time can show that it is late.
   await api.faults({ down: true });
-  await api.advance(16 * MINUTE);
+  await api.advance(16 * MINUTE_SECONDS);
   await ok(api.pay(late, { force: true, callbacks: 0 }));
   await api.faults({ localTimes: true });
   await api.advance(20);
@@ -236,7 +236,7 @@ test("a bank that marks Brasília's time as UTC dates no Pix before its order", 
 test("our own refund is known by its amount when the bank leaves its id out", async () => {
   await api.faults({ returnsWithoutId: true });
   const order = await api.orderIn("refunded", await api.market());
-  for (const wait of [0, DAY]) await api.advance(wait);
+  for (const wait of [0, DAY_SECONDS]) await api.advance(wait);
   expect(await api.movements(order)).toEqual(REFUNDED);
   expect(await api.attentionKinds(order)).toEqual(["seller_cancelled"]);
 });
@@ -279,12 +279,12 @@ describe("a forced return", () => {
 test("the audit fails while the bank has no webhook, or goes unread", async () => {
   const problems = async () => JSON.stringify((await ok(api.operator.get("/audit"))).problems);
   await api.faults({ mtlsWebhook: true });
-  await api.advance(5 * MINUTE);
+  await api.advance(5 * MINUTE_SECONDS);
   expect(await problems()).toMatch(/no webhook.*webhook_invalido/);
   await api.faults();
   await api.advance(0);
   await api.faults({ down: true });
-  await api.advance(10 * MINUTE);
+  await api.advance(10 * MINUTE_SECONDS);
   expect(await problems()).toContain("has not been read");
   expect(await problems()).not.toContain("webhook");
 });

@@ -6,7 +6,7 @@ import { SAMPLE_MEDIA_DIR } from "../src/paths";
 import { seedSamples } from "../src/sandbox/samples";
 import { FIELD, STADIUM, THEATRE } from "../src/sandbox/samples/layouts";
 import { SAMPLE_SHOWS } from "../src/sandbox/samples/shows";
-import { DAY, ok } from "./support/client";
+import { DAY_SECONDS, ok } from "./support/client";
 import { useServer } from "./support/server";
 
 const server = useServer();
@@ -76,7 +76,7 @@ test("a later start leaves alone what people did, and renews the dates that have
   expect((await seed()).map(({ email }) => email)).not.toContain(buyer.email);
   expect(await countListings()).toBe(listings);
 
-  await server.advance(120 * DAY);
+  await server.advance(120 * DAY_SECONDS);
   expect(await home()).toEqual([]);
   await seed();
   expect((await home()).map(({ id, lowestPriceCents }) => [id, lowestPriceCents])).toEqual(

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
 import { FIRST_RELEASE } from "../../scripts/migrations.js";
-import { DAY, HOUR, MINUTE, ok, PASSWORD } from "./support/client";
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS, ok, PASSWORD } from "./support/client";
 import { upgradeFrom } from "./support/released";
 import { useServer } from "./support/server";
 
@@ -60,14 +60,14 @@ test("old orders keep their terms and run to their ends, and the books add up", 
   expect(paid.deliverBy).toBe(paid.show.startsAt);
 
   await api.faults();
-  await api.advance(2 * MINUTE);
+  await api.advance(2 * MINUTE_SECONDS);
   await ok(api.pay(await api.order(order("reserved")), { callbacks: 0 }));
-  await api.advance(10 * MINUTE);
+  await api.advance(10 * MINUTE_SECONDS);
   await act("seller", "paid", "deliver");
   await act("buyer", "paid", "confirm");
   await act("operator", "disputed", "resolve", { outcome: "completed" });
   for (const name of ["keyless", "refused"]) await api.saveKey(callerNamed(name));
-  await api.advance(73 * HOUR);
+  await api.advance(73 * HOUR_SECONDS);
   // These two pass the early limit, of which old orders are free.
   expect(await statesOfOrders()).toMatchObject({
     paid: "completed, payout paid, refund none",
@@ -78,8 +78,8 @@ test("old orders keep their terms and run to their ends, and the books add up", 
   await act("operator", "held", "resolve", { outcome: "refunded" });
   const [taken] = (await api.file(order("taken"))).transfers;
   await ok(api.operator.post(`/transfers/${taken.id}/hand-back`));
-  await api.advance(31 * DAY);
-  await api.advance(HOUR);
+  await api.advance(31 * DAY_SECONDS);
+  await api.advance(HOUR_SECONDS);
   const paidOut = "completed, payout paid, refund none";
   const refunded = "refunded, payout none, refund paid";
   const unpaid = "cancelled, payout none, refund none";

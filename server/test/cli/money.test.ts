@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { operatorCommand } from "../../src/cli/operator";
-import { HOUR, OPERATOR_TOKEN } from "../support/client";
+import { HOUR_SECONDS, OPERATOR_TOKEN } from "../support/client";
 import { moneyOf } from "../support/money";
 import { useServer } from "../support/server";
 
@@ -48,7 +48,7 @@ test("taking a stuck payout says to read the statement first", async () => {
   const { id } = await money.payout(order);
   await operator("release-transfer", id);
   expect(await operator("retry", id)).toMatch(/Trouble +bank unavailable/);
-  await api.advance(2 * HOUR);
+  await api.advance(2 * HOUR_SECONDS);
   expect(await operator("take", id)).toContain("The bank may have sent it");
   await expect(operator("withdraw", id)).rejects.toThrow("A refund can be withdrawn only");
 });

@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { buildServer, SERVER_BUNDLE } from "../../../scripts/build.js";
 import { SAMPLE_MEDIA_DIR } from "../../src/paths";
-import { DAY, HOUR, ok, OPERATOR_TOKEN, VENUE } from "../support/client";
+import { DAY_SECONDS, HOUR_SECONDS, ok, OPERATOR_TOKEN, VENUE } from "../support/client";
 import { freePort } from "../../../scripts/postgres.js";
 import { useServer } from "../support/server";
 
@@ -136,7 +136,7 @@ test("a failed payout is taken, handed back, and settled by hand", async () => {
   const market = await server.market();
   await server.faults({ refuseKeys: [market.seller.pixKey] });
   const order = await server.orderIn("completed", market);
-  for (let tries = 0; tries < 5; tries++) await server.advance(DAY / 2);
+  for (let tries = 0; tries < 5; tries++) await server.advance(DAY_SECONDS / 2);
   const [{ transferId }] = await server.attention(order);
   const settle = ["settle", transferId, "E12345678209906242100abcdefghijk"];
 
@@ -162,12 +162,12 @@ test("a reset code opens the account", async () => {
 test("the audit fails when the bank is not being read, or the stock does not add up", async () => {
   expect(await operator(["audit"])).toEqual(success("The stock and the money add up."));
   await server.faults({ down: true });
-  await server.advance(DAY);
+  await server.advance(DAY_SECONDS);
   const unread = await operator(["audit"]);
   expect(unread).toMatchObject(failure("The audit found 1 problem."));
   expect(unread.out).toContain("The bank has not been read since");
   await server.faults();
-  await server.advance(HOUR);
+  await server.advance(HOUR_SECONDS);
 
   const { listing } = await server.market();
   await server.sql(`update listings set quantity_sold = 1 where id = '${listing.id}'`);

@@ -1,6 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
-import { HOUR, MINUTE, ok, OPERATOR_TOKEN, outcome, PASSWORD, times } from "../support/client";
+import {
+  HOUR_SECONDS,
+  MINUTE_SECONDS,
+  ok,
+  OPERATOR_TOKEN,
+  outcome,
+  PASSWORD,
+  times,
+} from "../support/client";
 import { useServer } from "../support/server";
 import { addOperator, browserOf, codeFor, enter, FROM_OFFICE, invite } from "./support";
 
@@ -39,7 +47,7 @@ describe("an invitation", () => {
     await ok(server.operator.delete(`/team/${removed.id}`));
     for (const gone of [replaced, removed])
       expect(outcome(await gone.join())).toBe("invitation_gone");
-    await server.advance(48 * HOUR);
+    await server.advance(48 * HOUR_SECONDS);
     expect(outcome(await expired.join())).toBe("invitation_gone");
   });
 
@@ -77,7 +85,7 @@ describe("signing in", () => {
       const { signIn } = await addOperator(server);
       await times(10, () => signIn(wrong));
       expect(outcome(await signIn())).toBe("too_many_requests");
-      await server.advance(15 * MINUTE);
+      await server.advance(15 * MINUTE_SECONDS);
       expect(outcome(await signIn())).toBe(204);
     },
   );
@@ -107,7 +115,7 @@ describe("a sign-in ends", () => {
       [29, 200],
       [30, "unauthorized"],
     ]) {
-      await server.advance(minutes * MINUTE);
+      await server.advance(minutes * MINUTE_SECONDS);
       expect(outcome(await operator.get("/me"))).toBe(expected);
     }
   });

@@ -1,6 +1,6 @@
 import { setTimeout } from "node:timers/promises";
 import { expect, test } from "vitest";
-import { HOUR, MINUTE, ok, times } from "../support/client";
+import { HOUR_SECONDS, MINUTE_SECONDS, ok, times } from "../support/client";
 import { expectMailOfEveryNotice, expectNoticesOfEveryMove } from "../support/mail";
 import { startDemo, useTwoServers } from "../support/process";
 import { rounds } from "../support/rounds";
@@ -69,9 +69,9 @@ test(
         victims.map(async (index) => (servers[index] = await startDemo(database.url))),
       );
       await api.faults();
-      await api.advance(15 * MINUTE);
+      await api.advance(15 * MINUTE_SECONDS);
     }
-    await api.advance(2 * HOUR);
+    await api.advance(2 * HOUR_SECONDS);
     expect(cutShort).toBeGreaterThan(0);
     for (const { seller } of fans) {
       const paid = (await api.statement()).filter(({ pixKey }) => pixKey === seller.pixKey);

@@ -1,5 +1,5 @@
 import { afterEach, expect, test } from "vitest";
-import { HOUR, MINUTE, ok, outcome, PASSWORD } from "../support/client";
+import { HOUR_SECONDS, MINUTE_SECONDS, ok, outcome, PASSWORD } from "../support/client";
 import { useTwoServers } from "../support/process";
 import { race } from "../support/race";
 import { rounds } from "../support/rounds";
@@ -9,7 +9,7 @@ const api = useTwoServers();
 // The audit finds a deleted account's open orders, listings, pending payouts and sessions.
 afterEach(async () => {
   await api.expectBooksToBalance();
-  await api.advance(15 * MINUTE);
+  await api.advance(15 * MINUTE_SECONDS);
   await api.expectBooksToBalance();
   const leftovers = await api.sql(`
     select id from users u where deleted_at is not null and (
@@ -140,7 +140,9 @@ test("deletion against a profile edit", async () => {
 test("deletion against a lapsing hold, which revives nothing", () =>
   eachRound(async (round, market) => {
     await api.orderIn("reserved", market, { qty: 3 });
-    const [deleted] = await race(round, deleting(market.seller), () => api.advance(15 * MINUTE));
+    const [deleted] = await race(round, deleting(market.seller), () =>
+      api.advance(15 * MINUTE_SECONDS),
+    );
     expect([
       outcome(deleted),
       outcome(await api.anyone.get(`/listings/${market.listing.id}`)),
@@ -161,7 +163,8 @@ test("deletion against a failed payout's restart", async () => {
   );
   await api.faults({ refuseKeys: sales.map(({ seller }) => seller.pixKey) });
   for (const { buyer, order } of sales) await ok(buyer.post(`/orders/${order.id}/confirm`));
-  for (const wait of [0, 10 * MINUTE, HOUR, 6 * HOUR]) await api.advance(wait);
+  for (const wait of [0, 10 * MINUTE_SECONDS, HOUR_SECONDS, 6 * HOUR_SECONDS])
+    await api.advance(wait);
 
   for (const [round, { seller, order }] of sales.entries()) {
     const key = { pixKeyType: "email", pixKey: seller.pixKey, currentPassword: PASSWORD };

@@ -1,7 +1,7 @@
 import { MOVES, ORDER_STATUSES } from "@repasse/domain";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { DAY, times } from "../support/client";
+import { DAY_SECONDS, times } from "../support/client";
 import { moneyOf } from "../support/money";
 import { rounds } from "../support/rounds";
 import { useServers } from "../support/server";
@@ -34,7 +34,7 @@ async function createWorld(days) {
   const now = (await api.now()).getTime();
   const dates = ["main", "second"].map((id, index) => ({
     id,
-    startsAt: new Date(now + (days + index) * DAY * 1000).toISOString(),
+    startsAt: new Date(now + (days + index) * DAY_SECONDS * 1000).toISOString(),
   }));
   const world = {
     api,

@@ -1,4 +1,4 @@
-import { DAY } from "../support/client";
+import { DAY_SECONDS } from "../support/client";
 import { isFunded } from "./history-model";
 import { attempt, callbacksFor, pick, pickOrder } from "./history-moves";
 
@@ -27,7 +27,7 @@ export const hidesRecords = (faults) => faults.hidePayouts || faults.hideReturns
 
 /** A bank sends money back only within 90 days. */
 const isRecent = async ({ api }, order) =>
-  (await api.now()) - new Date(order.createdAt) < 80 * DAY * 1000;
+  (await api.now()) - new Date(order.createdAt) < 80 * DAY_SECONDS * 1000;
 
 export const BANK_STEPS = {
   async fault(world, a) {

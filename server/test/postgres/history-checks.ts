@@ -1,6 +1,6 @@
 import { ROLES, storyFaults } from "@repasse/domain";
 import { expect } from "vitest";
-import { DAY, HOUR, MINUTE, ok } from "../support/client";
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS, ok } from "../support/client";
 import { expectMailOfEveryNotice, expectNoticesOfEveryMove } from "../support/mail";
 import { buyersDue, isOverdue, isPossibleTimeline, takesClaims } from "./history-model";
 import { advance, liveUsers } from "./history-moves";
@@ -65,7 +65,7 @@ async function clearTheList(world) {
       if (action) await api.operator.post(`/transfers/${id}/${action}`);
     }
   }
-  await advance(world, 2 * HOUR);
+  await advance(world, 2 * HOUR_SECONDS);
 }
 
 const isUnsent = ({ status }) => status === "pending" || status === "failed";
@@ -76,10 +76,10 @@ async function bringToRest(world) {
   await ok(api.operator.post("/transfers/resume"));
   for (const { id } of liveUsers(world))
     await ok(api.operator.post(`/users/${id}/unsuspend`, { note: "The history has ended" }));
-  await advance(world, 20 * MINUTE);
+  await advance(world, 20 * MINUTE_SECONDS);
   if (!world.wasRestored)
     for (const user of liveUsers(world)) await expectMailOfEveryNotice(api, user);
-  for (const wait of [8 * DAY, 140 * DAY]) await advance(world, wait);
+  for (const wait of [8 * DAY_SECONDS, 140 * DAY_SECONDS]) await advance(world, wait);
   for (let round = 0; round < 3; round++) await clearTheList(world);
   await world.refresh();
 }

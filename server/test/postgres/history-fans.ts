@@ -1,5 +1,12 @@
 import { expect } from "vitest";
-import { DAY, HOUR, MINUTE, ok, outcome, PASSWORD } from "../support/client";
+import {
+  DAY_SECONDS,
+  HOUR_SECONDS,
+  MINUTE_SECONDS,
+  ok,
+  outcome,
+  PASSWORD,
+} from "../support/client";
 import { isFunded } from "./history-model";
 import {
   act,
@@ -67,11 +74,23 @@ export const FAN_STEPS = {
   },
 
   wait: (world, a) =>
-    advance(world, pick([7 * MINUTE, 18 * MINUTE, 2 * HOUR, 25 * HOUR, 73 * HOUR], a)),
+    advance(
+      world,
+      pick(
+        [
+          7 * MINUTE_SECONDS,
+          18 * MINUTE_SECONDS,
+          2 * HOUR_SECONDS,
+          25 * HOUR_SECONDS,
+          73 * HOUR_SECONDS,
+        ],
+        a,
+      ),
+    ),
 
   /** Only once, so that no notice expires before its mail is checked. */
   async waitPastRefunds(world) {
-    await advance(world, world.isFarOff && !world.hasWaitedLong ? 91 * DAY : DAY);
+    await advance(world, world.isFarOff && !world.hasWaitedLong ? 91 * DAY_SECONDS : DAY_SECONDS);
     world.hasWaitedLong = true;
   },
 
@@ -83,7 +102,7 @@ export const FAN_STEPS = {
   /** The seller lets the promised time pass, and the buyer gives up. */
   async giveUp(world, a, b) {
     const order = await newOrder(world, a, b, "paid");
-    await advance(world, 25 * HOUR);
+    await advance(world, 25 * HOUR_SECONDS);
     if (order) await act(world, order, "buyer cancel");
   },
 

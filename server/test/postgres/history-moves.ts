@@ -1,5 +1,5 @@
 import { expect } from "vitest";
-import { DAY, ok } from "../support/client";
+import { DAY_SECONDS, ok } from "../support/client";
 import { statusAfter } from "./history-model";
 
 export const pick = (items, index) => items[index % items.length];
@@ -41,7 +41,7 @@ export async function act(world, { id }, move) {
 export async function advance(world, seconds) {
   await world.api.advance(seconds);
   // Keeps the sessions from expiring.
-  if (seconds > DAY) for (const user of liveUsers(world)) await ok(user.get("/me"));
+  if (seconds > DAY_SECONDS) for (const user of liveUsers(world)) await ok(user.get("/me"));
 }
 
 const USUAL_WAY = ["reserved", "paid", "delivered", "completed"];

@@ -1,4 +1,4 @@
-import { DAY, ok } from "../support/client";
+import { DAY_SECONDS, ok } from "../support/client";
 import { act, attempt, newOrder, NOTE, pick, pickOrder } from "./history-moves";
 import { hidesRecords } from "./history-bank";
 
@@ -78,7 +78,7 @@ export const OPERATOR_STEPS = {
     const order = await newOrder(world, a, b, "paid");
     if (!order) return;
     const date = event.dates.find(({ id }) => id === order.dateId);
-    date.startsAt = new Date(Date.parse(date.startsAt) + 2 * DAY * 1000).toISOString();
+    date.startsAt = new Date(Date.parse(date.startsAt) + 2 * DAY_SECONDS * 1000).toISOString();
     await ok(api.operator.put("/catalogue", { events: [event] }));
     if (a % 2 === 0) await act(world, order, "buyer cancel");
   },

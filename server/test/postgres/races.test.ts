@@ -1,5 +1,5 @@
 import { afterEach, beforeAll, expect, test } from "vitest";
-import { HOUR, MINUTE, ok, outcome, PASSWORD, times } from "../support/client";
+import { HOUR_SECONDS, MINUTE_SECONDS, ok, outcome, PASSWORD, times } from "../support/client";
 import { contest } from "../support/contest";
 import { useTwoServers } from "../support/process";
 import { rounds } from "../support/rounds";
@@ -14,7 +14,7 @@ beforeAll(async () => {
 });
 
 afterEach(async () => {
-  await api.advance(15 * MINUTE);
+  await api.advance(15 * MINUTE_SECONDS);
   await api.expectBooksToBalance();
   expect(api.loggedErrors()).toEqual([]);
 });
@@ -56,8 +56,8 @@ test("a payment against the hold's expiry", () =>
       ["reserved cancelled", "payment 33000", "refund 33000"],
     ],
     async (race, order) => {
-      await race(() => ok(api.pay(order, { force: true })), advance(15 * MINUTE));
-      await api.advance(5 * MINUTE);
+      await race(() => ok(api.pay(order, { force: true })), advance(15 * MINUTE_SECONDS));
+      await api.advance(5 * MINUTE_SECONDS);
       return [statuses(await api.order(order)), ...(await api.movements(order))];
     },
   ));
@@ -100,7 +100,10 @@ test("a report against the auto-complete", () =>
       ["move_not_allowed", "completed", "paid"],
     ],
     async (race, order, market) => {
-      const [reported] = await race(() => by("buyer", "report")(market, order), advance(72 * HOUR));
+      const [reported] = await race(
+        () => by("buyer", "report")(market, order),
+        advance(72 * HOUR_SECONDS),
+      );
       const { status, payoutStatus } = await api.order(order);
       return [outcome(reported), status, payoutStatus];
     },
@@ -114,7 +117,7 @@ test("a late buyer's cancellation against the delivery", () =>
       ["move_not_allowed", 200, "delivery"],
     ],
     async (race, order, market) => {
-      await api.advance(24 * HOUR);
+      await api.advance(24 * HOUR_SECONDS);
       const replies = await race(
         () => by("buyer", "cancel")(market, order),
         () => by("seller", "deliver")(market, order),
@@ -155,7 +158,7 @@ async function duePayout() {
     await api.advance(0);
   };
   const payout = async () => {
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     const [{ status, holdReasons }] = (await ok(market.seller.get(`/orders/${order.id}`)))
       .transfers;
     return [status, ...holdReasons];
@@ -220,7 +223,7 @@ test("a date's cancellation against a payout", () =>
   contest(["event_cancelled", "cancelled_after_payout"], async (race) => {
     const { market, order, send } = await duePayout();
     await race(() => cancelDate(market), send);
-    await api.advance(HOUR);
+    await api.advance(HOUR_SECONDS);
     const { orders } = await ok(api.operator.post(`/events/${market.event.id}/refund-paid-out`));
     await api.advance(0);
     expect(await api.movements(order)).toEqual(["payment 33000", "refund 33000"]);
@@ -231,13 +234,13 @@ test("a date's cancellation against a payout", () =>
 test.each([
   ["payment", "reserved", (_, order) => api.pay(order, { force: true })],
   ["hold_given_up", "reserved", by("buyer", "cancel")],
-  ["hold_lapsed", "reserved", advance(15 * MINUTE)],
+  ["hold_lapsed", "reserved", advance(15 * MINUTE_SECONDS)],
   ["delivery", "paid", by("seller", "deliver")],
   ["seller_cancelled", "paid", by("seller", "cancel")],
   ["seller_late", "paid", by("buyer", "cancel")],
   ["confirmation", "delivered", by("buyer", "confirm")],
   ["report", "delivered", by("buyer", "report")],
-  ["no_report", "delivered", advance(72 * HOUR)],
+  ["no_report", "delivered", advance(72 * HOUR_SECONDS)],
   ["claim", "completed", by("buyer", "claim")],
   ["operator_completed", "disputed", resolve("completed")],
   ["operator_refunded", "disputed", resolve("refunded")],
@@ -249,7 +252,7 @@ test.each([
     from,
     [false, true],
     async (race, order, market) => {
-      if (cause === "seller_late") await api.advance(24 * HOUR);
+      if (cause === "seller_late") await api.advance(24 * HOUR_SECONDS);
       const [, reply] = await race(
         () => cancelDate(market),
         () => move(market, order),
@@ -262,7 +265,7 @@ test.each([
     { delivery: "within_24h" },
   );
   await ok(api.operator.post("/transfers/resume"));
-  await api.advance(5 * MINUTE);
+  await api.advance(5 * MINUTE_SECONDS);
   for (const order of orders) {
     expect(["cancelled", "refunded"]).toContain((await api.order(order)).status);
     expect([[], ["payment 33000", "refund 33000"]]).toContainEqual(await api.movements(order));

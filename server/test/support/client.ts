@@ -3,7 +3,7 @@ import { expect } from "vitest";
 
 export const OPERATOR_TOKEN = "operator-token-for-tests-only";
 export const PASSWORD = "correct horse battery";
-export const [MINUTE, HOUR, DAY] = [60, 3600, 86_400];
+export const [MINUTE_SECONDS, HOUR_SECONDS, DAY_SECONDS] = [60, 3600, 86_400];
 
 const square = (x) =>
   [0, 1, 2].map((corner) => ({ x: x + corner * 100, y: corner % 2 ? 300 : 100 }));
@@ -105,7 +105,9 @@ export function createClient(origins: () => string[]) {
 
     /** An event with one date, `main`, this many days ahead. */
     async addEvent({ days = 30, ...changes } = {}) {
-      const startsAt = new Date((await client.now()).getTime() + days * DAY * 1000).toISOString();
+      const startsAt = new Date(
+        (await client.now()).getTime() + days * DAY_SECONDS * 1000,
+      ).toISOString();
       const event = {
         id: randomUUID(),
         name: "Maré Alta",

@@ -1,5 +1,5 @@
 import { afterEach } from "vitest";
-import { DAY, ok } from "./client";
+import { DAY_SECONDS, ok } from "./client";
 
 /** Our own tables. The sandbox's bank and clock are in another schema, so a restore spares them. */
 const TABLES = `
@@ -68,7 +68,7 @@ export function moneyOf(api) {
     balanceAfterEach: () =>
       afterEach(async () => {
         await api.faults();
-        await api.advance(DAY);
+        await api.advance(DAY_SECONDS);
         await api.expectBooksToBalance(money.outside);
       }),
   };
