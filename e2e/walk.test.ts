@@ -52,8 +52,15 @@ const LONG_LISTS = [
 ];
 const TYPED = ["band 4", "maré", "...", "150", "ana@gmial.com", "<b>&", "x".repeat(300), ""];
 /** These would end the account that every walk shares. */
-const LEFT_ALONE = /^(Sign out|Delete (my )?account|Change password)/;
+const LEFT_ALONE = /Delete (my )?account|Change password/;
 const CRASHED = "Something went wrong on this screen";
+
+/** A walk may sign out. The server never hears of it, and the next page load is signed in again. */
+async function keepSession(page) {
+  await page.route("**/api/auth/logout", (route) => route.abort());
+  const session = JSON.stringify({ token: fan.token, userId: fan.id });
+  await page.addInitScript((value) => localStorage.setItem("repasse.session", value), session);
+}
 
 function walker(page, line, seed) {
   const numbers = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 100 * STEPS });
@@ -151,6 +158,7 @@ test.each(Array.from({ length: WALKS }, (_, n) => SEED * 1000 + n))(
     const viewport = seed % 2 ? { width: 320, height: 568 } : { width: 390, height: 844 };
     const page = await open({ as: fan, path: null, viewport, allowErrors: NETWORK_ERRORS });
     const line = await unreliableLine(page);
+    await keepSession(page);
     const step = walker(page, line, seed);
     const shown = () => page.locator("body").innerText();
 

@@ -8,7 +8,7 @@ import { startDemo } from "../support/demo";
 import { openMarket, placeOrder } from "../support/market";
 import { scratchFolder } from "./support";
 
-test("the tarball, installed elsewhere, serves the app and completes a purchase", async () => {
+test("the tarball, installed elsewhere, serves the app, mailbox and back office, and sells a ticket", async () => {
   const cwd = scratchFolder();
   await runNpm(["pack", "--loglevel=error", "--pack-destination", cwd]);
   const [tarball] = readdirSync(cwd);
@@ -28,6 +28,10 @@ test("the tarball, installed elsewhere, serves the app and completes a purchase"
   const page = await openPhone(browser, demo, { as: market.buyer, path: "/wallet" });
   await see(page, "Paid");
   await page.goto("/e/mare-tour");
-  await see(page, "Marina Solfar: Maré Tour");
+  await see(page, "Marina Solfar: Turnê Maré");
   expect((await fetch(`${demo.url}/media/stadium.svg`)).status).toBe(200);
+  await page.goto("/sandbox/mail/inbox");
+  await page.getByText(market.buyer.email).first().waitFor();
+  await page.goto("/office");
+  await page.getByRole("button", { name: "Sign in" }).waitFor();
 });
