@@ -15,9 +15,9 @@ const todayOf = ({ clock }: Context) =>
   formatInTimeZone(clock.now(), BOOKS_TIME_ZONE, "yyyy-MM-dd");
 
 /** The period's days, and SQL that says whether a movement named `m` falls on one of them. */
-export function readPeriod(context: Context, asked: Period) {
-  const to = asked.to ?? todayOf(context);
-  const from = asked.from ?? `${to.slice(0, "yyyy-MM".length)}-01`;
+export function readPeriod(context: Context, period: Period) {
+  const to = period.to ?? todayOf(context);
+  const from = period.from ?? `${to.slice(0, "yyyy-MM".length)}-01`;
   if (from > to)
     throw invalid({ from: "invalid" }, { from: "The first day comes after the last." });
   const startOf = (day: SQL) => sql`((${day})::timestamp at time zone ${BOOKS_TIME_ZONE})`;
@@ -37,8 +37,8 @@ const heldOn = (days: SQL) =>
     from daily_totals where ${days}`);
 
 /** One statement, so that all its parts are of one moment. It reads days, not movements. */
-export async function readBooks(context: Context, asked: Period): Promise<Books> {
-  const { from, to, holdsMovement } = readPeriod(context, asked);
+export async function readBooks(context: Context, period: Period): Promise<Books> {
+  const { from, to, holdsMovement } = readPeriod(context, period);
   const ofPeriod = sql`from daily_totals where day between ${from} and ${to}`;
   const counts = ["payments", "refunds", "payouts"].map((name) => sumAs(name, name));
   const losses = sql`

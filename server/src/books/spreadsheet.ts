@@ -64,8 +64,8 @@ const readLines = ({ database }: Context, where: SQL) =>
  * Each movement of a period, as a spreadsheet set up for Brazil reads it in either language: a
  * byte-order mark, semicolons, decimal commas and the day first. It is read as it is sent.
  */
-export function writeBooksFile(context: Context, asked: Period, language: Language) {
-  const { from, to, holdsMovement } = readPeriod(context, asked);
+export function writeBooksFile(context: Context, period: Period, language: Language) {
+  const { from, to, holdsMovement } = readPeriod(context, period);
   const word = ([english, portuguese]: string[]) => (language === "en" ? english : portuguese);
 
   async function* lines() {

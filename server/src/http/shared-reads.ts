@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyReply } from "fastify";
 
-interface Turn<Result> {
+interface Reads<Result> {
   running: Promise<Result>;
   next?: Promise<Result>;
 }
@@ -10,23 +10,23 @@ interface Turn<Result> {
  * miss a write that they have seen: they wait for the next, so a result is never stale.
  */
 export function createReadSharer<Result>() {
-  const turns = new Map<string, Turn<Result>>();
+  const readsByKey = new Map<string, Reads<Result>>();
 
   function begin(key: string, read: () => Promise<Result>): Promise<Result> {
-    const turn: Turn<Result> = {
+    const reads: Reads<Result> = {
       running: read().finally(() => {
-        if (!turn.next) turns.delete(key);
+        if (!reads.next) readsByKey.delete(key);
       }),
     };
-    turns.set(key, turn);
-    return turn.running;
+    readsByKey.set(key, reads);
+    return reads.running;
   }
 
   return (key: string, read: () => Promise<Result>): Promise<Result> => {
-    const turn = turns.get(key);
-    if (!turn) return begin(key, read);
+    const reads = readsByKey.get(key);
+    if (!reads) return begin(key, read);
     const again = () => begin(key, read);
-    return (turn.next ??= turn.running.then(again, again));
+    return (reads.next ??= reads.running.then(again, again));
   };
 }
 

@@ -59,8 +59,11 @@ const pageOfOrders = batchedVariants<
   { userId: string; listingId?: string; since: Date; lastAt?: string; lastId: string },
   OrderRow
 >(({ role, group, status, stage, byListing, limit }) => {
+  // That stage names the seller's few orders itself. Asked for the seller too, PostgreSQL reads all.
+  const namesItsOrders = role === "seller" && stage === "on_the_way";
   const conditions = [
-    sql`${role === "buyer" ? sql`o.buyer_id` : sql`o.seller_id`} = params."userId"`,
+    !namesItsOrders &&
+      sql`${role === "buyer" ? sql`o.buyer_id` : sql`o.seller_id`} = params."userId"`,
     group && (group === "upcoming" ? isUpcoming : sql`not ${isUpcoming}`),
     status && sql`o.status in ${literals([status])}`,
     stage && inStage(sql`params."userId"`)[stage],

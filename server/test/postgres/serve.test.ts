@@ -14,10 +14,10 @@ async function newDatabase() {
 }
 
 /** `serve`, with the demo's sandbox standing in as the operator's bank. */
-async function runServe(DATABASE_URL) {
+async function runServe(DATABASE_URL, ...options) {
   const bank = `${demo.cluster.servers[0].origin}/sandbox/bank`;
   const PORT = String(await freePort());
-  const server = runCli(["serve"], {
+  const server = runCli(["serve", ...options], {
     DATABASE_URL,
     PORT,
     OPERATOR_TOKEN,
@@ -83,6 +83,22 @@ describe("repasse serve", () => {
     await expect((await runServe(demo.cluster.database.url)).ready()).rejects.toThrow(
       "This is a demo database",
     );
+  });
+
+  test("with --paused sends no refund until the operator resumes", async () => {
+    const origin = await (await runServe(await newDatabase(), "--paused")).ready();
+    const api = createClient(() => [origin]);
+    const market = await api.market();
+    const order = await api.orderIn("reserved", market);
+    const read = () => expect.poll(() => api.order(order), { timeout: 30_000 });
+    await ok(demo.pay(order, { callbacks: 0 }));
+    await read().toMatchObject({ status: "paid" });
+    await ok(market.seller.post(`/orders/${order.id}/cancel`));
+    expect((await ok(api.operator.get("/audit"))).pausedAt).not.toBeNull();
+    expect(await demo.movements(order)).toEqual(["payment 33000"]);
+
+    await ok(api.operator.post("/transfers/resume"));
+    await read().toMatchObject({ refundStatus: "paid" });
   });
 
   test("finishes the requests under way before it exits", async () => {

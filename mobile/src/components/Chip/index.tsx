@@ -42,6 +42,8 @@ const Reveal = createContext<((chip: LayoutRectangle) => void) | null>(null);
 export function Chip({ label, selected, filled = selected, icon, iconAfter, ...props }: Props) {
   const color = filled ? "white" : "purple";
   const reveal = use(Reveal);
+  // A row that scrolls sets no width, and a long label would run off a small screen.
+  const maxWidth = useWindowDimensions().width - 2 * spacing.lg;
   const [place, setPlace] = useState<LayoutRectangle>();
   useEffect(() => {
     if (selected && place) reveal?.(place);
@@ -54,7 +56,9 @@ export function Chip({ label, selected, filled = selected, icon, iconAfter, ...p
       onLayout={({ nativeEvent }) => setPlace(nativeEvent.layout)}
       style={styles.target}
     >
-      <View style={[styles.chip, iconAfter && styles.tight, filled && styles.selected]}>
+      <View
+        style={[styles.chip, iconAfter && styles.tight, filled && styles.selected, { maxWidth }]}
+      >
         {icon && <Icon name={icon} size={16} color={colors[color]} />}
         <Text variant="label" color={color} style={styles.label}>
           {label}

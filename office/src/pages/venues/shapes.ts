@@ -6,8 +6,7 @@ export type Plan = Pick<Venue, "mapImageUrl" | "mapWidth" | "mapHeight" | "secto
 
 export const MIN_CORNERS = 3;
 
-const clamp = (value: number, least: number, most: number) =>
-  Math.min(Math.max(value, least), most);
+const clamp = (value: number, min: number, max: number) => Math.min(Math.max(value, min), max);
 
 /** A thousandth of the map or so: whole pixels on most, and fractions on one measured from 0 to 1. */
 export const finestStep = ({ mapWidth }: Plan) =>
@@ -16,8 +15,7 @@ export const finestStep = ({ mapWidth }: Plan) =>
 /** The nearest point that lies on the map. */
 export function onMap({ x, y }: Point, plan: Plan): Point {
   const perUnit = Math.round(1 / finestStep(plan));
-  const snap = (value: number, most: number) =>
-    clamp(Math.round(value * perUnit) / perUnit, 0, most);
+  const snap = (value: number, max: number) => clamp(Math.round(value * perUnit) / perUnit, 0, max);
   return { x: snap(x, plan.mapWidth), y: snap(y, plan.mapHeight) };
 }
 

@@ -40,9 +40,9 @@ export function checkCertificate({ tls }: BankSettings): Finding {
     : ["ok", `The client certificate is valid until ${day}.`];
 }
 
-function checkScopes(asked: string[], granted: string[] | undefined): Finding {
+function checkScopes(requested: string[], granted: string[] | undefined): Finding {
   if (!granted) return ["note", "The bank does not say which scopes it granted."];
-  const missing = asked.filter((scope) => !granted.includes(scope));
+  const missing = requested.filter((scope) => !granted.includes(scope));
   return missing.length
     ? ["FAIL", `The token lacks ${missing.join(", ")}. Enable them at the bank, or fix PIX_SCOPES.`]
     : ["ok", "The token has every scope that we ask for."];

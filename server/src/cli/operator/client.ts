@@ -105,18 +105,18 @@ export function connect(address: string, env: NodeJS.ProcessEnv) {
   const text = async (path: string) =>
     Buffer.from(await (await send("GET", path)).arrayBuffer()).toString();
 
-  async function list<Item>(address: string, item: z.ZodType<Item>, most = Infinity) {
+  async function list<Item>(address: string, item: z.ZodType<Item>, maxItems = Infinity) {
     const items: Item[] = [];
     const [path, filters] = address.split("?");
     const query = new URLSearchParams(filters);
     query.set("limit", String(MAX_PAGE_SIZE));
-    while (items.length < most) {
+    while (items.length < maxItems) {
       const page = await call("GET", `${path}?${query}`, pageOf(item));
       items.push(...page.items);
       if (!page.nextCursor) break;
       query.set("cursor", page.nextCursor);
     }
-    return items.slice(0, most);
+    return items.slice(0, maxItems);
   }
 
   return { call, text, list, now: () => serverTime };

@@ -32,8 +32,8 @@ export const printShows = (shows: ShowRow[]) =>
     })),
   );
 
-async function listVenues(client: Client, text: string, most: number) {
-  const venues = await client.list(route`/venues?q=${text}`, venueRowSchema, most);
+async function listVenues(client: Client, text: string, maxItems: number) {
+  const venues = await client.list(route`/venues?q=${text}`, venueRowSchema, maxItems);
   printTable(
     "Venues",
     venues.map(({ id, name, city, sectorCount }) => ({

@@ -23,8 +23,8 @@ export function printActions(actions: OperatorAction[]) {
   );
 }
 
-async function showActions(client: Client, most: number) {
-  const actions = await client.list("/actions", operatorActionSchema, most);
+async function showActions(client: Client, maxItems: number) {
+  const actions = await client.list("/actions", operatorActionSchema, maxItems);
   if (actions.length === 0) say("No action has been recorded.");
   printActions(actions);
 }
