@@ -132,16 +132,6 @@ export const isBalanced = (totals: Totals) =>
     totals.heldCents -
     totals.lossCents;
 
-export const auditSchema = z.object({
-  problems: z.array(z.object({ check: z.string(), subject: z.string(), message: z.string() })),
-  /** The bank's list has been read up to here. */
-  reconciledUntil: timestamp,
-  /** Since when no refund or payout is sent. */
-  pausedAt: timestamp.nullable(),
-  totals: totalsSchema,
-});
-export type Audit = z.infer<typeof auditSchema>;
-
 export const MOVEMENT_KINDS = [
   "payment",
   "payout_owed",

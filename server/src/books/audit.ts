@@ -1,5 +1,11 @@
 import { HOUR, MINUTE, shift } from "@repasse/domain";
-import { isBalanced, type Audit, type Totals } from "@repasse/domain/operator";
+import {
+  AUDIT_PROBLEMS,
+  isBalanced,
+  type Audit,
+  type BooksCheck,
+  type Totals,
+} from "@repasse/domain/operator";
 import { lte, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { only, query } from "../db/database";
@@ -19,24 +25,27 @@ const totals = sql`
   select * from (select ${flowTotals} from daily_totals) flows,
     (select ${heldTotal} from (${positions}) present) held`;
 
+const problem = (check: BooksCheck, subject: string) => ({
+  check,
+  subject,
+  message: AUDIT_PROBLEMS[check].en,
+});
+
 /** Checks the stock and the money, all as of one moment. */
 const checkBooks = ({ database }: Context) =>
   database.bulk.transaction(async (tx) => {
     await tx.execute(sql`set transaction isolation level repeatable read, read only`);
     const problems: Audit["problems"] = [];
-    for (const [check, { message, offenders }] of Object.entries(CHECKS)) {
+    for (const check of Object.keys(CHECKS) as (keyof typeof CHECKS)[]) {
       const rows = await query<{ id: string }>(
         tx,
         // Materialized, or the planner would expect the limit to end the scan early.
-        sql`with found as materialized (${offenders}) select id from found limit ${MAX_PROBLEMS_PER_CHECK}`,
+        sql`with found as materialized (${CHECKS[check]}) select id from found limit ${MAX_PROBLEMS_PER_CHECK}`,
       );
-      problems.push(...rows.map(({ id }) => ({ check, subject: id, message })));
+      problems.push(...rows.map(({ id }) => problem(check, id)));
     }
     const sums = only(await query<Totals>(tx, totals));
-    if (!isBalanced(sums)) {
-      const message = "What was received differs from refunded + paid out + fees + held − losses.";
-      problems.push({ check: "balance", subject: "totals", message });
-    }
+    if (!isBalanced(sums)) problems.push(problem("balance", "totals"));
     return { problems, totals: sums };
   });
 

@@ -7,7 +7,7 @@ import {
   type Health,
 } from "@repasse/domain/operator";
 import { ActionDialog } from "@/components/ActionDialog";
-import { Callout, Problem } from "@/components/Callout";
+import { Problem } from "@/components/Callout";
 import { Chip } from "@/components/Chip";
 import { Loaded } from "@/components/Loaded";
 import { Page } from "@/components/Page";
@@ -17,6 +17,7 @@ import { useRead } from "@/lib/reads";
 import { useAction } from "@/lib/useAction";
 import { useFilter } from "@/lib/useFilter";
 import { words } from "@/lib/words";
+import { AuditProblems } from "./AuditProblems";
 import { HealthStrip } from "./HealthStrip";
 import { countOf, Queue } from "./Queue";
 import { texts } from "./texts";
@@ -51,15 +52,7 @@ export function ToDoPage() {
     >
       <Loaded read={health}>{(read) => <HealthStrip health={read} />}</Loaded>
       <Problem error={audit.error} />
-      {!!audit.data?.problems.length && (
-        <Callout tone="danger">
-          {audit.data.problems.map(({ subject, message }, index) => (
-            <Text key={index} lang="en" className="typed">
-              {subject}: {message}
-            </Text>
-          ))}
-        </Callout>
-      )}
+      {audit.data && <AuditProblems problems={audit.data.problems} />}
       <Tabs value={group ?? "all"} onChange={choose} keepMounted={false}>
         <Tabs.List mb="sm">
           {tabs.map(({ value, name, count }) => (
