@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { DAY, HOUR, SECOND } from "@repasse/domain";
 import { TOTP } from "otpauth";
 import sharp from "sharp";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { ROOT } from "../scripts/commands.js";
 import {
   addListing,
@@ -341,4 +341,35 @@ test("in Portuguese and on a phone, an operator edits what fans read", async () 
   expect((await demo.api("GET", "/faq?language=pt-BR")).items.at(-1).answer).toBe("Só Pix.");
   expect((await demo.api("GET", "/legal?language=pt-BR")).terms).toBe("Nossos termos");
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(390);
+});
+
+test("in Portuguese, an operator rules on a Pix that went back, and reads the audit", async () => {
+  const market = await openMarket(demo);
+  await savePixKey(demo, market.seller);
+  const order = await placeOrder(demo, market, "completed");
+  await advanceClock(demo, SECOND);
+  const [{ endToEndId }] = (await demo.operator("GET", `/orders/${order.id}`)).payments;
+  await demo.sandbox("POST", "/bank/force-return", { endToEndId });
+  await demo.sandbox("PUT", "/bank/faults", { down: true });
+  onTestFinished(() => demo.sandbox("PUT", "/bank/faults", {}));
+  await advanceClock(demo, HOUR);
+
+  const { page } = await joinTeam("Iara Nunes", { locale: "pt-BR" });
+  // No call can spoil the books, so their problem is added to the real reply.
+  await page.route("**/operator/audit", async (route) => {
+    const audit = await (await route.fetch()).json();
+    audit.problems.push({ check: "payment", subject: order.id, message: "In English" });
+    await route.fulfill({ json: audit });
+  });
+  await press(page, "Auditar agora");
+  await see(page, "O banco não está sendo lido, ou está sem webhook. Rode repasse check-bank.");
+  await see(page, `${order.id}: A situação ou o total do pedido não bate com o Pix que o pagou.`);
+  await check(page, "Pendências");
+
+  await page.goto(`/office/orders/${order.id}`);
+  await control(page, "Reembolsar o comprador", "radio").check();
+  await see(page, "O banco já devolveu o Pix inteiro, e isso já está nas contas.");
+  await check(page, "Decisão");
+  await press(page, "Marcar como reembolsado");
+  await see(page, "Não há o que decidir agora.");
 });

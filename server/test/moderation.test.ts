@@ -47,6 +47,18 @@ describe("rulings", () => {
     expect((await api.expectBooksToBalance()).lossCents - before.lossCents).toBe(300_00);
   });
 
+  test("completing after a partial return shows the loss that the books then have", async () => {
+    const order = await api.orderIn("disputed", await api.market());
+    const before = await api.expectBooksToBalance();
+    const [{ endToEndId }] = (await api.file(order)).payments;
+    await ok(api.sandbox.post("/bank/force-return", { endToEndId, amountCents: 100_00 }));
+    const { completed } = await rulings(order);
+    expect(completed).toMatchObject({ feeGivenUpCents: 30_00, lossCents: 70_00 });
+    await ok(resolve(order, "completed"));
+    await api.advance(0);
+    expect((await api.expectBooksToBalance()).lossCents - before.lossCents).toBe(70_00);
+  });
+
   test("one made before the seller replied is refused", async () => {
     const market = await api.market();
     const order = await api.orderIn("disputed", market);

@@ -83,11 +83,13 @@ export function rulingEffect(
       waits: payout === "under_way",
     };
   }
+  // As in the books, what the bank took back comes out of the fee first.
+  const takenCents = isGone ? 0 : returnedCents;
   return {
     buyerCents: 0,
     sellerCents: isGone ? 0 : subtotalCents,
-    feeGivenUpCents: 0,
-    lossCents: isGone ? 0 : returnedCents,
+    feeGivenUpCents: Math.min(takenCents, feeCents),
+    lossCents: Math.max(takenCents - feeCents, 0),
     waits: false,
   };
 }

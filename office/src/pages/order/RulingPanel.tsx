@@ -76,7 +76,8 @@ export function RulingPanel({ file: { order, rulings } }: { file: OrderFile }) {
 }
 
 function buttonText(outcome: Outcome, { buyerCents, sellerCents }: RulingEffect) {
-  if (outcome === "refunded") return texts.refund(money(buyerCents));
+  if (outcome === "refunded")
+    return buyerCents > 0 ? texts.refund(money(buyerCents)) : texts.refundOnly;
   return sellerCents > 0 ? texts.complete(money(sellerCents)) : texts.completeOnly;
 }
 
@@ -91,6 +92,7 @@ const Effect = ({ outcome, effect }: { outcome: Outcome; effect: RulingEffect })
         [texts.loss, money(effect.lossCents)],
       ]}
     />
+    {outcome === "refunded" && effect.buyerCents === 0 && <Detail>{texts.alreadyBack}</Detail>}
     {outcome === "refunded" && effect.lossCents > 0 && <Detail>{texts.becomesDebt}</Detail>}
     {effect.waits && <Detail>{texts.payoutUnderWay}</Detail>}
     {effect.sellerCents > 0 && <Detail>{texts.holdsStay}</Detail>}
