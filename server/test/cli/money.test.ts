@@ -67,3 +67,40 @@ test("the books are shown, or written for a spreadsheet", async () => {
   expect(readFileSync(file, "utf8")).toMatch(/^\ufeffTime \(Brasília\);Movement;.*;Payment;/s);
   await expect(operator("books", "--to", "31/01/2027")).rejects.toThrow("YYYY-MM-DD");
 });
+
+test("every command about an order takes the id that the back office shows", async () => {
+  const { order } = await money.completeUnder();
+  const shown = order.id.slice(-8);
+  expect(await operator("order", shown.toUpperCase())).toContain(`Order ${order.id}`);
+  await operator("release", shown);
+  await money.forceReturn(order);
+  await operator("charge", shown);
+  await operator("settle-debt", shown, "written_off");
+  await operator("close", shown, "forced_return", "--note", "Fraud");
+  await operator("resolve", shown, "refunded", "--yes");
+  expect((await api.order(order)).status).toBe("refunded");
+  expect(await api.attentionKinds(order)).toEqual([]);
+  await expect(operator("order", "00000000")).rejects.toThrow('no order with the id "00000000"');
+});
+
+test("a short id that two orders share is refused, with both their ids", async () => {
+  const order = await api.orderIn("paid", await api.market());
+  const twin = `00000000${order.id.slice(8)}`;
+  await api.sql(`insert into orders select twin.* from orders o, jsonb_populate_record(o,
+    '{"id": "${twin}", "status": "cancelled", "payment_token": "twin", "idempotency_key": null}') twin
+    where o.id = '${order.id}'`);
+  await expect(operator("resolve", order.id.slice(-8), "refunded", "--yes")).rejects.toThrow(
+    new RegExp(`Several orders[^]*${order.id}[^]*${twin}`),
+  );
+  expect((await api.order(order)).status).toBe("paid");
+});
+
+test("a ruling on an order whose whole Pix went back promises no refund", async () => {
+  const { order } = await money.completeUnder();
+  await operator("release", order.id);
+  await money.forceReturn(order);
+  expect(await operator("resolve", order.id, "refunded", "--yes")).toContain(
+    "will record the bank's return as the buyer's refund, at a loss to you of R$300.00.",
+  );
+  expect(await api.movements(order)).toEqual(["payment 33000", "refund 33000"]);
+});

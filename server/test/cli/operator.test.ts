@@ -190,6 +190,7 @@ test("a person is found and shown", async () => {
   const { seller, listing } = await server.market();
   expect(await operator(["search", seller.email])).toEqual(success(seller.id));
   expect(await operator(["user", seller.id])).toEqual(success(listing.id));
+  expect(await operator(["users", "nobody@example.com"])).toEqual(success("Nothing matches."));
 });
 
 test("a show, a venue and the content are printed in the form in which they are saved", async () => {

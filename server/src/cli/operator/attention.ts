@@ -13,6 +13,7 @@ import { z } from "zod";
 import { route, type Client } from "./client";
 import { YES, type Commands } from "./commands";
 import { confirm, type Consent } from "./confirm";
+import { wholeOrderId } from "./order-id";
 import { counted, money, printDetails, printTable, say, time } from "./output";
 
 const BY_HAND = "`take` it, pay it, and `settle` it";
@@ -68,7 +69,8 @@ async function showAttention(client: Client, group?: string) {
   }
 }
 
-async function closeItem(client: Client, subject: string, kind: string, note: string) {
+async function closeItem(client: Client, typedId: string, kind: string, note: string) {
+  const subject = await wholeOrderId(client, typedId);
   const body = { items: [{ kind, subject: subject.trim() }], note };
   const { closed } = await client.call("POST", "/attention/close", closedCountSchema, body);
   // The order's own route tells an item that was closed before from one that never was.

@@ -1,4 +1,4 @@
-import { priceOrder } from "@repasse/domain";
+import { priceOrder, writtenDate } from "@repasse/domain";
 import {
   orderFileSchema,
   orderRowSchema,
@@ -12,16 +12,25 @@ import {
   type Person,
   type PersonRow,
 } from "@repasse/domain/operator";
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 import { route, type Client } from "./client";
 import { LAST, type Commands } from "./commands";
 import { printShows } from "./forms";
-import { counted, money, printDetails, printTable, say, time, TIME_FORMAT } from "./output";
+import { wholeOrderId } from "./order-id";
+import {
+  counted,
+  money,
+  NO_MATCH,
+  printDetails,
+  printMatches,
+  printTable,
+  say,
+  time,
+} from "./output";
 import { printActions } from "./team";
 import { printTransfer } from "./transfers";
 
-export const readOrderFile = (client: Client, orderId: string) =>
-  client.call("GET", route`/orders/${orderId}`, orderFileSchema);
+export const readOrderFile = async (client: Client, typedId: string) =>
+  client.call("GET", route`/orders/${await wholeOrderId(client, typedId)}`, orderFileSchema);
 
 const contact = ({ name, email, phone }: PersonRow) =>
   email ? `${name}, ${email}, ${phone}` : "(deleted account)";
@@ -45,7 +54,7 @@ export function printOrderSummary({ order, buyer, seller }: OrderFile) {
   printDetails({
     Status: order.status,
     Event: `${show.eventName} (${order.eventId}, ${show.eventStatus.replace("_", " ")})`,
-    Date: `${formatInTimeZone(show.startsAt, show.timeZone, TIME_FORMAT)}, ${show.venueName}`,
+    Date: `${writtenDate(show.startsAt, show.timeZone, "en").fullDayTime} at ${show.venueName}`,
     Tickets: `${order.qty} × ${show.sectorName}, ${order.ticketType}`,
     Details: order.details,
     Total: `${money(subtotalCents)} + fee ${money(order.feeCents)} = ${money(order.totalCents)}`,
@@ -153,7 +162,7 @@ async function search(client: Client, text: string) {
   printShows(found.events);
   for (const id of found.unknownPix) say(`The Pix ${id} arrived, and belongs to no order.`);
   const longest = Math.max(...Object.values(found).map(({ length }) => length));
-  if (longest === 0) say("Nothing matches.");
+  if (longest === 0) say(NO_MATCH);
   if (longest === SEARCH_RESULTS_PER_KIND) say("`users`, `orders` and `shows` list more matches.");
 }
 
@@ -169,16 +178,20 @@ export const fileCommands: Commands = ({ command, client }) => {
   );
   command("orders [text]", "list orders, newest first")
     .option(...LAST)
-    .action(async (text = "", { last }) =>
-      printOrders("Orders", await client().list(route`/orders?q=${text}`, orderRowSchema, last)),
-    );
+    .action(async (text = "", { last }) => {
+      const orders = await client().list(route`/orders?q=${text}`, orderRowSchema, last);
+      printMatches(orders, (found) => printOrders("Orders", found));
+    });
   command("order <order>", "show an order with its people, history and money").action((order) =>
     showOrder(client(), order),
   );
   command("users [text]", "list people, newest first")
     .option(...LAST)
     .action(async (text = "", { last }) =>
-      printPeople(await client().list(route`/users?q=${text}`, personRowSchema, last)),
+      printMatches(
+        await client().list(route`/users?q=${text}`, personRowSchema, last),
+        printPeople,
+      ),
     );
   command("user <user>", "show a person's listings, orders, disputes and debts").action((user) =>
     showPerson(client(), user),

@@ -7,11 +7,12 @@ import {
   venueFormSchema,
   venueRowSchema,
   type ShowRow,
+  type VenueRow,
 } from "@repasse/domain/operator";
 import { z } from "zod";
 import { CommandError, route, type Client } from "./client";
 import { LAST, type Commands } from "./commands";
-import { printDetails, printTable, say, time } from "./output";
+import { printDetails, printMatches, printTable, say, time } from "./output";
 
 const printJson = (value: unknown) => console.log(JSON.stringify(value, null, 2));
 
@@ -32,8 +33,7 @@ export const printShows = (shows: ShowRow[]) =>
     })),
   );
 
-async function listVenues(client: Client, text: string, maxItems: number) {
-  const venues = await client.list(route`/venues?q=${text}`, venueRowSchema, maxItems);
+const printVenues = (venues: VenueRow[]) =>
   printTable(
     "Venues",
     venues.map(({ id, name, city, sectorCount }) => ({
@@ -43,7 +43,6 @@ async function listVenues(client: Client, text: string, maxItems: number) {
       Sectors: sectorCount,
     })),
   );
-}
 
 async function upload(client: Client, path: string) {
   const image = await client.call(
@@ -75,7 +74,7 @@ export const formCommands: Commands = ({ command, client }) => {
   command("shows [text]", "list events, latest first")
     .option(...LAST)
     .action(async (text = "", { last }) =>
-      printShows(await client().list(route`/shows?q=${text}`, showRowSchema, last)),
+      printMatches(await client().list(route`/shows?q=${text}`, showRowSchema, last), printShows),
     );
   command("show <event>", "print an event as a catalogue, to edit and `import`").action(
     async (id) =>
@@ -83,7 +82,12 @@ export const formCommands: Commands = ({ command, client }) => {
   );
   command("venues [text]", "list venues by name")
     .option(...LAST)
-    .action((text = "", { last }) => listVenues(client(), text, last));
+    .action(async (text = "", { last }) =>
+      printMatches(
+        await client().list(route`/venues?q=${text}`, venueRowSchema, last),
+        printVenues,
+      ),
+    );
   command("venue <venue>", "print a venue as a catalogue, to edit and `import`").action(
     async (id) =>
       printJson({ venues: [await client().call("GET", route`/venues/${id}`, importableVenue)] }),

@@ -26,6 +26,7 @@ const SUBJECTS = [
 
 const EXAMPLES = `
 The token comes from OPERATOR_TOKEN, which must match the server's.
+An <order> is its id, or the last 8 characters of that, as the back office shows it.
 
 Examples:
   repasse operator invite ana@example.com Ana Souza

@@ -7,23 +7,29 @@ import { confirm, type Consent } from "./confirm";
 import { printOrderSummary, readOrderFile } from "./files";
 import { money, say } from "./output";
 
+function describeSending(outcome: Outcome, { buyerCents, sellerCents }: RulingEffect) {
+  if (outcome === "completed") {
+    return sellerCents > 0
+      ? `pay ${money(sellerCents)} to the seller`
+      : "leave the payout with the seller";
+  }
+  return buyerCents > 0
+    ? `refund ${money(buyerCents)} to the buyer`
+    : "record the bank's return as the buyer's refund";
+}
+
 function describeEffect(outcome: Outcome, effect: RulingEffect): string {
-  const main =
-    outcome === "refunded"
-      ? `refund ${money(effect.buyerCents)} to the buyer`
-      : effect.sellerCents > 0
-        ? `pay ${money(effect.sellerCents)} to the seller`
-        : "leave the payout with the seller";
+  const main = describeSending(outcome, effect);
   return effect.lossCents > 0 ? `${main}, at a loss to you of ${money(effect.lossCents)}` : main;
 }
 
 async function resolveOrder(
   client: Client,
-  orderId: string,
+  typedId: string,
   outcome: Outcome,
   { note, message, ...consent }: Consent & { note?: string; message?: string },
 ) {
-  const file = await readOrderFile(client, orderId);
+  const file = await readOrderFile(client, typedId);
   const { rulings } = file;
   printOrderSummary(file);
   const effect = rulings[outcome];
@@ -32,7 +38,8 @@ async function resolveOrder(
   // With no effect, the server either changes nothing or says why it refuses.
   if (deed) await confirm(`This can't be undone. Do you want to ${deed}?`, consent);
   const body = { outcome, note, message, version: rulings.version };
-  const order = await client.call("POST", route`/orders/${orderId}/resolve`, orderSchema, body);
+  const path = route`/orders/${file.order.id}/resolve`;
+  const order = await client.call("POST", path, orderSchema, body);
   say(
     deed
       ? `The order is ${order.status}. Repasse will ${deed}.`

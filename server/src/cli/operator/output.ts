@@ -11,10 +11,8 @@ export const say = (...lines: string[]) => console.log(lines.map(printable).join
 
 export const money = (cents: number) => formatMoney(cents, "en");
 
-export const TIME_FORMAT = "yyyy-MM-dd HH:mm xxx";
-
 /** In this machine's time zone. */
-export const time = (instant: string) => format(instant, TIME_FORMAT);
+export const time = (instant: string) => format(instant, "yyyy-MM-dd HH:mm xxx");
 
 export const counted = (count: number, one: string, many = `${one}s`) =>
   `${count} ${count === 1 ? one : many}`;
@@ -44,3 +42,8 @@ export function printTable(title: string, rows: Record<string, Cell>[]) {
   }
   console.log(`\n${title}\n${table.toString()}`);
 }
+
+export const NO_MATCH = "Nothing matches.";
+
+export const printMatches = <Item>(items: Item[], print: (items: Item[]) => void) =>
+  items.length > 0 ? print(items) : say(NO_MATCH);

@@ -7,6 +7,7 @@ import {
 import { Argument } from "commander";
 import { route, type Client } from "./client";
 import type { Commands } from "./commands";
+import { wholeOrderId } from "./order-id";
 import { money, printDetails, say, time } from "./output";
 
 const words = (code: string) => code.replaceAll("_", " ");
@@ -62,17 +63,20 @@ export const transferCommands: Commands = ({ command, client }) => {
       void (await act(client(), route`/transfers/${id}/settle`, { endToEndId })),
   );
 
+  const orderPath = async (typedId: string) =>
+    route`/orders/${await wholeOrderId(client(), typedId)}`;
+
   /** A command that posts its note, shows the transfer, and says what now follows. */
   const decision = (
     usage: string,
     description: string,
-    path: (id: string) => string,
+    path: (id: string) => string | Promise<string>,
     result: string,
   ) =>
     command(usage, description)
       .option(...NOTE)
       .action(async (id, { note }) => {
-        await act(client(), path(id), { note });
+        await act(client(), await path(id), { note });
         say("", result);
       });
   decision(
@@ -90,7 +94,7 @@ export const transferCommands: Commands = ({ command, client }) => {
   decision(
     "release <order>",
     "send a payout that waits for the show",
-    (id) => route`/orders/${id}/release`,
+    async (id) => `${await orderPath(id)}/release`,
     "The payout is released. Any hold shown above stays.",
   );
   decision(
@@ -108,7 +112,7 @@ export const transferCommands: Commands = ({ command, client }) => {
   decision(
     "charge <order>",
     "make a Pix forced back after its payout the seller's debt",
-    (id) => route`/orders/${id}/debt`,
+    async (id) => `${await orderPath(id)}/debt`,
     "The seller owes the loss. Enough of their payouts to cover it are held.",
   );
 
@@ -116,10 +120,8 @@ export const transferCommands: Commands = ({ command, client }) => {
     .addArgument(new Argument("<outcome>").choices(debtSettlementSchema.shape.outcome.options))
     .option(...NOTE)
     .action(async (id, outcome, { note }) => {
-      await client().call("POST", route`/orders/${id}/debt/settle`, transferSchema, {
-        outcome,
-        note,
-      });
+      const path = `${await orderPath(id)}/debt/settle`;
+      await client().call("POST", path, transferSchema, { outcome, note });
       say(`The debt is recorded as ${words(outcome)}.`);
     });
 
