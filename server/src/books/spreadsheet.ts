@@ -1,7 +1,7 @@
-import { pipeline, Readable } from "node:stream";
+import { Readable } from "node:stream";
 import { formatPlainAmount, type Language } from "@repasse/domain";
 import { BOOKS_TIME_ZONE, type MovementKind, type Period } from "@repasse/domain/operator";
-import { stringify } from "csv-stringify";
+import { stringify, type Options } from "csv-stringify/sync";
 import { sql, type SQL } from "drizzle-orm";
 import type { Context } from "../context";
 import { queryPage } from "../db/database";
@@ -68,28 +68,25 @@ export function writeBooksFile(context: Context, period: Period, language: Langu
   const { from, to, holdsMovement } = readPeriod(context, period);
   const word = ([english, portuguese]: string[]) => (language === "en" ? english : portuguese);
 
-  async function* lines() {
-    for (let where = holdsMovement; ;) {
-      const page = await readLines(context, where);
-      const last = page.at(-1);
-      if (!last) return;
-      yield* page.map((line) => ({ ...line, kind: word(KINDS[line.kind]) }));
-      where = sql`${holdsMovement} and (m.at, m.position) > (${last.at}::timestamptz, ${last.position})`;
-    }
-  }
-
-  const file = stringify({
-    bom: true,
-    header: true,
+  const format: Options = {
     delimiter: ";",
     record_delimiter: "windows",
     escape_formulas: true,
     columns: Object.entries(COLUMNS).map(([key, names]) => ({ key, header: word(names) })),
     cast: { number: (cents) => formatPlainAmount(cents, "pt-BR") },
-  });
-  // A failure destroys `file`, which the reply then reports.
-  return {
-    name: `repasse-${from}-${to}.csv`,
-    content: pipeline(Readable.from(lines()), file, () => {}),
   };
+
+  // A page at a time, since sending each line by itself costs more than writing it.
+  async function* pages() {
+    for (let where = holdsMovement, isFirst = true; ; isFirst = false) {
+      const page = await readLines(context, where);
+      const lines = page.map((line) => ({ ...line, kind: word(KINDS[line.kind]) }));
+      yield stringify(lines, { ...format, bom: isFirst, header: isFirst });
+      const last = page.at(-1);
+      if (!last) return;
+      where = sql`${holdsMovement} and (m.at, m.position) > (${last.at}::timestamptz, ${last.position})`;
+    }
+  }
+
+  return { name: `repasse-${from}-${to}.csv`, content: Readable.from(pages()) };
 }

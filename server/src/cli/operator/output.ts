@@ -28,10 +28,20 @@ export function printDetails(details: Record<string, Cell>) {
   }
 }
 
+/** The time to lay a table out grows with the square of its rows, so a long one comes in parts. */
+const ROWS_PER_TABLE = 200;
+
 /** Each row maps headings to cells. A column that is empty in every row is left out. */
 export function printTable(title: string, rows: Record<string, Cell>[]) {
   if (rows.length === 0) return;
   const head = Object.keys(rows[0] ?? {}).filter((name) => rows.some((row) => isGiven(row[name])));
+  console.log(`\n${title}`);
+  for (let first = 0; first < rows.length; first += ROWS_PER_TABLE) {
+    console.log(drawTable(head, rows.slice(first, first + ROWS_PER_TABLE)));
+  }
+}
+
+function drawTable(head: string[], rows: Record<string, Cell>[]) {
   const table = new Table({
     head,
     colAligns: head.map((name) => (name === "Amount" ? "right" : "left")),
@@ -40,7 +50,7 @@ export function printTable(title: string, rows: Record<string, Cell>[]) {
   for (const row of rows) {
     table.push(head.map((name) => (isGiven(row[name]) ? printable(String(row[name])) : "")));
   }
-  console.log(`\n${title}\n${table.toString()}`);
+  return table.toString();
 }
 
 export const NO_MATCH = "Nothing matches.";
