@@ -1,4 +1,5 @@
 import { gzipSync } from "node:zlib";
+import type { Route } from "playwright-core";
 import { expect, test } from "vitest";
 import { see, startProduct } from "./support";
 
@@ -31,18 +32,36 @@ test("a first visit reaches Home with one API request and few bytes", async () =
   console.log(`Gzipped: ${kilobytes(scripts)} kB of JavaScript, ${kilobytes(loads)} kB in all`);
   expect(calls).toEqual(["/api/events"]);
   expect(kilobytes(scripts)).toBeGreaterThan(0);
-  expect(kilobytes(scripts)).toBeLessThanOrEqual(450);
+  expect(kilobytes(scripts)).toBeLessThanOrEqual(372);
   expect(kilobytes(loads)).toBeLessThanOrEqual(700);
 });
 
-test("a shared link asks for its show and its listings at once", async () => {
-  const { dates } = await demo.api("GET", "/events/mare-tour");
+const { dates } = await demo.api("GET", "/events/mare-tour");
+const listingsOf = ({ id }) => `/api/events/mare-tour/listings?dateId=${id}`;
+
+test.each([
+  ["/e/mare-tour", dates[0]],
+  [`/e/mare-tour?date=${dates[1].id}`, dates[1]],
+])("%s asks for its show and listings once, ahead of the script", async (path, date) => {
   const page = await open({ path: null });
   const asked = [];
-  await page.route("**/api/**", (route) => asked.push(new URL(route.request().url()).pathname));
-  await page.goto(`/e/mare-tour?date=${dates[0].id}`);
-  // No request is ever answered, so neither can have waited for the other.
-  await expect
-    .poll(() => asked.sort())
-    .toEqual(["/api/events/mare-tour", "/api/events/mare-tour/listings"]);
+  page.on("request", (request) => asked.push(request.url().replace(demo.url, "")));
+  const firstReads = () =>
+    asked.filter((url) => ["/api/events/mare-tour", listingsOf(date)].includes(url));
+  const script = new Promise<Route>((resolve) => page.route("**/index-*.js", resolve));
+  await page.goto(path, { waitUntil: "commit" });
+  await expect.poll(firstReads).toHaveLength(2);
+
+  await (await script).continue();
+  await see(page, "Select");
+  await page.waitForLoadState("networkidle");
+  expect(firstReads()).toHaveLength(2);
+});
+
+test("a second visit draws Home from the cache, with the server out of reach", async () => {
+  const page = await open({ allowErrors: /ERR_FAILED/ });
+  await see(page, "Marina Solfar: Turnê Maré");
+  await page.route("**/api/**", (route) => route.abort());
+  await page.reload();
+  await see(page, "Marina Solfar: Turnê Maré");
 });

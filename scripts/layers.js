@@ -44,12 +44,13 @@ const STACKS = {
     constants assets assets.d.ts`,
   "domain/src": `
     index.ts
+    core.ts
     operator
     notices
     story
     look
     schemas
-    rules links.ts
+    rules links.ts protocol.ts
     input
     errors
     language.ts`,

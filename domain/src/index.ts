@@ -19,6 +19,7 @@ export * from "./notices/orders-pt";
 export * from "./notices/transfers";
 export * from "./notices/users";
 export * from "./notices/wording";
+export * from "./protocol";
 export * from "./rules/correction";
 export * from "./rules/deletion";
 export * from "./rules/delivery";

@@ -190,7 +190,12 @@ describe("the cache", () => {
 
   test("it is bounded, and gives up browsing data before the wallet", async () => {
     await launch();
-    const query = (key, keep = false) => ({ key, keep, schema: z.string(), load: async () => "" });
+    const query = (key, keep = false) => ({
+      key,
+      keep,
+      schema: () => z.string(),
+      load: async () => "",
+    });
     const text = "x".repeat(MAX_CACHE_CHARACTERS / 10);
     await act(async () => put(query("ticket", true), text));
     for (let page = 0; page < 20; page++) {

@@ -1,10 +1,8 @@
 import { z } from "zod";
 import { ERROR_CODES } from "../errors/codes";
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from "../protocol";
 import { blockerSchema } from "./accounts";
 import { problem, typedText } from "./fields";
-
-export const DEFAULT_PAGE_SIZE = 50;
-export const MAX_PAGE_SIZE = 100;
 
 export const pageQuerySchema = z.object({
   cursor: typedText().optional(),
@@ -33,12 +31,3 @@ export const errorSchema = z.object({
   blockers: z.array(blockerSchema).optional(),
 });
 export type ErrorBody = z.infer<typeof errorSchema>;
-
-/** On a request that creates something: a repeat with the same key creates nothing more. */
-export const IDEMPOTENCY_HEADER = "idempotency-key";
-
-/** On every API reply: the server's clock in ISO 8601, by which countdowns and deadlines run. */
-export const SERVER_TIME_HEADER = "x-server-time";
-/** On every API reply: "demo" when the money is not real, else "live". */
-export const MODE_HEADER = "x-repasse-mode";
-export type Mode = "demo" | "live";

@@ -22,7 +22,7 @@ let launchedBy: string | null = null;
 export async function launchLink(): Promise<string | null> {
   const [link, paying] = await Promise.all([
     getInitialURL(),
-    readStored(STORAGE_KEY, payingSchema),
+    readStored(STORAGE_KEY, (stored) => payingSchema.parse(stored)),
   ]);
   launchedBy = link;
   if (!paying || !currentToken() || Date.now() - paying.since > DAY) return link;

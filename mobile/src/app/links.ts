@@ -1,20 +1,12 @@
 import { getPathFromState, getStateFromPath, type LinkingOptions } from "@react-navigation/native";
-import {
-  catalogueId,
-  PAYMENT_RETURN_PATH,
-  reservationSchema,
-  withoutStuckPunctuation,
-} from "@repasse/domain";
-import { z } from "zod";
+import { PAYMENT_RETURN_PATH, withoutStuckPunctuation } from "@repasse/domain/core";
 import { serverUrl } from "@/lib/device/server-url";
 import type { StackRoutes } from "@/lib/navigation/screens";
 import { launchLink } from "./launch-link";
 
 const count = (text: string) => (/^[1-9]\d{0,8}$/.test(text) ? Number(text) : undefined);
 
-const checkoutParams = reservationSchema
-  .pick({ qty: true, unitPriceCents: true })
-  .extend({ eventId: catalogueId, listingId: z.string() });
+const CHECKOUT_PARAMS = ["eventId", "listingId", "qty", "unitPriceCents"];
 
 /** An event link's names for the Event screen's params. */
 const EVENT_PARAMS: Record<string, string> = {
@@ -46,8 +38,8 @@ const stateFor: typeof getStateFromPath = (path, config) => {
     for (const [name, value] of Object.entries(params)) {
       if (Array.isArray(value) || value === null) params[name] = value?.[0] ?? undefined;
     }
-    if (top?.name === "Checkout") checkoutParams.parse(params);
-    return state;
+    const isCutShort = top?.name === "Checkout" && !CHECKOUT_PARAMS.every((name) => params[name]);
+    return isCutShort ? undefined : state;
   } catch {
     return undefined;
   }

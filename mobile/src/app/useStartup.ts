@@ -9,8 +9,10 @@ import { useLeaving } from "@/stores/leaving";
 import { restoreMode } from "@/stores/mode";
 import { restoreSession } from "@/stores/session";
 import { hideToast } from "@/stores/toast";
+import { takeFirstReads } from "./first-reads";
+import { prepareStoredData } from "./lazy-page";
 
-/** Sets every store from the device. True once the screens can be drawn; no request is awaited. */
+/** Sets every store from the device. True once the screens can be drawn, with or without a server. */
 export function useStartup(createApi: CreateApi): boolean {
   const [isReady, setIsReady] = useState(false);
 
@@ -22,6 +24,7 @@ export function useStartup(createApi: CreateApi): boolean {
     hideToast();
     useLeaving.setState({ leave: null });
     await Promise.all([restoreClock(), restoreMode(), restoreSession().then(restoreCache)]);
+    await Promise.all([prepareStoredData(), takeFirstReads()]);
   });
 
   useEffect(() => {

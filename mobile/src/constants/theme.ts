@@ -1,6 +1,6 @@
 import { Platform, type TextStyle } from "react-native";
 
-export { backdrop, colors, radii, spacing, tones } from "@repasse/domain";
+export { backdrop, colors, radii, spacing, tones } from "@repasse/domain/core";
 export type { ColorName, Tone } from "@repasse/domain";
 
 export const sizes = {

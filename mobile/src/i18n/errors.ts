@@ -1,4 +1,4 @@
-import { errorMessage, fieldMessage, Refusal, type FieldCode } from "@repasse/domain";
+import { errorMessage, fieldMessage, Refusal, type FieldCode } from "@repasse/domain/core";
 import { Unreachable } from "@/lib/api/api";
 import { currentLanguage, defineTexts } from "./language";
 

@@ -1,4 +1,4 @@
-import { formatMoney, MINUTE, writtenDate, zoneOffsetAt, type Instant } from "@repasse/domain";
+import { formatMoney, MINUTE, writtenDate, zoneOffsetAt, type Instant } from "@repasse/domain/core";
 import { currentLanguage } from "./language";
 
 export const money = (cents: number) => formatMoney(cents, currentLanguage());

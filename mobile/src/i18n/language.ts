@@ -1,4 +1,4 @@
-import { languageFor, type Language } from "@repasse/domain";
+import { languageFor, type Language } from "@repasse/domain/core";
 import { getLocales } from "expo-localization";
 
 let language: Language = "en";

@@ -1,17 +1,16 @@
-import { hasPassed, SECOND, type Instant } from "@repasse/domain";
+import { hasPassed, SECOND, type Instant } from "@repasse/domain/core";
 import { useEffect, useState, useSyncExternalStore } from "react";
-import { z } from "zod";
 import { create } from "zustand";
 import { readStored, writeStored } from "@/lib/device/stored";
 
 const STORAGE_KEY = "repasse.server";
-const clockSchema = z.object({ offset: z.number() });
 
 /** How far the server's clock is ahead of the phone's, in milliseconds. */
 const useClock = create(() => ({ offset: 0 }));
 
 export async function restoreClock() {
-  useClock.setState((await readStored(STORAGE_KEY, clockSchema)) ?? { offset: 0 });
+  const offset = await readStored(STORAGE_KEY, (stored) => stored.offset);
+  useClock.setState({ offset: typeof offset === "number" ? offset : 0 });
 }
 
 export function noteServerTime(serverTime: Date) {

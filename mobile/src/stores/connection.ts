@@ -1,5 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
-import { SECOND } from "@repasse/domain";
+import { SECOND } from "@repasse/domain/core";
 import { AppState } from "react-native";
 import { create } from "zustand";
 

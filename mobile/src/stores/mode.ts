@@ -1,5 +1,4 @@
 import type { Mode } from "@repasse/domain";
-import { z } from "zod";
 import { create } from "zustand";
 import { readStored, writeStored } from "@/lib/device/stored";
 
@@ -11,7 +10,10 @@ const useMode = create<{ isDemo?: boolean }>(() => ({}));
 export const useIsDemo = () => useMode((mode) => mode.isDemo);
 
 export async function restoreMode() {
-  useMode.setState({ isDemo: await readStored(STORAGE_KEY, z.boolean()) });
+  const isDemo = await readStored(STORAGE_KEY, (flag: unknown) =>
+    typeof flag === "boolean" ? flag : undefined,
+  );
+  useMode.setState({ isDemo });
 }
 
 export function noteMode(mode: Mode) {

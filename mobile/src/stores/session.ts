@@ -1,22 +1,28 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Session } from "@repasse/domain";
 import { Image } from "expo-image";
-import { z } from "zod";
 import { create } from "zustand";
 import { handCacheTo, wipeCache } from "@/lib/cache/store";
 import { removeDataFile } from "@/lib/device/data-file";
 import { removeSecret, readSecret, writeSecret } from "@/lib/device/secrets";
 import { removeShareImage } from "@/lib/device/share-image";
-import { parseStored, withoutStorage } from "@/lib/device/stored";
+import { parseStored, withoutStorage, type Reader } from "@/lib/device/stored";
 
 const STORAGE_KEY = "repasse.session";
-const credentialsSchema = z.object({ token: z.string(), userId: z.string() });
-type Credentials = z.infer<typeof credentialsSchema>;
+
+interface Credentials {
+  token: string;
+  userId: string;
+}
 
 // On iOS the keychain outlives an uninstall, and the app's own storage doesn't. So a token counts
 // only beside this mark in the storage. Release 0.1.0 wrote tokens with no mark.
 const MARK_KEY = "repasse.installed";
-const storedSchema = credentialsSchema.extend({ isMarked: z.boolean().optional() });
+
+const asCredentials: Reader<Credentials & { isMarked: boolean }> = ({ token, userId, isMarked }) =>
+  typeof token === "string" && typeof userId === "string"
+    ? { token, userId, isMarked: isMarked === true }
+    : undefined;
 
 async function storeCredentials(credentials: Credentials) {
   const isMarked = await AsyncStorage.setItem(MARK_KEY, "true").then(
@@ -34,7 +40,7 @@ async function readCredentials() {
     readSecret(STORAGE_KEY).catch(withoutStorage),
     AsyncStorage.getItem(MARK_KEY).catch(() => "unknown"),
   ]);
-  const stored = parseStored(storedSchema, text);
+  const stored = parseStored(asCredentials, text);
   if (stored?.isMarked && mark === null) await removeSecret(STORAGE_KEY).catch(withoutStorage);
   else return stored;
 }

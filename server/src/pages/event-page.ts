@@ -10,12 +10,14 @@ import {
   withoutStuckPunctuation,
   type Language,
 } from "@repasse/domain";
+import type { FastifyReply } from "fastify";
 import { html } from "hono/html";
 import { z } from "zod";
 import type { Routes } from "../http/routes";
 import { createReadSharer } from "../http/shared-reads";
 import { WEB_APP_DIR } from "../paths";
 import { previewEvent, type LinkedTickets, type Preview } from "./event-preview";
+import { eventReads, HOME_READS, withPreloads } from "./first-reads";
 
 /** Past this, the page goes out with no preview: a fan is waiting for it too. */
 const LONGEST_WAIT = SECOND;
@@ -58,7 +60,7 @@ const headFor = ({ title, description, image }: Preview) =>
     <meta property="og:image" content="${image}" />
     <meta name="twitter:card" content="summary_large_image" />`;
 
-/** The web app's page, with the tags from which a chat draws an event link's preview. */
+/** The web app's page for Home and for an event's link, with the tags for a chat's preview. */
 export const eventPageRoutes =
   (webAppDir = WEB_APP_DIR): Routes =>
   async (app, { context }) => {
@@ -71,14 +73,24 @@ export const eventPageRoutes =
       return Promise.race([reading, wait(LONGEST_WAIT, undefined, { ref: false })]);
     }
 
-    app.get("/e/*", async ({ url, headers }, reply) => {
+    async function sendPage(reply: FastifyReply, fill: (page: string) => Promise<string>) {
       const page = await readFile(join(webAppDir, "index.html"), "utf8").catch(() => null);
       if (page === null) return reply.callNotFound();
-      const link = readLink(url);
-      const preview = link && (await findPreview(link, languageOf(headers["accept-language"])));
       return reply
         .type("text/html; charset=utf-8")
         .headers({ "cache-control": "no-cache", vary: "accept-language" })
-        .send(preview ? page.replace(/<title>.*?<\/title>/, () => String(headFor(preview))) : page);
-    });
+        .send(await fill(page));
+    }
+
+    app.get("/", (_, reply) => sendPage(reply, async (page) => withPreloads(page, HOME_READS)));
+
+    app.get("/e/*", ({ url, headers }, reply) =>
+      sendPage(reply, async (page) => {
+        const link = readLink(url);
+        const preview = link && (await findPreview(link, languageOf(headers["accept-language"])));
+        if (!preview) return page;
+        const titled = page.replace(/<title>.*?<\/title>/, () => String(headFor(preview)));
+        return withPreloads(titled, eventReads(link, preview.dateId));
+      }),
+    );
   };

@@ -17,6 +17,8 @@ export interface Preview {
   title: string;
   description: string;
   image: string;
+  /** The date that the link opens on. */
+  dateId: string;
 }
 
 /** What an event's link may name. */
@@ -48,6 +50,7 @@ const OUR_IMAGE = "/preview.png";
 const SVG = /\.svg(\?|$)/i;
 
 interface Row {
+  dateId: string;
   name: string;
   city: string;
   timeZone: string;
@@ -68,7 +71,7 @@ async function readShow({ database, clock }: Context, link: LinkedTickets) {
     database.db,
     sql`
       with linked as (select id from event_dates where event_id = ${eventId} and id = ${dateId})
-      select e.name, v.city, v.time_zone as "timeZone", e.image_url as "imageUrl",
+      select d.id as "dateId", e.name, v.city, v.time_zone as "timeZone", e.image_url as "imageUrl",
         ${iso("d.starts_at")} as "startsAt", ${statusOfDate} as status, ${isOnSale} as "isOnSale",
         min(cheapest.cents) filter (where ${isOnSale}) over () as "lowestCents"
       from events e join venues v on v.id = e.venue_id join event_dates d on d.event_id = e.id,
@@ -100,6 +103,7 @@ export async function previewEvent(
   const { fullDayTime } = writtenDate(show.startsAt, show.timeZone, language);
   const image = show.imageUrl && !SVG.test(show.imageUrl) ? show.imageUrl : OUR_IMAGE;
   return {
+    dateId: show.dateId,
     title: show.name,
     description: [show.city, fullDayTime, describeOffer(show, language)].join(" · "),
     image: absoluteUrl(context, image),

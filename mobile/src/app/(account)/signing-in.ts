@@ -49,7 +49,9 @@ export function rememberDestination() {
 /** Like `enterAndReturn`, also for a user who left for their mailbox on the way. */
 export async function enterAfterReset(session: Session) {
   enterAndReturn(session);
-  const destination = await readStored(DESTINATION_KEY, destinationSchema);
+  const destination = await readStored(DESTINATION_KEY, (stored) =>
+    destinationSchema.parse(stored),
+  );
   await AsyncStorage.removeItem(DESTINATION_KEY).catch(withoutStorage);
   const isRecent = destination && Date.now() - destination.since < HOUR;
   if (isRecent && rootNavigation.getCurrentRoute()?.name === "Home") {

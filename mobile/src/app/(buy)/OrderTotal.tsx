@@ -1,4 +1,4 @@
-import { priceOrder } from "@repasse/domain";
+import { priceOrder } from "@repasse/domain/core";
 import { useWindowDimensions } from "react-native";
 import { Button, type ButtonProps } from "@/components/Button";
 import { TotalBar } from "@/components/TotalBar";

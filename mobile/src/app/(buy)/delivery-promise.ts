@@ -6,7 +6,7 @@ import {
   timeBetween,
   type DeliveryPromise,
   type EventDate,
-} from "@repasse/domain";
+} from "@repasse/domain/core";
 import { eventTexts } from "@/i18n/browsing";
 import { now } from "@/stores/clock";
 import { showDayTime } from "./show-day";

@@ -1,4 +1,4 @@
-import { DAY, hasPassed, shift, timeBetween, type EventDate } from "@repasse/domain";
+import { DAY, hasPassed, shift, timeBetween, type EventDate } from "@repasse/domain/core";
 import { formatDay, formatFullDay, formatTime } from "@/i18n/format";
 import { now } from "@/stores/clock";
 

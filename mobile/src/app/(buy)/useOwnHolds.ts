@@ -1,4 +1,4 @@
-import { situationOf } from "@repasse/domain";
+import { situationOf } from "@repasse/domain/core";
 import { queries } from "@/lib/reads/queries";
 import { useRead, type ReadOptions } from "@/lib/reads/useRead";
 import { now, useHasPassed } from "@/stores/clock";

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { SECOND } from "@repasse/domain";
+import { SECOND } from "@repasse/domain/core";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, tones } from "@/constants/theme";
 import { noticeTexts } from "@/i18n/notices";

@@ -1,4 +1,4 @@
-import { SECOND, type Instant } from "@repasse/domain";
+import { SECOND, type Instant } from "@repasse/domain/core";
 import { StyleSheet } from "react-native";
 import { useNow } from "@/stores/clock";
 import { Text, type TextProps } from "../Text";

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from "@repasse/domain";
+import { DAY, HOUR, MINUTE } from "@repasse/domain/core";
 import { StyleSheet, View } from "react-native";
 import { radii, spacing, tones } from "@/constants/theme";
 import { commonTexts } from "@/i18n/common";

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { Refusal } from "@repasse/domain";
+import { Refusal } from "@repasse/domain/core";
 import { LinearGradient } from "expo-linear-gradient";
 import { createContext, use, type ReactNode, type Ref } from "react";
 import {

@@ -1,4 +1,4 @@
-import { SECOND } from "@repasse/domain";
+import { SECOND } from "@repasse/domain/core";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";

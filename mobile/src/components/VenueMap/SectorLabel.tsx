@@ -5,7 +5,7 @@ import {
   type Point,
   type Sector,
   type SectorLabel,
-} from "@repasse/domain";
+} from "@repasse/domain/core";
 import { StyleSheet, View } from "react-native";
 import { colors, fonts } from "@/constants/theme";
 import { Icon } from "../Icon";

@@ -5,7 +5,7 @@ import {
   type Offer,
   type Sector,
   type Venue,
-} from "@repasse/domain";
+} from "@repasse/domain/core";
 import { Image } from "expo-image";
 import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";

@@ -16,7 +16,7 @@ import {
   type SignUpInput,
   type Support,
   type User,
-} from "@repasse/domain";
+} from "@repasse/domain/core";
 import { isRefusal } from "./failures";
 import { type Send } from "./send";
 

@@ -1,4 +1,4 @@
-import { Refusal, type ErrorCode } from "@repasse/domain";
+import { Refusal, type ErrorCode } from "@repasse/domain/core";
 import { Unreachable } from "./api";
 
 /** The user who made this call has signed out since, so its reply was thrown away. */

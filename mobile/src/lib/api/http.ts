@@ -6,7 +6,7 @@ import {
   SERVER_TIME_HEADER,
   type ErrorBody,
   type FieldCodes,
-} from "@repasse/domain";
+} from "@repasse/domain/core";
 import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import { accountRequests } from "./accounts";
 import { Unreachable, type Api, type ApiHost } from "./api";

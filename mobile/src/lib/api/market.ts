@@ -19,7 +19,7 @@ import {
   type ReportInput,
   type ReservationInput,
   type SalesTotals,
-} from "@repasse/domain";
+} from "@repasse/domain/core";
 import { path, type Send } from "./send";
 
 export interface MarketApi {

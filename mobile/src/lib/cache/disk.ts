@@ -1,19 +1,24 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { z } from "zod";
-import { parseStored, withoutStorage, writeStored } from "@/lib/device/stored";
+import { parseStored, withoutStorage, writeStored, type Reader } from "@/lib/device/stored";
 
 const PREFIX = "repasse.cache:";
 
-const entrySchema = z.object({
+export interface Entry {
   /** Null for what was read signed out, which is public. */
-  owner: z.string().nullable(),
-  savedAt: z.number(),
-  keep: z.boolean(),
-  essential: z.boolean().default(false),
-  size: z.number(),
-  data: z.unknown(),
-});
-export type Entry = z.infer<typeof entrySchema>;
+  owner: string | null;
+  savedAt: number;
+  keep: boolean;
+  essential: boolean;
+  size: number;
+  data: unknown;
+}
+
+const asEntry: Reader<Entry> = ({ owner, savedAt, keep, essential, size, data }) =>
+  (owner === null || typeof owner === "string") &&
+  typeof savedAt === "number" &&
+  typeof size === "number"
+    ? { owner, savedAt, keep: keep === true, essential: essential === true, size, data }
+    : undefined;
 
 export const writeEntry = (key: string, entry: Entry) => writeStored(PREFIX + key, entry);
 
@@ -37,7 +42,7 @@ export async function readEntries(owner: string | null): Promise<Record<string, 
   const keys = (await storedKeys()).map((key) => PREFIX + key);
   const entries: Record<string, Entry> = {};
   for (const [key, text] of (await AsyncStorage.multiGet(keys).catch(withoutStorage)) ?? []) {
-    const entry = parseStored(entrySchema, text);
+    const entry = parseStored(asEntry, text);
     if (entry && [null, owner].includes(entry.owner)) entries[key.slice(PREFIX.length)] = entry;
   }
   return entries;

@@ -1,14 +1,18 @@
+import { SECOND } from "@repasse/domain/core";
 import type { ZodType } from "zod";
 import { create } from "zustand";
 import { now } from "@/stores/clock";
 import { isRefusal } from "@/lib/api/failures";
 import { readEntries, removeEntries, removeEntriesExcept, writeEntry, type Entry } from "./disk";
-import { lenient } from "./lenient";
+import type * as Schemas from "./schemas";
+
+/** Picks a schema, so that a query can be made before the schemas have loaded. */
+export type SchemaOf<Data> = (schemas: typeof Schemas) => ZodType<Data>;
 
 export interface Query<Data> {
   key: string;
   /** Reads what comes from storage, which another version of the app may have written. */
-  schema: ZodType<Data>;
+  schema: SchemaOf<Data>;
   load(): Promise<Data>;
   /** The user's own data: evicted only after all browsing data. */
   keep?: boolean;
@@ -36,10 +40,21 @@ const emptyCache = () => ({
   readable: new WeakMap<Entry, Entry | null>(),
   /** The one load for each key whose reply still counts. */
   loads: new Map<string, Load>(),
+  /** Loads that were made for a screen yet to be drawn, each to stand for its first fetch. */
+  ahead: new Map<string, Load>(),
 });
 
 /** `revision` rises whenever the screen in front should read again. */
-export const useCache = create(() => ({ ...emptyCache(), revision: 0 }));
+export const useCache = create(() => ({
+  ...emptyCache(),
+  revision: 0,
+  schemas: null as typeof Schemas | null,
+}));
+
+/** Until this is called, nothing that came from storage is shown. */
+export const readStorageWith = (schemas: typeof Schemas) => useCache.setState({ schemas });
+
+export const isCacheEmpty = () => Object.keys(useCache.getState().entries).length === 0;
 
 export const invalidate = () => useCache.setState(({ revision }) => ({ revision: revision + 1 }));
 
@@ -65,11 +80,14 @@ export function handCacheTo(owner: string) {
 
 type Place<Data> = Pick<Query<Data>, "key" | "schema">;
 
-export function entryFor<Data>(query: Place<Data>, { entries, readable } = useCache.getState()) {
+export function entryFor<Data>(
+  query: Place<Data>,
+  { entries, readable, schemas } = useCache.getState(),
+) {
   const entry = entries[query.key];
   if (!entry) return undefined;
-  if (!readable.has(entry)) {
-    const { success, data } = lenient(query.schema).safeParse(entry.data);
+  if (schemas && !readable.has(entry)) {
+    const { success, data } = schemas.lenient(query.schema(schemas)).safeParse(entry.data);
     readable.set(entry, success ? { ...entry, data } : null);
   }
   return (readable.get(entry) ?? undefined) as EntryOf<Data> | undefined;
@@ -125,14 +143,14 @@ export function amend<Data>(place: Place<Data>, correct: (data: Data) => Data) {
 
 /** Stores data that is known to be current, in place of any reply still on its way. */
 export function put<Data>(query: Query<Data>, data: Data) {
-  const { owner, loads } = useCache.getState();
+  const { owner, loads, entries } = useCache.getState();
   const previous = entryFor(query);
   const text = JSON.stringify(data);
   loads.delete(query.key);
   store(query.key, {
     owner,
     savedAt: now().getTime(),
-    keep: Boolean(query.keep || previous?.keep),
+    keep: Boolean(query.keep || entries[query.key]?.keep),
     essential: Boolean(query.essential),
     size: text.length + ENTRY_OVERHEAD,
     // An unchanged reply keeps its identity, so that a poll redraws no rows.
@@ -142,8 +160,9 @@ export function put<Data>(query: Query<Data>, data: Data) {
 
 /** Loads the query into the cache. Callers at the same time share one request. */
 export function fetchQuery<Data>(query: Query<Data>): Promise<void> {
-  const { loads, revision } = useCache.getState();
-  const running = loads.get(query.key);
+  const { loads, ahead, revision } = useCache.getState();
+  const running = loads.get(query.key) ?? ahead.get(query.key);
+  ahead.delete(query.key);
   if (running?.revision === revision) return running.done;
 
   const latest = () => useCache.getState().loads.get(query.key);
@@ -164,3 +183,15 @@ export function fetchQuery<Data>(query: Query<Data>): Promise<void> {
 }
 
 export const prefetch = <Data>(query: Query<Data>) => fetchQuery(query).catch(() => {});
+
+const AHEAD_LASTS = 5 * SECOND;
+
+/** Loads what a screen is about to ask for. If that fails, the screen asks for itself. */
+export function fetchAhead<Data>(query: Query<Data>) {
+  const { ahead, revision } = useCache.getState();
+  const done = fetchQuery(query);
+  const forget = () => void ahead.delete(query.key);
+  ahead.set(query.key, { revision, done });
+  setTimeout(forget, AHEAD_LASTS);
+  return done.catch(forget);
+}

@@ -1,4 +1,3 @@
-import { z } from "zod";
 import { readSecret, removeSecret, writeSecret } from "@/lib/device/secrets";
 import { parseStored, withoutStorage } from "@/lib/device/stored";
 import { currentToken, endSession } from "@/stores/session";
@@ -7,8 +6,11 @@ import { api } from ".";
 /** The tokens of sign-outs that the server has not heard of yet. */
 const STORAGE_KEY = "repasse.signed-out";
 
+const asTokens = (stored: unknown) =>
+  Array.isArray(stored) ? stored.filter((token) => typeof token === "string") : undefined;
+
 const readUnsent = async () =>
-  parseStored(z.array(z.string()), await readSecret(STORAGE_KEY).catch(withoutStorage)) ?? [];
+  parseStored(asTokens, await readSecret(STORAGE_KEY).catch(withoutStorage)) ?? [];
 
 const storeUnsent = (tokens: string[]) =>
   (tokens.length > 0

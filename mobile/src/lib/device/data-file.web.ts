@@ -1,4 +1,4 @@
-import { MINUTE } from "@repasse/domain";
+import { MINUTE } from "@repasse/domain/core";
 
 export async function offerDataFile(json: string): Promise<void> {
   const link = document.createElement("a");

@@ -1,10 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { ZodType } from "zod";
+
+/** Gives the value that parsed JSON holds. For any other shape it gives undefined, or throws. */
+export type Reader<Value> = (stored: Record<string, unknown>) => Value | undefined;
 
 /** What was stored, or undefined if it is missing, damaged or from another version of the app. */
-export function parseStored<Value>(schema: ZodType<Value>, text: string | null): Value | undefined {
+export function parseStored<Value>(read: Reader<Value>, text: string | null): Value | undefined {
   try {
-    return schema.parse(JSON.parse(text ?? ""));
+    return text ? read(JSON.parse(text)) : undefined;
   } catch {
     return undefined;
   }
@@ -13,8 +15,8 @@ export function parseStored<Value>(schema: ZodType<Value>, text: string | null):
 /** With storage full or locked, the app carries on from memory. */
 export const withoutStorage = () => null;
 
-export const readStored = async <Value>(key: string, schema: ZodType<Value>) =>
-  parseStored(schema, await AsyncStorage.getItem(key).catch(withoutStorage));
+export const readStored = async <Value>(key: string, read: Reader<Value>) =>
+  parseStored(read, await AsyncStorage.getItem(key).catch(withoutStorage));
 
 export const writeStored = (key: string, value: unknown) =>
   void AsyncStorage.setItem(key, JSON.stringify(value)).catch(withoutStorage);

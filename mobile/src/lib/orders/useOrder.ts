@@ -1,20 +1,12 @@
 import { errorText } from "@/i18n/errors";
 import { useUserId } from "@/stores/session";
 import { showToast } from "@/stores/toast";
-import {
-  isOneOf,
-  OPEN_STATUSES,
-  orderSchema,
-  Refusal,
-  SECOND,
-  type Order,
-  type Role,
-} from "@repasse/domain";
+import { isOneOf, OPEN_STATUSES, Refusal, SECOND, type Order, type Role } from "@repasse/domain";
 import { isRefusal } from "@/lib/api/failures";
 import type { WriteOptions } from "@/lib/forms/useWrite";
 import { queries } from "@/lib/reads/queries";
 import { put } from "@/lib/cache/store";
-import { pageSchemaOf } from "@/lib/reads/pages";
+import { pageOf } from "@/lib/reads/pages";
 import { useCached, useCachedUnder, useRead, type Read } from "@/lib/reads/useRead";
 
 /** How often to ask again about these orders, while any of them can still change. */
@@ -32,7 +24,10 @@ export function pollingFor(orders: Order[]): number | undefined {
 export function useOrder(orderId: string, role: Role): Read<Order> {
   const userId = useUserId();
   const own = useCached(queries.order(orderId));
-  const lists = useCachedUnder("orders/", pageSchemaOf(orderSchema));
+  const lists = useCachedUnder(
+    "orders/",
+    pageOf((all) => all.orderSchema),
+  );
   const listed = lists.flatMap((list) => {
     const data = list.data.items.find(({ id }) => id === orderId);
     return data ? { data, savedAt: list.savedAt } : [];

@@ -1,8 +1,8 @@
-import { listingSchema, type Listing, type Page } from "@repasse/domain";
+import type { Listing, Page } from "@repasse/domain";
 import { isRefusal } from "@/lib/api/failures";
 import { amend, keysUnder, type Query } from "@/lib/cache/store";
 import { api } from "@/lib/client";
-import { paged, pageSchemaOf } from "./pages";
+import { paged, pageOf } from "./pages";
 
 // One listing stands in many stored lists, one for each filter. So every reply also corrects the
 // others, or an older one would bring back an old price or a deleted listing.
@@ -25,7 +25,7 @@ export const passesFilter = (listing: Listing, filter: ListingFilter) =>
 function correctLists(prefix: string, current: Listing[], isGone: (stored: Listing) => boolean) {
   const byId = new Map(current.map((listing) => [listing.id, listing]));
   for (const key of keysUnder(prefix)) {
-    amend({ key, schema: pageSchemaOf(listingSchema) }, (list) => ({
+    amend({ key, schema: pageOf((all) => all.listingSchema) }, (list) => ({
       ...list,
       items: list.items
         .flatMap((stored) => byId.get(stored.id) ?? (isGone(stored) ? [] : stored))
@@ -45,20 +45,24 @@ export function eventListings(eventId: string, filter: ListingFilter = {}) {
   const { dateId, sectorId, ticketType, minQty } = filter;
   const prefix = LISTS + eventId;
   const key = [prefix, dateId, sectorId, ticketType, ...(minQty ? [minQty] : [])];
-  return paged(key, listingSchema, async (cursor) => {
-    const page = await api.listEventListings(eventId, { ...filter, cursor });
-    correctLists(
-      `${prefix}/`,
-      page.items,
-      (stored) => passesFilter(stored, filter) && spans(page, !cursor, stored.unitPriceCents),
-    );
-    return page;
-  });
+  return paged(
+    key,
+    (all) => all.listingSchema,
+    async (cursor) => {
+      const page = await api.listEventListings(eventId, { ...filter, cursor });
+      correctLists(
+        `${prefix}/`,
+        page.items,
+        (stored) => passesFilter(stored, filter) && spans(page, !cursor, stored.unitPriceCents),
+      );
+      return page;
+    },
+  );
 }
 
 export const listing = (id: string): Query<Listing> => ({
   key: `listing/${id}`,
-  schema: listingSchema,
+  schema: (all) => all.listingSchema,
   async load() {
     try {
       const current = await api.getListing(id);

@@ -1,12 +1,24 @@
-import { alertSchema, noticeSchema, type TicketAlert } from "@repasse/domain";
+import type { TicketAlert } from "@repasse/domain";
 import { peek, put } from "@/lib/cache/store";
 import { api } from "@/lib/client";
-import { pageSchemaOf, paged } from "./pages";
+import { pageOf, paged } from "./pages";
 import { kept, single } from "./queries";
 
 export const noticeQueries = {
-  notices: () => kept(paged(["notices"], noticeSchema, (cursor) => api.listNotices({ cursor }))),
-  alerts: () => single(["alerts"], pageSchemaOf(alertSchema), api.listAlerts),
+  notices: () =>
+    kept(
+      paged(
+        ["notices"],
+        (all) => all.noticeSchema,
+        (cursor) => api.listNotices({ cursor }),
+      ),
+    ),
+  alerts: () =>
+    single(
+      ["alerts"],
+      pageOf((all) => all.alertSchema),
+      api.listAlerts,
+    ),
 };
 
 /** Shows a saved or removed alert at once, ahead of the next read. */

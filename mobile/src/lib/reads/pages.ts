@@ -1,7 +1,6 @@
-import { pageOf, type Page } from "@repasse/domain";
-import type { ZodType } from "zod";
+import type { Page } from "@repasse/domain";
 import { isOutcomeUnknown, isRefusal } from "@/lib/api/failures";
-import { peek, type Query } from "@/lib/cache/store";
+import { peek, type Query, type SchemaOf } from "@/lib/cache/store";
 
 export interface Row {
   id: string;
@@ -14,17 +13,15 @@ export interface PagedQuery<Item> extends Query<Page<Item>> {
   extend(list: Page<Item>): Promise<Page<Item>>;
 }
 
-const pageSchemas = new WeakMap<ZodType, ZodType>();
-
-export function pageSchemaOf<Item>(item: ZodType<Item>) {
-  if (!pageSchemas.has(item)) pageSchemas.set(item, pageOf(item));
-  return pageSchemas.get(item) as ZodType<Page<Item>>;
-}
+export const pageOf =
+  <Item>(item: SchemaOf<Item>): SchemaOf<Page<Item>> =>
+  (schemas) =>
+    schemas.pageSchemaOf(item(schemas));
 
 /** A list that the server gives in pages. Each load reads at least `atLeast` rows. */
 export function paged<Item extends Row>(
   keyParts: unknown[],
-  item: ZodType<Item>,
+  item: SchemaOf<Item>,
   loadPage: (cursor?: string) => Promise<Page<Item>>,
   atLeast = 0,
 ): PagedQuery<Item> {
@@ -52,6 +49,6 @@ export function paged<Item extends Row>(
     return list;
   }
 
-  const query = { key: keyParts.join("/"), schema: pageSchemaOf(item), load, extend };
+  const query = { key: keyParts.join("/"), schema: pageOf(item), load, extend };
   return query;
 }

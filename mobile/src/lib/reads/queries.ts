@@ -1,19 +1,6 @@
-import {
-  deletionPreviewSchema,
-  eventDetailSchema,
-  eventSummarySchema,
-  faqItemSchema,
-  MAX_PAGE_SIZE,
-  orderSchema,
-  payoutSettingsSchema,
-  supportSchema,
-  userSchema,
-  type Language,
-  type OrdersQuery,
-} from "@repasse/domain";
-import type { ZodType } from "zod";
+import { MAX_PAGE_SIZE, type Language, type OrdersQuery } from "@repasse/domain/core";
 import { api } from "@/lib/client";
-import type { Query } from "@/lib/cache/store";
+import type { Query, SchemaOf } from "@/lib/cache/store";
 import { eventListings, listing, type ListingFilter } from "./listing-queries";
 import { paged } from "./pages";
 
@@ -21,7 +8,7 @@ export { paged, type PagedQuery } from "./pages";
 
 export const single = <Data>(
   key: unknown[],
-  schema: ZodType<Data>,
+  schema: SchemaOf<Data>,
   load: () => Promise<Data>,
 ): Query<Data> => ({ key: key.join("/"), schema, load });
 
@@ -36,32 +23,49 @@ function orders(filter: OrdersQuery = {}) {
   const atLeast = role === "buyer" && group ? WALLET_LENGTHS[group] : undefined;
   const limit = atLeast && MAX_PAGE_SIZE;
   const loadPage = (cursor?: string) => api.listOrders({ limit, ...filter, cursor });
-  return { ...kept(paged(key, orderSchema, loadPage, atLeast)), essential: atLeast !== undefined };
+  return {
+    ...kept(paged(key, (all) => all.orderSchema, loadPage, atLeast)),
+    essential: atLeast !== undefined,
+  };
 }
 
 /** What the screens read. */
 export const queries = {
-  me: () => kept(single(["me"], userSchema, api.getMe)),
-  deletion: () => single(["deletion"], deletionPreviewSchema, api.previewDeletion),
-  payoutSettings: () => single(["payout-settings"], payoutSettingsSchema, api.getPayoutSettings),
-  support: () => single(["support"], supportSchema, api.getSupport),
+  me: () => kept(single(["me"], (all) => all.userSchema, api.getMe)),
+  deletion: () => single(["deletion"], (all) => all.deletionPreviewSchema, api.previewDeletion),
+  payoutSettings: () =>
+    single(["payout-settings"], (all) => all.payoutSettingsSchema, api.getPayoutSettings),
+  support: () => single(["support"], (all) => all.supportSchema, api.getSupport),
   faq: (language: Language) =>
-    paged(["faq", language], faqItemSchema, (cursor) => api.listFaq(language, { cursor })),
+    paged(
+      ["faq", language],
+      (all) => all.faqItemSchema,
+      (cursor) => api.listFaq(language, { cursor }),
+    ),
 
   events: (q = "") =>
-    paged(["events", q], eventSummarySchema, (cursor) =>
-      api.listEvents({ q: q || undefined, cursor }),
+    paged(
+      ["events", q],
+      (all) => all.eventSummarySchema,
+      (cursor) => api.listEvents({ q: q || undefined, cursor }),
     ),
   /** The filter narrows its offers. */
   event: (id: string, filter?: Pick<ListingFilter, "ticketType" | "minQty">) =>
     single(
       ["event", id, ...(filter ? [filter.ticketType, filter.minQty] : [])],
-      eventDetailSchema,
+      (all) => all.eventDetailSchema,
       () => api.getEvent(id, filter),
     ),
   eventListings,
   listing,
 
   orders,
-  order: (id: string) => kept(single(["order", id], orderSchema, () => api.getOrder(id))),
+  order: (id: string) =>
+    kept(
+      single(
+        ["order", id],
+        (all) => all.orderSchema,
+        () => api.getOrder(id),
+      ),
+    ),
 };

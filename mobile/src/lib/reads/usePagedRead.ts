@@ -1,4 +1,4 @@
-import { MAX_PAGE_SIZE, type Page } from "@repasse/domain";
+import { MAX_PAGE_SIZE, type Page } from "@repasse/domain/core";
 import { useRef, useState } from "react";
 import { fetchQuery, peek, useCache } from "@/lib/cache/store";
 import type { PagedQuery, Row } from "./pages";

@@ -1,10 +1,16 @@
 import { useIsFocused } from "@react-navigation/native";
-import { Refusal, SECOND } from "@repasse/domain";
+import { Refusal, SECOND } from "@repasse/domain/core";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import type { ZodType } from "zod";
 import { useShallow } from "zustand/react/shallow";
 import { isOffline, useInForeground } from "@/stores/connection";
-import { entryFor, fetchQuery, keysUnder, useCache, type Query } from "@/lib/cache/store";
+import {
+  entryFor,
+  fetchQuery,
+  keysUnder,
+  useCache,
+  type Query,
+  type SchemaOf,
+} from "@/lib/cache/store";
 
 export interface Read<Data> {
   data: Data | undefined;
@@ -41,7 +47,7 @@ export const useCached = <Data>(query: Query<Data> | null) =>
   useCache((cache) => (query ? entryFor(query, cache) : undefined));
 
 /** Every stored entry whose key begins with this prefix, with no fetching. */
-export const useCachedUnder = <Data>(prefix: string, schema: ZodType<Data>) =>
+export const useCachedUnder = <Data>(prefix: string, schema: SchemaOf<Data>) =>
   useCache(
     useShallow((cache) =>
       keysUnder(prefix, cache).flatMap((key) => entryFor({ key, schema }, cache) ?? []),

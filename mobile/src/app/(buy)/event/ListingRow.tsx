@@ -1,4 +1,4 @@
-import { priceOrder, type Listing } from "@repasse/domain";
+import { priceOrder, type Listing } from "@repasse/domain/core";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";

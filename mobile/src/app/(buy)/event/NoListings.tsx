@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { hasPassed } from "@repasse/domain";
+import { hasPassed } from "@repasse/domain/core";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { AlertForm } from "@/components/AlertForm";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Notice } from "@/components/Notice";
@@ -13,6 +12,7 @@ import { spacing } from "@/constants/theme";
 import { eventTexts } from "@/i18n/browsing";
 import { formatTime } from "@/i18n/format";
 import { now } from "@/stores/clock";
+import { AlertForm } from "../../lazy-page";
 import type { EventPart } from "./useTicketChoice";
 
 /** The date's tickets that other fans have reserved, and may yet give back. */

@@ -1,4 +1,4 @@
-import { eventPath } from "@repasse/domain";
+import { eventPath } from "@repasse/domain/core";
 import type { ListingFilter } from "@/lib/reads/listing-queries";
 
 export type LinkedChoice = ListingFilter & { listingId?: string };

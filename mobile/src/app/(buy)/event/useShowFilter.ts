@@ -8,7 +8,7 @@ import {
   salesWindow,
   type EventDetail,
   type Listing,
-} from "@repasse/domain";
+} from "@repasse/domain/core";
 import { useState } from "react";
 import type { ScreenProps, StackRoutes } from "@/lib/navigation/screens";
 import type { ListingFilter } from "@/lib/reads/listing-queries";

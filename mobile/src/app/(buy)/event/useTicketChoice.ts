@@ -1,4 +1,10 @@
-import { Refusal, SECOND, type EventDate, type EventDetail, type Listing } from "@repasse/domain";
+import {
+  Refusal,
+  SECOND,
+  type EventDate,
+  type EventDetail,
+  type Listing,
+} from "@repasse/domain/core";
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from "react";
 import { errorText } from "@/i18n/errors";
 import { isRefusal } from "@/lib/api/failures";

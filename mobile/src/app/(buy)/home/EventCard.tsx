@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { priceOrder, type EventSummary } from "@repasse/domain";
+import { priceOrder, type EventSummary } from "@repasse/domain/core";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";

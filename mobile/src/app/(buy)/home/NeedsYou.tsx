@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { hasPassed, SECOND, type User } from "@repasse/domain";
+import { hasPassed, SECOND, type User } from "@repasse/domain/core";
 import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";

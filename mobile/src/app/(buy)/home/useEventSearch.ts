@@ -1,4 +1,4 @@
-import { matchesSearch, searchWords, type EventSummary } from "@repasse/domain";
+import { matchesSearch, searchWords, type EventSummary } from "@repasse/domain/core";
 import { useCallback } from "react";
 import { queries } from "@/lib/reads/queries";
 import { useFilteredRead } from "@/lib/reads/useFilteredRead";

@@ -2,7 +2,7 @@ import { queries } from "@/lib/reads/queries";
 import { entryFor, fetchQuery, peek, prefetch, useCache } from "@/lib/cache/store";
 import { isOffline } from "@/stores/connection";
 import { useUserId } from "@/stores/session";
-import { ORDER_GROUPS, type Order } from "@repasse/domain";
+import { ORDER_GROUPS, type Order } from "@repasse/domain/core";
 import { Image } from "expo-image";
 import { useEffect, useRef } from "react";
 

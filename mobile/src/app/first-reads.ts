@@ -1,0 +1,2 @@
+/** Only a browser's page comes with requests that are already under way. */
+export async function takeFirstReads() {}
