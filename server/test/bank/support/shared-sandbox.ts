@@ -3,6 +3,7 @@ import { afterAll, beforeAll, beforeEach, onTestFinished } from "vitest";
 import { createPixBank } from "../../../src/bank/pix-client";
 import { openSession } from "../../../src/bank/session";
 import { sandboxBankSettings } from "../../../src/sandbox/bank";
+import { outlastLeases } from "../../../src/sandbox/leased";
 import { openTestDatabase } from "../../support/database";
 import { chargeFor, newId, startSandbox, stoppedClock } from "./sandbox";
 
@@ -24,6 +25,7 @@ beforeEach(async () => {
   await database.db.execute(
     sql`truncate sandbox.bank_account, sandbox.bank_charges, sandbox.bank_movements`,
   );
+  await outlastLeases();
   sandbox.callbacks.length = 0;
 });
 
