@@ -31,6 +31,9 @@ test("a payout that only the bank knows is recorded, and its order is not refund
     ["payout 30000"],
   ]);
   expect(await api.attentionKinds(order)).toEqual(["found_at_bank", "refund_held"]);
+  expect(await api.attention(order)).toContainEqual(
+    expect.objectContaining({ kind: "found_at_bank", amountCents: 300_00 }),
+  );
 
   await ok(money.act(order, "refund", "withdraw"));
   expect(await api.order(order)).toMatchObject({

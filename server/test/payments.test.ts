@@ -1,7 +1,10 @@
 import { randomBytes } from "node:crypto";
 import { afterEach, describe, expect, test, vi } from "vitest";
+import { readCallback } from "../src/bank/callback";
 import { NoReply } from "../src/bank/http";
+import { withoutEchoes } from "../src/payments/echoes";
 import { bankProblems } from "../src/payments/health";
+import { checkCharges } from "../src/payments/record";
 import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS, ok, outcome, times } from "./support/client";
 import { useServer } from "./support/server";
 
@@ -299,4 +302,41 @@ test("a hold is marked for fair use only while its page has got no code", async 
   await api.faults();
   await ok(api.openPage(order));
   expect(await marks()).toEqual([{ code_missed: false }]);
+});
+
+describe("payments that are reported together", () => {
+  test("are each judged by themselves", async () => {
+    const [paid, short, twice] = await times(3, newHold);
+    silenceListings();
+    await ok(api.pay(paid, { callbacks: 0 }));
+    await ok(api.pay(short, { callbacks: 0, amountCents: 1_00 }));
+    await times(2, () => ok(api.pay(twice, { callbacks: 0, force: true })));
+    const txids = [paid, short, twice].map(({ paymentRef }) => paymentRef);
+    await times(2, () => checkCharges(api.context(), txids));
+    await api.advance(0);
+
+    expect(await statusesOf([paid, short, twice])).toEqual(["paid", "reserved", "paid"]);
+    expect(await Promise.all([paid, short, twice].map(api.movements))).toEqual([
+      ["payment 33000"],
+      ["payment 100", "refund 100"],
+      ["payment 33000", ...REFUNDED],
+    ]);
+  });
+});
+
+test("a callback is passed over only if all the returns that it names are our own refunds", async () => {
+  const order = await newHold();
+  await ok(api.pay(order, { amountCents: 1_00 }));
+  await api.advance(0);
+  const [ours] = await api.sql(`
+    select a.id from transfer_attempts a join transfers t on t.id = a.transfer_id
+    where t.order_id = '${order.id}'`);
+  const isRead = async (...lists) => {
+    const pix = lists.map((devolucoes) => ({ txid: order.paymentRef, devolucoes }));
+    return (await withoutEchoes(api.context().database.db, readCallback({ pix }))).length > 0;
+  };
+  expect(await isRead([ours])).toBe(false);
+  for (const lists of [[[]], [[ours, { id: "MED1" }]], [[ours, {}]], [[ours], undefined]]) {
+    expect(await isRead(...lists)).toBe(true);
+  }
 });

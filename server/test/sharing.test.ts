@@ -1,6 +1,10 @@
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { batched } from "../src/db/batched";
+import { query } from "../src/db/database";
+import { violatedUniqueIndex } from "../src/db/errors";
+import { grouped } from "../src/db/grouped";
+import { hotCommand } from "../src/db/hot";
 import { Pressure } from "../src/http/overload";
 import { createReadSharer } from "../src/http/shared-reads";
 import { openTestDatabase } from "./support/database";
@@ -75,5 +79,75 @@ describe("pressure", () => {
   test("refuses nobody for a short burst, or for a few slow reads", () => {
     expect(pass(new Pressure(), 0.9, crush)).toEqual([0, 0, 0, 0]);
     expect(pass(new Pressure(), 60, { reads: 3, milliseconds: 900 })).toEqual([0, 0, 0, 0]);
+  });
+});
+
+describe("writes made together", () => {
+  function recording() {
+    const groups = [];
+    const write = grouped({
+      keyOf: ({ key }) => key,
+      async run(_, items) {
+        groups.push(items.map(({ key }) => key).join(""));
+        await items[0].until;
+        if (items.some(({ isBad }) => isBad)) throw new Error("Bad");
+        return items.map(({ key }) => key.toUpperCase());
+      },
+    });
+    return { groups, write: (item) => write(groups, item) };
+  }
+
+  test("share one transaction, which a repeated key waits for", async () => {
+    const { groups, write } = recording();
+    const results = await Promise.all([..."abac"].map((key) => write({ key })));
+    expect([results.join(""), groups]).toEqual(["ABAC", ["abc", "a"]]);
+  });
+
+  test("fail only the one that is bad", async () => {
+    const { write } = recording();
+    const results = await Promise.allSettled(
+      [..."abc"].map((key) => write({ key, isBad: key === "b" })),
+    );
+    expect(results.map(({ value, reason }) => value ?? reason.message)).toEqual(["A", "Bad", "C"]);
+  });
+
+  test("don't wait for good behind a group that is stuck", async () => {
+    const { groups, write } = recording();
+    void write({ key: "a", until: new Promise(() => {}) });
+    await expect.poll(() => groups).toEqual(["a"]);
+    expect(await Promise.all([write({ key: "b" }), write({ key: "c" })])).toEqual(["B", "C"]);
+    expect(groups).toEqual(["a", "bc"]);
+  });
+});
+
+describe("a command that returns nothing", () => {
+  let database;
+  beforeAll(async () => {
+    database = await openTestDatabase();
+    await database.db.execute(sql`create table marks (n int primary key)`);
+  });
+  afterAll(() => database.close());
+
+  const mark = hotCommand("mark", ({ n }) => sql`insert into marks values (${n})`);
+  const marks = async (db) => (await query(db, sql`select n from marks`)).map(({ n }) => n);
+
+  test("is seen by the next statement, and is kept only if all of its transaction is", async () => {
+    const seen = await database.transaction(async (tx) => {
+      await mark(tx, { n: 1 });
+      const soFar = await marks(tx);
+      await mark(tx, { n: 2 });
+      return soFar;
+    });
+    const failsItself = database.transaction(async (tx) => {
+      await mark(tx, { n: 3 });
+      await mark(tx, { n: 1 });
+    });
+    expect(violatedUniqueIndex(await failsItself.catch((error) => error))).toBe("marks_pkey");
+    const failsLater = database.transaction(async (tx) => {
+      await mark(tx, { n: 4 });
+      throw new Error("Refused");
+    });
+    await expect(failsLater).rejects.toThrow("Refused");
+    expect([seen, await marks(database.db)]).toEqual([[1], [1, 2]]);
   });
 });

@@ -26,15 +26,29 @@ const payoutHintSchema = z
     failure: gnExtras?.motive ? failureFrom(gnExtras.motive) : null,
   }));
 
+const namedReturnsSchema = z
+  .object({ devolucoes: listOf(z.object({ id: z.string().regex(REQUEST_ID) })) })
+  .catch({ devolucoes: [] })
+  .transform(({ devolucoes }): (string | null)[] =>
+    devolucoes.length > 0 ? devolucoes.map(({ id }) => id) : [null],
+  );
+
+export interface Callback {
+  txids: string[];
+  /** For each txid. Null stands for a Pix that names no return, or one with no readable id. */
+  returnIds: Map<string, (string | null)[]>;
+  payouts: PayoutHint[];
+}
+
 /** What a callback asks us to look at. It has no signature, so no amount or status is read. */
-export function readCallback(body: unknown): { txids: string[]; payouts: PayoutHint[] } {
-  const txids = new Set<string>();
+export function readCallback(body: unknown): Callback {
+  const returnIds: Callback["returnIds"] = new Map();
   const payouts = [];
   for (const item of callbackSchema.parse(body).pix) {
     const txid = txidSchema.parse(item);
     const payout = txid ? undefined : payoutHintSchema.safeParse(item).data;
-    if (txid) txids.add(txid);
+    if (txid) returnIds.set(txid, namedReturnsSchema.parse(item).concat(returnIds.get(txid) ?? []));
     if (payout) payouts.push(payout);
   }
-  return { txids: [...txids], payouts };
+  return { txids: [...returnIds.keys()], returnIds, payouts };
 }

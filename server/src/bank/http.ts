@@ -1,3 +1,4 @@
+import { EventEmitter } from "node:events";
 import { Agent, request } from "undici";
 import type { z } from "zod";
 import { BankUnavailable } from "./bank";
@@ -71,7 +72,9 @@ export class NoReply extends BankUnavailable {
 
 function failureCode(error: unknown): string {
   const { name, code } = error as NodeJS.ErrnoException;
-  return name === "TimeoutError" || code === "UND_ERR_CONNECT_TIMEOUT" ? "TIMEOUT" : (code ?? name);
+  return code === "UND_ERR_ABORTED" || code === "UND_ERR_CONNECT_TIMEOUT"
+    ? "TIMEOUT"
+    : (code ?? name);
 }
 
 function parseJson(text: string): unknown {
@@ -98,6 +101,9 @@ export function openHttp(settings: BankSettings) {
 
   async function send({ label, method, url, query, headers, body }: BankRequest) {
     const { text, type } = encode(body);
+    // Not AbortSignal.timeout, which can't be called off, and so builds an error for every call.
+    const signal = new EventEmitter();
+    const timer = setTimeout(() => signal.emit("abort"), settings.timeoutMs);
     try {
       const response = await request(url, {
         dispatcher,
@@ -111,11 +117,13 @@ export function openHttp(settings: BankSettings) {
           ...headers,
         },
         body: text,
-        signal: AbortSignal.timeout(settings.timeoutMs),
+        signal,
       });
       return new BankReply(label, response.statusCode, parseJson(await response.body.text()));
     } catch (error) {
       throw new NoReply(label, failureCode(error));
+    } finally {
+      clearTimeout(timer);
     }
   }
 

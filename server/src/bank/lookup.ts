@@ -6,8 +6,8 @@ export const under = (url: string, ...segments: string[]) =>
   [url, ...segments.map(encodeURIComponent)].join("/");
 
 /** Some banks say "not found" with a 400. */
-export const isNotFound = ({ status, complaint }: BankReply) =>
-  status === 404 || (status === 400 && saysNotFound(complaint?.words ?? ""));
+export const isNotFound = (reply: BankReply) =>
+  reply.status === 404 || (reply.status === 400 && saysNotFound(reply.complaint?.words ?? ""));
 
 export const readIfFound = <Value>(reply: BankReply, schema: z.ZodType<Value>) =>
   isNotFound(reply) ? null : reply.read(schema);

@@ -38,6 +38,7 @@ export function sendingCalls(call: SendToBank, settings: BankSettings): Sending 
       throw error;
     });
     if (reply instanceof TokenRefused) return { state: "blocked", reason: reply.message };
+    if (reply.ok) return reply.read(transferSchema);
 
     const { status, complaint, summary } = reply;
     if (status === 500 && complaint) throw new BankUnavailable(summary, true);

@@ -18,19 +18,19 @@ interface Lookup<Params> {
  */
 export function batched<Params, Row>({ params, statement, maxBatchSize }: Lookup<Params>) {
   const columns = Object.entries(params).map(([name, type]) => `"${name}" ${type}`);
-  const readAll = hotStatement<{ batch: string }, { rows: Row[] | null }>(
+  const readAll = hotStatement<{ batch: string }, { rows: string | null }>(
     `look-up by ${Object.keys(params).join(", ")}`,
     ({ batch }) => sql`
-      select (select json_agg(found) from (${statement}) found) as rows
+      select (select json_agg(found) from (${statement}) found)::text as rows
       from rows from (json_to_recordset(${batch}) as (${sql.raw(columns.join())}))
         with ordinality params
       order by ordinality`,
   );
 
-  async function run(db: Db, batch: readonly Params[]): Promise<(Row[] | Error)[]> {
+  async function run(db: Db, batch: readonly Params[]): Promise<(string | Error)[]> {
     try {
       const answers = await readAll(db, { batch: JSON.stringify(batch) });
-      return answers.map(({ rows }) => rows ?? []);
+      return answers.map(({ rows }) => rows ?? "[]");
     } catch (error) {
       if (!isBadValue(error)) throw error;
       if (batch.length === 1) return [error];
@@ -40,11 +40,12 @@ export function batched<Params, Row>({ params, statement, maxBatchSize }: Lookup
   }
 
   const options = { cache: false, maxBatchSize, batchScheduleFn: setImmediate };
-  const loaders = new WeakMap<Db, DataLoader<Params, Row[]>>();
-  return (db: Db, values: Params): Promise<Row[]> => {
+  const loaders = new WeakMap<Db, DataLoader<Params, string>>();
+  return async (db: Db, values: Params): Promise<Row[]> => {
     const loader = loaders.get(db) ?? new DataLoader((batch) => run(db, batch), options);
     loaders.set(db, loader);
-    return loader.load(values);
+    // Parsed only now: objects that wait for the rest of a batch keep the garbage collector busy.
+    return JSON.parse(await loader.load(values)) as Row[];
   };
 }
 

@@ -3,7 +3,7 @@ import { BOOKS_TIME_ZONE, type MovementKind } from "@repasse/domain/operator";
 import { sql, type SQL } from "drizzle-orm";
 import type { Tx } from "../db/database";
 import { literals } from "../db/fragments";
-import { hotStatement } from "../db/hot";
+import { hotCommand } from "../db/hot";
 import { isUnfinished } from "./state";
 
 export const ACCOUNTS = [
@@ -72,7 +72,7 @@ interface Posting {
   endToEndId: string | null;
 }
 
-const post = hotStatement<Posting, never>(
+const post = hotCommand<Posting>(
   "post movements",
   ({ paymentIds, kind, now, endToEndId }) => sql`
     with changes as (
@@ -106,6 +106,6 @@ export async function postMovements(
   await post(tx, { paymentIds, kind, now, endToEndId });
 }
 
-/** For a Pix that has just been recorded, once its order is paid or its refund is owed. */
-export const bookPayment = (tx: Tx, endToEndId: string, now: Date) =>
-  postMovements(tx, [endToEndId], "payment", now);
+/** For Pix that have just been recorded, once their orders are paid or their refunds are owed. */
+export const bookPayments = (tx: Tx, endToEndIds: string[], now: Date) =>
+  postMovements(tx, endToEndIds, "payment", now);

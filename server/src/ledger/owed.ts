@@ -7,7 +7,7 @@ import { hotStatement } from "../db/hot";
 import { transfers } from "../db/schema";
 import { earlyCentsOf, joinDate, takesClaims } from "./early-limit";
 import { addHold, liftHolds, payoutsOf } from "./holds";
-import { bookPayment, postMovements } from "./movements";
+import { bookPayments, postMovements } from "./movements";
 import { hasAccountHolds, reviewPayee } from "./payee";
 import { settlePayoutAgainstRefund } from "./refunded-payouts";
 import { lockPayees } from "./rows";
@@ -130,7 +130,7 @@ export async function oweRefunds(tx: Tx, orderIds: string[], now: Date) {
     const ids = paidOut.map(({ orderId }) => orderId);
     await lockPayees(tx, sql`select seller_id from orders where id = any (${array(ids, "uuid")})`);
   }
-  for (const pix of paidOut) await settlePayoutAgainstRefund(tx, pix, now);
+  await settlePayoutAgainstRefund(tx, paidOut, now);
   const paymentIds = refunded.map(({ paymentId }) => paymentId);
   await postMovements(tx, paymentIds, "refund_owed", now);
 }
@@ -138,5 +138,5 @@ export async function oweRefunds(tx: Tx, orderIds: string[], now: Date) {
 /** For a Pix that has just been recorded, and does not pay its order. */
 export async function oweForStrayPix(tx: Tx, endToEndId: string, reason: StrayReason, now: Date) {
   await tx.execute(insertRefunds(sql`p.end_to_end_id = ${endToEndId}`, sql`${reason}`, now));
-  await bookPayment(tx, endToEndId, now);
+  await bookPayments(tx, [endToEndId], now);
 }

@@ -18,12 +18,8 @@ export type PixOfOrder = Pick<TransferRow, "orderId" | "paymentId">;
 export const openDebt = (tx: Tx, payoutId: string, debtCents: number, now: Date) =>
   changeTransfer(tx, payoutId, { debtStatus: "open", debtCents, debtSince: now });
 
-/**
- * Decides what becomes of a payout whose Pix is also being refunded. One that is under way keeps
- * the refund waiting, one that is unsent is dropped, and one that has gone is the seller's debt.
- * Call it whenever either may have changed, and post the movement after.
- */
-export async function settlePayoutAgainstRefund(tx: Tx, pix: PixOfOrder, now: Date) {
+/** Returns the seller, if the holds that cover their debts may have to change. */
+async function settle(tx: Tx, pix: PixOfOrder, now: Date): Promise<string | undefined> {
   const rows = await lockTransfersOf(tx, pix.orderId);
   const payout = findLive(rows, pix.paymentId, "payout") ?? findPartlyKept(rows, pix.paymentId);
   const refund = findLive(rows, pix.paymentId, "refund");
@@ -47,5 +43,16 @@ export async function settlePayoutAgainstRefund(tx: Tx, pix: PixOfOrder, now: Da
   const isNewDebt =
     !isOperatorsCall && !isSettled && sentCents > (debtStatus === "open" ? debtCents : 0);
   if (isNewDebt) await openDebt(tx, payout.id, sentCents, now);
-  if (isNewDebt || payout.holds.includes("debt")) await reviewPayee(tx, payout.recipientId, now);
+  return isNewDebt || payout.holds.includes("debt") ? payout.recipientId : undefined;
+}
+
+/**
+ * Decides what becomes of a payout whose Pix is also being refunded. One that is under way keeps
+ * the refund waiting, one that is unsent is dropped, and one that has gone is the seller's debt.
+ * Call it whenever either may have changed, and post the movement after.
+ */
+export async function settlePayoutAgainstRefund(tx: Tx, pix: PixOfOrder | PixOfOrder[], now: Date) {
+  const sellers = new Set<string | undefined>();
+  for (const one of [pix].flat()) sellers.add(await settle(tx, one, now));
+  for (const sellerId of sellers) if (sellerId) await reviewPayee(tx, sellerId, now);
 }

@@ -2,7 +2,7 @@ import type { TransferKind } from "@repasse/domain";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Db, Tx } from "../db/database";
 import { after } from "../db/fragments";
-import { builtOnce, hotStatement } from "../db/hot";
+import { builtOnce, hotCommand } from "../db/hot";
 import { transferAttempts, transfers } from "../db/schema";
 
 export type TransferRow = typeof transfers.$inferSelect;
@@ -22,37 +22,37 @@ export async function lockPayees(tx: Tx, userIds: SQL) {
   await tx.execute(payeeLocks(userIds));
 }
 
-const lockOrderAndPayee = hotStatement<{ orderId: string }, never>(
-  "lock an order's money",
-  ({ orderId }) => sql`
+const lockOrdersAndPayees = hotCommand<{ orderIds: string[] }>(
+  "lock orders' money",
+  ({ orderIds }) => sql`
     with parties as materialized (
-      select from users where id = any (
-        (select array[buyer_id, seller_id] from orders where id = ${orderId})::uuid[])
+      select from users where id = any (array(
+        select unnest(array[buyer_id, seller_id]) from orders where id = any (${orderIds}::uuid[])))
       order by id for share),
     locked as materialized (
-      select from orders where ${after("parties")} and id = ${orderId}
-      for no key update)
+      select from orders where ${after("parties")} and id = any (${orderIds}::uuid[])
+      order by id for no key update)
     ${payeeLocks(sql`
       select recipient_id from transfers
-      where ${after("locked")} and order_id = ${orderId} and kind = 'payout'`)}`,
+      where ${after("locked")} and order_id = any (${orderIds}::uuid[]) and kind = 'payout'`)}`,
 );
 
-const lockRows = builtOnce<{ orderId: string }, TransferRow[]>((db, { orderId }) =>
+const lockRows = builtOnce<{ orderIds: string[] }, TransferRow[]>((db, { orderIds }) =>
   db
     .select()
     .from(transfers)
-    .where(eq(transfers.orderId, orderId))
+    .where(sql`${transfers.orderId} = any (${orderIds}::uuid[])`)
     .orderBy(transfers.id)
     .for("no key update"),
 );
 
 /**
- * Locks an order's parties, the order and its transfers, which keeps any move out. To make a move
- * as well, call `lockOrder` first.
+ * Locks the orders, their parties and their transfers, which keeps any move out. To make a move as
+ * well, call `lockOrder` first.
  */
-export async function lockTransfersOf(tx: Tx, orderId: string): Promise<TransferRow[]> {
-  await lockOrderAndPayee(tx, { orderId });
-  return lockRows(tx, { orderId });
+export async function lockTransfersOf(tx: Tx, ...orderIds: string[]): Promise<TransferRow[]> {
+  await lockOrdersAndPayees(tx, { orderIds });
+  return lockRows(tx, { orderIds });
 }
 
 /** The transfers, named `t`, that meet a condition. Locked by id, since two changes may overlap. */
@@ -64,7 +64,7 @@ export const withId = (transferId: string) => sql`t.id = ${transferId}`;
 export const changeTransfer = (db: Db, id: string, changes: Partial<TransferRow>) =>
   db.update(transfers).set(changes).where(eq(transfers.id, id));
 
-export const isOpenAttemptOf = (transferId: string) =>
+export const isOpenAttemptOf = (transferId: string | SQL) =>
   and(eq(transferAttempts.transferId, transferId), sql`${transferAttempts.state} = 'open'`);
 
 export const findOpenAttempt = async (db: Db, transferId: string): Promise<Attempt | undefined> =>

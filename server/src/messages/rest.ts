@@ -5,7 +5,7 @@ import { SECOND } from "@repasse/domain";
 const GLANCE = 25;
 const BUSY = 0.7;
 const RESTS_PER_WORK = 6;
-const LONGEST_REST = 3 * SECOND;
+const LONGEST_REST = 8 * SECOND;
 
 /**
  * A message costs about as much to send as a purchase to make. So between two batches the sweep

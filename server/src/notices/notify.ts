@@ -12,7 +12,7 @@ import {
 import { sql, type Placeholder, type SQL } from "drizzle-orm";
 import type { Tx } from "../db/database";
 import { array } from "../db/fragments";
-import { hotStatement } from "../db/hot";
+import { hotCommand } from "../db/hot";
 import { MAIL_PRIORITY } from "./outbox";
 import { scheduleReminders } from "./reminder-times";
 
@@ -76,11 +76,11 @@ function insertNoticesOfMove(cause: MoveCause, areTheOrders: SQL, now: Now) {
 }
 
 const hotMove = (cause: MoveCause) =>
-  hotStatement<{ orderId: string; now: Date }, never>(`notices of ${cause}`, ({ orderId, now }) =>
-    insertNoticesOfMove(cause, sql`o.id = ${orderId}`, now),
+  hotCommand<{ orderIds: string[]; now: Date }>(`notices of ${cause}`, ({ orderIds, now }) =>
+    insertNoticesOfMove(cause, sql`o.id = any (${orderIds}::uuid[])`, now),
   );
 
-/** The moves that every purchase makes, one order at a time. */
+/** The moves that every purchase makes. */
 const HOT_MOVES: Partial<Record<MoveCause, ReturnType<typeof hotMove>>> = {
   payment: hotMove("payment"),
   delivery: hotMove("delivery"),
@@ -89,7 +89,7 @@ const HOT_MOVES: Partial<Record<MoveCause, ReturnType<typeof hotMove>>> = {
 /** Call it once the orders have their new status. */
 export async function notifyOfMoves(tx: Tx, orderIds: string[], cause: MoveCause, now: Date) {
   const hot = HOT_MOVES[cause];
-  if (hot) for (const orderId of orderIds) await hot(tx, { orderId, now });
+  if (hot) await hot(tx, { orderIds, now });
   else if (noticesOfMove(cause).length > 0) {
     await tx.execute(insertNoticesOfMove(cause, isAmong("o.id", orderIds), now));
   }
@@ -110,7 +110,7 @@ const toRecipients = (news: TransferNews, areTheTransfers: SQL) => sql`
 export const notifyTransfers = (tx: Tx, news: TransferNews, transferIds: Ids, now: Date) =>
   writeNotices(tx, toRecipients(news, isAmong("t.id", transferIds)), now);
 
-export const notifyOfSending = hotStatement<{ transferId: string; now: Date }, never>(
+export const notifyOfSending = hotCommand<{ transferId: string; now: Date }>(
   "notice of a sent transfer",
   ({ transferId, now }) => insertNotices(toRecipients("sent", sql`t.id = ${transferId}`), now),
 );

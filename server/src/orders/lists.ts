@@ -28,7 +28,8 @@ type Listed = z.output<typeof ordersQuerySchema>;
 const inStage = (sellerId: SQL | string): Record<SaleStage, SQL> => ({
   to_send: sql`o.status = 'paid'`,
   on_the_way: sql`o.status <> 'refunded' and not ${isPaidOut} and o.id = any (array(
-    select id from orders where seller_id = ${sellerId} and status in ('delivered', 'disputed')
+    select id from orders where seller_id = ${sellerId} and status = 'delivered'
+    union all select id from orders where seller_id = ${sellerId} and status = 'disputed'
     union all select order_id from transfers
     where recipient_id = ${sellerId} and kind = 'payout' and status in ('pending', 'failed')))`,
   paid_out: isPaidOut,

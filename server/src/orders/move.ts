@@ -14,7 +14,7 @@ import {
 import { sql } from "drizzle-orm";
 import type { Context } from "../context";
 import type { Tx } from "../db/database";
-import { hotStatement } from "../db/hot";
+import { hotCommand } from "../db/hot";
 import { raiseFlags } from "../journal/flags";
 import { holdPayouts } from "../ledger/holds";
 import { owePayouts, oweRefunds } from "../ledger/owed";
@@ -40,7 +40,7 @@ interface Written extends Required<MoveTexts> {
 
 const NO_TEXTS = { deliveryNote: null, deliveredTo: null, reportReason: null, rulingMessage: null };
 
-const writeMoves = hotStatement<Written, never>(
+const writeMoves = hotCommand<Written>(
   "move orders",
   (move) => sql`
     with change as (

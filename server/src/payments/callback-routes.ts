@@ -5,6 +5,7 @@ import { readCallback } from "../bank/callback";
 import { secretsMatch } from "../base/secrets";
 import type { Routes } from "../http/routes";
 import { notePayoutHints } from "../ledger/payout-hints";
+import { withoutEchoes } from "./echoes";
 import { checkCharges } from "./record";
 import { CALLBACK_PATH } from "./webhook";
 
@@ -27,10 +28,11 @@ export const callbackRoutes: Routes = async (app, { context }) => {
       if (!secretsMatch(request.params.secret, context.callbackSecret)) {
         throw new Refusal("not_found");
       }
-      const { txids, payouts } = readCallback(request.body);
-      await notePayoutHints(context.database.db, payouts, context.clock.now());
+      const { db } = context.database;
+      const callback = readCallback(request.body);
+      await notePayoutHints(db, callback.payouts, context.clock.now());
       try {
-        await checkCharges(context, txids);
+        await checkCharges(context, await withoutEchoes(db, callback));
       } catch (error) {
         if (!(error instanceof BankUnavailable)) throw error;
         context.log.warn({ err: error }, "a callback is left to reconciliation");

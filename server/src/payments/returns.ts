@@ -2,7 +2,7 @@ import { canMove } from "@repasse/domain";
 import { and, eq, lt, sql } from "drizzle-orm";
 import { sumOfFinished, type PixReturn, type ReceivedPix } from "../bank/bank";
 import type { Context } from "../context";
-import { hotStatement } from "../db/hot";
+import { batched } from "../db/batched";
 import { payments } from "../db/schema";
 import { raiseFlag } from "../journal/flags";
 import { applyReturn } from "../ledger/returns";
@@ -11,19 +11,20 @@ import { lockOrder } from "../orders/lock";
 import { applyMove } from "../orders/move";
 
 /** An attempt that we closed as failed is on no account of ours, whatever the bank did with it. */
-const ourRefundsOf = hotStatement<{ endToEndId: string }, { id: string; amountCents: number }>(
-  "our refunds of a Pix",
-  ({ endToEndId }) => sql`
-    select a.id, a.amount_cents::float8 as "amountCents"
+const ourRefundsOf = batched<{ endToEndId: string }, { id: string; amountCents: number }>({
+  params: { endToEndId: "text" },
+  maxBatchSize: 100,
+  statement: sql`
+    select a.id, a.amount_cents as "amountCents"
     from transfers t join transfer_attempts a on a.transfer_id = t.id
-    where t.payment_id = ${endToEndId} and t.status <> 'void'
+    where t.payment_id = params."endToEndId" and t.status <> 'void'
       and a.route = 'return' and a.state <> 'failed'`,
-);
+});
 
 async function returnsNotOurs(context: Context, pix: ReceivedPix): Promise<PixReturn[]> {
   let others = pix.returns.filter(({ state }) => state !== "failed");
   if (others.length === 0) return [];
-  for (const refund of await ourRefundsOf(context.database.db, pix)) {
+  for (const refund of await ourRefundsOf(context.database.db, { endToEndId: pix.endToEndId })) {
     // Some banks leave a return's id out, and then only its amount tells which is ours.
     const ours =
       others.find(({ id }) => id === refund.id) ??

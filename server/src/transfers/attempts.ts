@@ -2,9 +2,10 @@ import { hasPassed, MINUTE, SECOND, shift, type TransferState } from "@repasse/d
 import type { TransferTrouble } from "@repasse/domain/operator";
 import { and, eq, sql } from "drizzle-orm";
 import type { Context } from "../context";
+import { batched } from "../db/batched";
 import { only, type Db } from "../db/database";
 import { iso } from "../db/fragments";
-import { hotStatement } from "../db/hot";
+import { builtOnce } from "../db/hot";
 import { transferAttempts, transfers } from "../db/schema";
 import { postMovements } from "../ledger/movements";
 import { transfersArePaused } from "../ledger/pause";
@@ -18,7 +19,7 @@ import {
 } from "../ledger/rows";
 import { obstacle } from "../ledger/state";
 import { notifyTransfers } from "../notices/notify";
-import { withTransferLocked } from "./locked";
+import { withTransferLocked, withUsualStepLocked } from "./locked";
 
 const OUTAGE_PAUSE = 5 * MINUTE;
 export const PROCESSING_PAUSE = 30 * SECOND;
@@ -33,30 +34,61 @@ interface Readiness {
   pixKey: string | null;
 }
 
-const readFacts = hotStatement<{ id: string }, Readiness>(
-  "a transfer's readiness",
-  ({ id }) => sql`
+const readFacts = batched<{ id: string }, Readiness>({
+  params: { id: "uuid" },
+  maxBatchSize: 100,
+  statement: sql`
     select ${obstacle} as obstacle, ${transfersArePaused} as "isPaused",
       t.kind = 'refund' and t.amount_cents > p.amount_cents - p.returned_cents as "isOvertaken",
       o.delivery is null as "isOldOrder", ${iso("p.settled_at")} as "pixSettledAt",
       u.pix_key as "pixKey"
     from transfers t join payments p on p.end_to_end_id = t.payment_id
     join orders o on o.id = t.order_id join users u on u.id = t.recipient_id
-    where t.id = ${id}`,
-);
+    where t.id = params."id"`,
+});
 
 export async function readReadiness({ bank }: Context, db: Db, transfer: TransferRow) {
-  const facts = only(await readFacts(db, transfer));
+  const facts = only(await readFacts(db, { id: transfer.id }));
   const mustWait = facts.obstacle !== null || (transfer.route === "key" && !bank.sendsPayouts);
   return { ...facts, mustWait };
 }
+
+const nextWorker = sql`${transferAttempts.workerNumber} + 1`;
+
+/** An id that the bank refused without keeping it is used again. */
+const insertAttempt = builtOnce<
+  Pick<Attempt, "id" | "transferId" | "route" | "pixKey" | "amountCents" | "startedAt">,
+  Attempt[]
+>((db, { id, route, transferId, pixKey, amountCents, startedAt }) => {
+  const intent = {
+    transferId,
+    state: "open" as const,
+    pixKey,
+    amountCents,
+    acknowledged: false,
+    blame: null,
+    failureReason: null,
+    restsUntil: null,
+    unansweredAt: startedAt,
+    startedAt,
+  };
+  return db
+    .insert(transferAttempts)
+    .values({ id, route, ...intent })
+    .onConflictDoUpdate({
+      target: transferAttempts.id,
+      set: { ...intent, workerNumber: nextWorker },
+      setWhere: sql`${transferAttempts.state} = 'failed' and not ${transferAttempts.isSpent}`,
+    })
+    .returning();
+});
 
 /**
  * Commits the intent to send under this id. Null if the transfer must wait, which takes it off the
  * queue, or is no longer this worker's.
  */
 export const openAttempt = (context: Context, claimed: TransferRow, id: string | undefined) =>
-  withTransferLocked(context, claimed, async ({ tx, now }, transfer): Promise<Attempt | null> => {
+  withUsualStepLocked(context, claimed, async ({ tx, now }, transfer): Promise<Attempt | null> => {
     if (transfer.status !== "pending" || transfer.dueAt?.getTime() !== claimed.dueAt?.getTime())
       return null;
     const ready = await readReadiness(context, tx, transfer);
@@ -77,31 +109,16 @@ export const openAttempt = (context: Context, claimed: TransferRow, id: string |
       return null;
     }
 
-    const intent = {
+    const [attempt] = await insertAttempt(tx, {
+      id,
       transferId: transfer.id,
-      state: "open" as const,
+      route: transfer.route,
       pixKey: transfer.route === "key" ? ready.pixKey : null,
       amountCents: transfer.amountCents - transfer.sentCents,
-      acknowledged: false,
-      blame: null,
-      failureReason: null,
-      restsUntil: null,
-      unansweredAt: now,
       startedAt: now,
-    };
-    const [attempt] = await tx
-      .insert(transferAttempts)
-      .values({ id, route: transfer.route, ...intent })
-      .onConflictDoUpdate({
-        target: transferAttempts.id,
-        set: { ...intent, workerNumber: nextWorker },
-        setWhere: sql`${transferAttempts.state} = 'failed' and not ${transferAttempts.isSpent}`,
-      })
-      .returning();
+    });
     return attempt ?? null;
   });
-
-const nextWorker = sql`${transferAttempts.workerNumber} + 1`;
 
 /** Takes over an attempt whose outcome nobody has yet learnt. */
 export async function resumeAttempt(db: Db, transferId: string): Promise<Attempt | undefined> {

@@ -83,7 +83,7 @@ async function adopt(
   if (reference && transfer.providerRef === reference) return;
 
   await recordSent(tx, transfer, { amountCents: amountCents - returnedCents, reference }, now);
-  await raiseFlag(tx, "found_at_bank", order.id, now);
+  await raiseFlag(tx, "found_at_bank", { orderId: order.id, amountCents }, now);
   const refund = findLive(rows, pix.paymentId, "refund");
   if (kind === "payout" && refund && !owed)
     await addHold(tx, withId(refund.id), "found_at_bank", now);

@@ -24,7 +24,7 @@ import { mayYetLand, recordOutcome } from "./results";
 import { inSendSlot } from "./send-slots";
 
 /** A cancelled show refunds thousands of orders at once. Keys are limited by the bank as well. */
-const AT_ONCE = { return: 16, key: 8 };
+const AT_ONCE = { return: 32, key: 8 };
 
 const putOff = (
   { database, clock }: Context,

@@ -1,6 +1,8 @@
 import { found } from "@repasse/domain";
+import pLimit from "p-limit";
 import type { Context } from "../context";
 import type { Tx } from "../db/database";
+import { grouped } from "../db/grouped";
 import { lockTransfersOf, type TransferRow } from "../ledger/rows";
 import { lockOrder, type LockedOrder } from "../orders/lock";
 
@@ -15,6 +17,8 @@ export interface LockedWithOrder extends Locked {
   order: LockedOrder;
 }
 
+type Work<Result> = (locked: Locked, transfer: TransferRow) => Promise<Result>;
+
 export const rowOf = ({ rows }: Locked, transferId: string) =>
   found(rows.find(({ id }) => id === transferId));
 
@@ -22,12 +26,44 @@ export const rowOf = ({ rows }: Locked, transferId: string) =>
 export const withTransferLocked = <Result>(
   { database, clock }: Context,
   { id, orderId }: TransferRow,
-  work: (locked: Locked, transfer: TransferRow) => Promise<Result>,
+  work: Work<Result>,
 ) =>
   database.transaction(async (tx) => {
     const locked = { tx, rows: await lockTransfersOf(tx, orderId), now: clock.now() };
     return work(locked, rowOf(locked, id));
   });
+
+/** Work on an order with no other transfer touches that order alone, so it can run side by side. */
+const workInGroup = grouped<Context, { claimed: TransferRow; work: Work<unknown> }, unknown>({
+  keyOf: ({ claimed }) => claimed.orderId,
+  run: ({ database, clock }, jobs) =>
+    database.transaction(async (tx) => {
+      const all = await lockTransfersOf(tx, ...jobs.map(({ claimed }) => claimed.orderId));
+      const now = clock.now();
+      const inTurn = pLimit(1);
+      const results = jobs.map(async ({ claimed, work }) => {
+        const locked = { tx, now, rows: all.filter(({ orderId }) => orderId === claimed.orderId) };
+        const start = () => work(locked, rowOf(locked, claimed.id));
+        return locked.rows.length > 1 ? inTurn(start) : start();
+      });
+      // None may outlive the transaction, even if one fails.
+      await Promise.allSettled(results);
+      return Promise.all(results);
+    }),
+});
+
+/**
+ * As `withTransferLocked`, for the two steps that every transfer takes. A cancelled show's refunds
+ * come by the thousand, so those that are ready at once share a transaction.
+ */
+export const withUsualStepLocked = <Result>(
+  context: Context,
+  claimed: TransferRow,
+  work: Work<Result>,
+) =>
+  claimed.route === "return"
+    ? (workInGroup(context, { claimed, work }) as Promise<Result>)
+    : withTransferLocked(context, claimed, work);
 
 /** For work that may also move the order. */
 export const withOrderLocked = <Result>(

@@ -2,6 +2,7 @@ import { hasPassed, HOUR, nextTryAt, shift } from "@repasse/domain";
 import { and, eq } from "drizzle-orm";
 import type { SendResult } from "../bank/bank";
 import type { Context } from "../context";
+import { builtOnce } from "../db/hot";
 import { transferAttempts } from "../db/schema";
 import { postMovements } from "../ledger/movements";
 import { readOpenDebtCents, reviewPayee } from "../ledger/payee";
@@ -17,7 +18,7 @@ import {
 } from "../ledger/rows";
 import { notifyTransfers } from "../notices/notify";
 import { isStillOurs, postpone, PROCESSING_PAUSE } from "./attempts";
-import { withTransferLocked, type Locked } from "./locked";
+import { withTransferLocked, withUsualStepLocked, type Locked } from "./locked";
 import { firstCheckAt, recordSent } from "./sent";
 
 /** How long a request that got no answer is assumed to be able to reach the bank still. */
@@ -29,17 +30,22 @@ export const mayYetLand = (attempt: Attempt, now: Date) =>
 export type Outcome = Exclude<SendResult, { state: "processing" }>;
 type Setback = Exclude<Outcome, { state: "done" }>;
 
+const closeAttempt = builtOnce<Pick<Attempt, "id" | "transferId">, Attempt[]>(
+  (db, { id, transferId }) =>
+    db
+      .update(transferAttempts)
+      .set({ state: "done" })
+      .where(and(isOpenAttemptOf(transferId), eq(transferAttempts.id, id)))
+      .returning(),
+);
+
 async function recordDone(
   { tx, rows, now }: Locked,
   transfer: TransferRow,
   attempt: Attempt,
   { reference, returnedCents }: Extract<Outcome, { state: "done" }>,
 ) {
-  const [closed] = await tx
-    .update(transferAttempts)
-    .set({ state: "done" })
-    .where(and(isOpenAttemptOf(transfer.id), eq(transferAttempts.id, attempt.id)))
-    .returning();
+  const [closed] = await closeAttempt(tx, { id: attempt.id, transferId: transfer.id });
   if (!closed) return;
   await recordSent(tx, transfer, { ...closed, reference }, now);
   if (returnedCents > 0) await changeTransfer(tx, transfer.id, { checkAt: now });
@@ -136,8 +142,10 @@ export const recordOutcome = (
   attempt: Attempt,
   outcome: Outcome,
 ) =>
-  withTransferLocked(context, claimed, (locked, transfer) =>
-    outcome.state === "done"
-      ? recordDone(locked, transfer, attempt, outcome)
-      : recordSetback(locked, transfer, attempt, outcome),
-  );
+  outcome.state === "done"
+    ? withUsualStepLocked(context, claimed, (locked, transfer) =>
+        recordDone(locked, transfer, attempt, outcome),
+      )
+    : withTransferLocked(context, claimed, (locked, transfer) =>
+        recordSetback(locked, transfer, attempt, outcome),
+      );

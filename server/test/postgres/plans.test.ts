@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from "vitest";
 import { APP_READS, callOf } from "../../../bench/app-reads";
 import { marketOf } from "../../../bench/seed";
 import { FIRST_RELEASE } from "../../../scripts/migrations.js";
-import { HOT_STATEMENTS } from "../../src/db/hot";
+import { HOT_PLANNING, HOT_STATEMENTS } from "../../src/db/hot";
 import { ok } from "../support/client";
 import { upgradeFrom } from "../support/released";
 import { useServer } from "../support/server";
@@ -12,12 +12,17 @@ const size = { events: 200, listings: 6000, orders: 30_000, onOneDate: 500, sale
 const { catalogue, rows } = marketOf(size, 5000);
 const api = useServer({ openDatabase: () => upgradeFrom(FIRST_RELEASE, `${rows}; analyze`) });
 
-/** The steps of a plan that read a large table, or an index of one, with no key. */
+/** The steps of a plan that read a large table, or an index of one, with no key or only to sort it. */
 function* wholeReads(step, large) {
   const isBounded =
     / = /.test(step["Index Cond"] ?? step["Recheck Cond"]) || step["Node Type"] === "ModifyTable";
   if (large.includes(step["Relation Name"]) && !isBounded) {
     yield `${step["Node Type"]} of ${step["Index Name"] ?? step["Relation Name"]}`;
+  }
+  const [first] = step.Plans ?? [];
+  if (step["Node Type"] === "Limit" && first["Node Type"] === "Sort") {
+    const sorted = first.Plans[0]["Relation Name"];
+    if (large.includes(sorted)) yield `Sort of ${sorted} for its first rows`;
   }
   for (const child of step.Plans ?? []) yield* wholeReads(child, large);
 }
@@ -37,7 +42,7 @@ test("the plan that PostgreSQL keeps for each hot statement goes by keys", async
   const client = new pg.Client(api.context().database.url);
   await client.connect();
   onTestFinished(() => client.end());
-  await client.query("analyze; set plan_cache_mode = force_generic_plan");
+  await client.query(`analyze; ${HOT_PLANNING}`);
   const tables = await client.query("select relname from pg_class where reltuples > 2000");
   const large = tables.rows.map(({ relname }) => relname);
   const faults = [];
