@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { batched } from "../src/db/batched";
@@ -7,6 +8,7 @@ import { grouped } from "../src/db/grouped";
 import { hotCommand } from "../src/db/hot";
 import { Pressure } from "../src/http/overload";
 import { createReadSharer } from "../src/http/shared-reads";
+import { createTurnstile } from "../src/http/turnstile";
 import { openTestDatabase } from "./support/database";
 
 describe("look-ups made together", () => {
@@ -79,6 +81,35 @@ describe("pressure", () => {
   test("refuses nobody for a short burst, or for a few slow reads", () => {
     expect(pass(new Pressure(), 0.9, crush)).toEqual([0, 0, 0, 0]);
     expect(pass(new Pressure(), 60, { reads: 3, milliseconds: 900 })).toEqual([0, 0, 0, 0]);
+  });
+});
+
+describe("a crowd of requests", () => {
+  function crowd(size) {
+    const turnstile = createTurnstile();
+    const started = [];
+    for (let place = 0; place < size; place++) turnstile.enter(() => started.push(place));
+    async function startedByTurn(turns, connectionOf = () => turnstile) {
+      const counts = [];
+      while (counts.length < turns) {
+        counts.push(started.length);
+        turnstile.notice(connectionOf());
+        await setImmediate();
+      }
+      return counts;
+    }
+    return { started, startedByTurn };
+  }
+
+  test("starts in order, a few in each turn of the event loop", async () => {
+    const { started, startedByTurn } = crowd(60);
+    expect([...new Set(await startedByTurn(5))]).toEqual([24, 48, 60]);
+    expect(started).toEqual([...Array(60).keys()]);
+  });
+
+  test("waits while new connections keep coming, but not for good", async () => {
+    const counts = await crowd(30).startedByTurn(33, () => ({}));
+    expect(counts).toEqual([...Array(32).fill(24), 30]);
   });
 });
 

@@ -1,5 +1,6 @@
 import { Refusal } from "@repasse/domain";
 import type { FastifyInstance } from "fastify";
+import { createTurnstile } from "./turnstile";
 
 const TICK = 100;
 const SLOW_READ = 150;
@@ -39,7 +40,7 @@ export class Pressure {
     Math.min(1, Math.max(0, this.level - REFUSED_FROM[standing]));
 }
 
-/** Past what the process can serve, refuses first those who have only just come. */
+/** Past what the process can serve, serves payers first, and refuses first those who have just come. */
 export function shedLoad(app: FastifyInstance, standingOf: (route: string) => Standing) {
   const pressure = new Pressure();
   let lastTick = performance.now();
@@ -51,11 +52,13 @@ export function shedLoad(app: FastifyInstance, standingOf: (route: string) => St
   app.addHook("onClose", async () => clearInterval(timer));
 
   const refusal = new Refusal("unavailable", { retryAfterSeconds: RETRY_AFTER_SECONDS });
-  app.addHook("onRequest", ({ method, routeOptions }, _, done) => {
-    const isRefused =
-      pressure.shareRefused("arriving") > 0 &&
-      Math.random() < pressure.shareRefused(standingOf(`${method} ${routeOptions.url}`));
-    done(isRefused ? refusal : undefined);
+  const turnstile = createTurnstile();
+  app.addHook("onRequest", ({ method, routeOptions, socket }, _, done) => {
+    const standing = standingOf(`${method} ${routeOptions.url}`);
+    turnstile.notice(socket);
+    if (standing === "never") done();
+    else if (Math.random() < pressure.shareRefused(standing)) done(refusal);
+    else turnstile.enter(done);
   });
   app.addHook("onResponse", ({ method }, { statusCode, elapsedTime }, done) => {
     if (method === "GET" && statusCode === 200) pressure.noteRead(elapsedTime);
