@@ -176,11 +176,11 @@ test("a show's link has a preview, whose image is served", async () => {
 
 test("screens that were not fetched before the line was cut come once it is back", async () => {
   const page = await open({ path: null, allowErrors: /ERR_FAILED/ });
-  await page.route("**/pages-*.js", (route) => route.abort());
+  await page.route("**/later-*.js", (route) => route.abort());
   await page.goto("/");
   await press(page, "Sign in");
   await see(page, "This didn't load");
-  await page.unroute("**/pages-*.js");
+  await page.unroute("**/later-*.js");
   await press(page, "Try again");
   await field(page, "Password").waitFor();
   await page.context().setOffline(true);

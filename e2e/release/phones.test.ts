@@ -45,9 +45,9 @@ async function bundleAddress(address) {
 test("both phones' bundles compile, are small, and hold no in-memory Api", async () => {
   // Expo writes only inside the project.
   const output = join(MOBILE, "dist/phones");
-  await runExpo(["export", "--platform=ios", "--platform=android", "--output-dir", output], {
-    env,
-  });
+  // As in Gradle's release build, the source map takes the debug tables out of the bytecode.
+  const options = ["--platform=ios", "--platform=android", "--source-maps"];
+  await runExpo(["export", ...options, "--output-dir", output], { env });
   const bundles = bundlesUnder(output, ".hbc");
   expect(bundles).toHaveLength(2);
   for (const bundle of bundles) {
