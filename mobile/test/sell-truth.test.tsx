@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, SECOND, type OrderStatus } from "@repasse/domain";
 import {
   addShows,
+  ARENA,
   backend,
   buy,
   fill,
@@ -32,6 +33,17 @@ async function openSale(status: OrderStatus, terms = {}) {
   await launch({ as: people.bia, url: `${SALES}/${order.id}` });
   return { ...people, order };
 }
+
+it("names the new venue on the sale and on its listing", async () => {
+  const { ana, bia, listing } = await market();
+  const order = await buy(ana, listing);
+  const north = { ...ARENA, id: "north", name: "Arena Norte" };
+  backend.addCatalogue({ venues: [north], events: [{ ...SHOW, venueId: north.id }] });
+  await launch({ as: bia, url: `${SALES}/${order.id}` });
+  await see(`Venue changed from ${ARENA.name} to Arena Norte`);
+  await restart({ url: LISTINGS });
+  await see("Arena Norte");
+});
 
 describe("Sales", () => {
   it("opens on what must be sent, soonest first, and calls no hold a payout", async () => {

@@ -54,7 +54,7 @@ export const purchaseTexts = defineTexts({
     claim: "Refused at the gate? Claim by then.",
     claimLater: (time: string) => `Refused at the gate? You can claim again from ${time}.`,
     mayCancel: {
-      date_moved: "The show has changed, so you can cancel for a full refund.",
+      date_moved: "The date or venue has changed, so you can cancel for a full refund.",
       seller_suspended: "The seller's account is suspended, so you can cancel for a full refund.",
     },
     returned: (amount: string) => `The bank has returned ${amount} of this payment to you.`,
@@ -113,7 +113,7 @@ export const purchaseTexts = defineTexts({
     claim: "Barrado na entrada? Reclame até lá.",
     claimLater: (time) => `Barrado na entrada? Você pode reclamar de novo a partir de ${time}.`,
     mayCancel: {
-      date_moved: "O show mudou, então você pode cancelar e receber tudo de volta.",
+      date_moved: "A data ou o local mudou, então você pode cancelar e receber tudo de volta.",
       seller_suspended:
         "A conta do vendedor foi suspensa, então você pode cancelar e receber tudo de volta.",
     },

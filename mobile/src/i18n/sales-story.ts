@@ -84,7 +84,7 @@ export const saleStoryTexts = defineTexts({
       seller_cancelled:
         "Você não conseguiu entregar, e o comprador recebe o reembolso. Pausamos o anúncio.",
       seller_late: "O ingresso atrasou, e o comprador cancelou. Pausamos o anúncio.",
-      date_moved: "O show mudou, e o comprador cancelou com reembolso.",
+      date_moved: "A data ou o local mudou, e o comprador cancelou com reembolso.",
       seller_suspended: "Sua conta foi suspensa, e o comprador cancelou com reembolso.",
       never_delivered:
         "O ingresso não foi marcado como entregue, e o comprador recebe o reembolso.",
@@ -103,7 +103,7 @@ export const saleStoryTexts = defineTexts({
     confirm: ["Sem relato de problema até", ", o pedido é concluído."],
     claim: ["Se o ingresso for barrado na entrada, o comprador pode reclamar até", "."],
     mayCancel: {
-      date_moved: "O show mudou, então o comprador pode cancelar antes da entrega.",
+      date_moved: "A data ou o local mudou, então o comprador pode cancelar antes da entrega.",
       seller_suspended:
         "Sua conta está suspensa: o comprador pode cancelar antes da entrega, e seu pagamento ficará retido.",
     },

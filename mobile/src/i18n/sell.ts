@@ -161,7 +161,7 @@ export const sellTexts = defineTexts({
     ifAllSell: (count) => (count === 1 ? "por 1 ingresso" : `se vender os ${count}`),
     paidWhen: "Você recebe por Pix quando o comprador confirmar, ou 72 h após a entrega.",
     earlyLimit: (limit, left) =>
-      `Adiantamos até ${limit} antes dos seus shows, e você ainda tem ${left}. Um pagamento que passar disso espera até 72 h depois do show.`,
+      `Adiantamos até ${limit} antes dos seus shows, e restam ${left} desse limite. Um pagamento que passar disso espera até 72 h depois do show.`,
     paidAfterShow:
       "Você recebe por Pix 72 h depois do show, quando os compradores não podem mais reclamar.",
     ordersKeepPrice: "As alterações não mudam os pedidos já feitos.",

@@ -35,6 +35,7 @@ export const ticketTexts = defineTexts({
     showCancelled: "This show was cancelled",
     movedFrom: "Date moved from",
     venueWas: "Venue changed from",
+    venueIs: " to",
     until: (time: string) => `until ${time}`,
 
     notes: {
@@ -88,6 +89,7 @@ export const ticketTexts = defineTexts({
     showCancelled: "Este show foi cancelado",
     movedFrom: "A data mudou: era",
     venueWas: "O local mudou: era",
+    venueIs: ", agora é",
     until: (time) => `até ${time}`,
 
     notes: {

@@ -46,6 +46,7 @@ export function ListingSummary({ listing }: { listing: OwnListing }) {
       <ShowRow
         of={listing}
         detail={`${show.sectorName} · ${listing.ticketType}`}
+        withVenue
         tag={<ListingTag listing={listing} />}
       />
       <ShowChange of={listing} />

@@ -1,7 +1,7 @@
 import { ShowRow } from "@/components/ShowRow";
 import { StatusChip, Tag } from "@/components/StatusChip";
 import { salesTexts } from "@/i18n/sales";
-import { priceOrder, type Order, type OrderStory } from "@repasse/domain";
+import { priceOrder, type Order, type OrderStatus, type OrderStory } from "@repasse/domain";
 
 export function SaleHeading({ sale }: { sale: Order }) {
   return (
@@ -10,7 +10,7 @@ export function SaleHeading({ sale }: { sale: Order }) {
 }
 
 /** To a seller, "Paid" alone would read as their own payout. */
-export function SaleStatus({ sale: { status }, story }: { sale: Order; story: OrderStory }) {
+export function SaleStatus({ status, story }: { status: OrderStatus; story?: OrderStory }) {
   return status === "paid" ? (
     <Tag label={salesTexts().buyerPaid} tone="info" icon="credit-card" />
   ) : (

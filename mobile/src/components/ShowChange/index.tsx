@@ -27,6 +27,7 @@ export function ShowChange({ of: { show, formerStartsAt, formerVenueName } }: Pr
       {formerVenueName && (
         <>
           {t.venueWas} <Strong>{formerVenueName}</Strong>
+          {t.venueIs} <Strong>{show.venueName}</Strong>
         </>
       )}
     </Notice>

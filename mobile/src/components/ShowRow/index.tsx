@@ -15,10 +15,17 @@ interface Props {
   tag?: ReactNode;
   /** False under a larger picture. */
   thumbnail?: boolean;
+  withVenue?: boolean;
 }
 
 /** A show's picture, name and time, with one line about the tickets and a status. */
-export function ShowRow({ of: { eventId, show }, detail, tag, thumbnail = true }: Props) {
+export function ShowRow({
+  of: { eventId, show },
+  detail,
+  tag,
+  thumbnail = true,
+  withVenue,
+}: Props) {
   return (
     <View style={styles.row}>
       {thumbnail && <CoverArt eventId={eventId} imageUrl={show.imageUrl} style={styles.picture} />}
@@ -26,6 +33,11 @@ export function ShowRow({ of: { eventId, show }, detail, tag, thumbnail = true }
         <Text variant="subheading" numberOfLines={3}>
           {show.eventName}
         </Text>
+        {withVenue && (
+          <Text variant="caption" color="muted">
+            {show.venueName}
+          </Text>
+        )}
         <Spread style={styles.foot}>
           <View style={styles.lines}>
             <Text variant="caption" color="muted">

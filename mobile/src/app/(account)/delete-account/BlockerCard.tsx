@@ -9,6 +9,7 @@ import { Text } from "@/components/Text";
 import { spacing } from "@/constants/theme";
 import { deletionTexts } from "@/i18n/deletion";
 import { formatDayTime, money } from "@/i18n/format";
+import { SaleStatus } from "../../(sell)/SaleSummary";
 
 const STATUSES = {
   order_paid: "paid",
@@ -42,9 +43,10 @@ function describe(blocker: Blocker) {
   const deadline = clearsAt && "by" in texts && texts.by(formatDayTime(clearsAt, blocker.timeZone));
   const wayOut =
     blocker.cancelFrom && t.cancelFrom(formatDayTime(blocker.cancelFrom, blocker.timeZone));
+  const Chip = role === "seller" ? SaleStatus : StatusChip;
   return {
     title: texts.title,
-    chip: <StatusChip status={STATUSES[code]} />,
+    chip: <Chip status={STATUSES[code]} />,
     subject: `${tickets} · ${amount}`,
     clears: [texts.how, wayOut, deadline].filter(Boolean).join(" "),
   };

@@ -94,7 +94,7 @@ function SaleDetail({ sale }: { sale: Order }) {
               {money(amount.cents)}
             </Text>
           </View>
-          <SaleStatus sale={sale} story={story} />
+          <SaleStatus status={sale.status} story={story} />
         </Spread>
         {!isSettled && happened}
         <SendBy sale={sale} story={story} />

@@ -61,7 +61,7 @@ export const SaleCard = memo(function SaleCard({ sale }: { sale: Order }) {
           {amount.label}{" "}
           <Strong color={amount.isPayout ? "purple" : "muted"}>{money(amount.cents)}</Strong>
         </Text>
-        <SaleStatus sale={sale} story={story} />
+        <SaleStatus status={sale.status} story={story} />
       </Spread>
       {tags.length > 0 && (
         <View style={styles.tags}>
