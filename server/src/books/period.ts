@@ -1,6 +1,6 @@
 import { HOUR, invalid } from "@repasse/domain";
 import { BOOKS_TIME_ZONE, type Books, type Period } from "@repasse/domain/operator";
-import { formatInTimeZone } from "date-fns-tz";
+import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 import { sql, type SQL } from "drizzle-orm";
 import type { Context } from "../context";
 import { only, query } from "../db/database";

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { closesAt, hasPassed, invalid, type DateTimes } from "@repasse/domain";
 import type { Catalogue } from "@repasse/domain/operator";
-import { toDate } from "date-fns-tz";
+import { toDate } from "date-fns-tz/toDate";
 import { eq, sql } from "drizzle-orm";
 import type { Db } from "../db/database";
 import { array } from "../db/fragments";
