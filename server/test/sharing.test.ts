@@ -6,6 +6,7 @@ import { query } from "../src/db/database";
 import { violatedUniqueIndex } from "../src/db/errors";
 import { grouped } from "../src/db/grouped";
 import { hotCommand } from "../src/db/hot";
+import { Intake } from "../src/http/intake";
 import { Pressure } from "../src/http/overload";
 import { createReadSharer } from "../src/http/shared-reads";
 import { createTurnstile } from "../src/http/turnstile";
@@ -68,7 +69,7 @@ describe("pressure", () => {
       Math.round(100 * pressure.shareRefused(standing)),
     );
   }
-  const crush = { reads: 200, milliseconds: 400 };
+  const crush = { reads: 200, milliseconds: 2000 };
 
   test("refuses newcomers first and payers never, and lifts within seconds", () => {
     const pressure = new Pressure();
@@ -78,10 +79,33 @@ describe("pressure", () => {
     expect(pass(pressure, 6, { reads: 200, milliseconds: 10 })).toEqual([0, 0, 0, 0]);
   });
 
+  test("lets those who are halfway wait, while that takes only a moment", () => {
+    expect(pass(new Pressure(), 60, { reads: 200, milliseconds: 400 })).toEqual([100, 0, 0, 0]);
+  });
+
   test("refuses nobody for a short burst, or for a few slow reads", () => {
     expect(pass(new Pressure(), 0.9, crush)).toEqual([0, 0, 0, 0]);
     expect(pass(new Pressure(), 60, { reads: 3, milliseconds: 900 })).toEqual([0, 0, 0, 0]);
   });
+});
+
+test("newcomers are kept to a steady rate after an overload, until their surge ends", () => {
+  const intake = new Intake();
+  function admitted(seconds, perSecond, isOverloaded = false) {
+    let count = 0;
+    for (let tick = 0; tick < seconds * 10; tick++) {
+      intake.tick(0.1, isOverloaded);
+      for (let fan = 0; fan < perSecond / 10; fan++) count += Number(intake.admit());
+    }
+    return Math.round(count / seconds);
+  }
+  expect(admitted(3, 500)).toBe(500);
+  admitted(8, 0, true);
+  const [first, later] = [admitted(5, 500), admitted(5, 500)];
+  expect(first).toBeGreaterThan(120);
+  expect(later).toBeGreaterThan(first);
+  expect(later).toBeLessThan(200);
+  expect([admitted(6, 50), admitted(1, 5000)]).toEqual([50, 5000]);
 });
 
 describe("a crowd of requests", () => {

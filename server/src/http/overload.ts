@@ -1,13 +1,15 @@
 import { Refusal } from "@repasse/domain";
 import type { FastifyInstance } from "fastify";
+import { Intake } from "./intake";
 import { createTurnstile } from "./turnstile";
 
 const TICK = 100;
 const SLOW_READ = 150;
+/** Turning away a fan who is halfway wastes what they have cost, so up to this they only wait. */
+const VERY_SLOW_READ = 1500;
 /** Fewer reads than this in a tick are no crowd, however slow they were. */
 const CROWD = 20;
-const RISE_PER_SECOND = 1;
-const FALL_PER_SECOND = 0.6;
+const CHANGE_PER_SECOND = 1;
 const RETRY_AFTER_SECONDS = 3;
 
 /** The pressure from which each kind of request starts to be refused; one more, and all of it is. */
@@ -20,20 +22,22 @@ export class Pressure {
   private level = 0;
   private reads = 0;
   private slowReads = 0;
+  private verySlowReads = 0;
 
   noteRead(milliseconds: number) {
     this.reads++;
     if (milliseconds > SLOW_READ) this.slowReads++;
+    if (milliseconds > VERY_SLOW_READ) this.verySlowReads++;
   }
 
   tick(seconds: number) {
-    const isOverloaded = this.reads >= CROWD && this.slowReads * 2 > this.reads;
+    const areMost = (count: number) => this.reads >= CROWD && count * 2 > this.reads;
+    const ifSlow = areMost(this.slowReads) ? REFUSED_FROM.browsing : 0;
+    const goal = areMost(this.verySlowReads) ? MAX_PRESSURE : ifSlow;
     // Capped, so that one long pause of the process counts as no more than a burst.
-    const change = isOverloaded
-      ? RISE_PER_SECOND * Math.min(seconds, 0.3)
-      : -FALL_PER_SECOND * seconds;
-    this.level = Math.min(MAX_PRESSURE, Math.max(0, this.level + change));
-    this.reads = this.slowReads = 0;
+    const step = CHANGE_PER_SECOND * Math.min(seconds, 0.3);
+    this.level = Math.min(this.level + step, Math.max(goal, this.level - step));
+    this.reads = this.slowReads = this.verySlowReads = 0;
   }
 
   shareRefused = (standing: Standing) =>
@@ -43,10 +47,13 @@ export class Pressure {
 /** Past what the process can serve, serves payers first, and refuses first those who have just come. */
 export function shedLoad(app: FastifyInstance, standingOf: (route: string) => Standing) {
   const pressure = new Pressure();
+  const intake = new Intake();
   let lastTick = performance.now();
   const timer = setInterval(() => {
     const now = performance.now();
-    pressure.tick((now - lastTick) / 1000);
+    const seconds = (now - lastTick) / 1000;
+    pressure.tick(seconds);
+    intake.tick(seconds, pressure.shareRefused("arriving") > 0);
     lastTick = now;
   }, TICK).unref();
   app.addHook("onClose", async () => clearInterval(timer));
@@ -58,6 +65,7 @@ export function shedLoad(app: FastifyInstance, standingOf: (route: string) => St
     turnstile.notice(socket);
     if (standing === "never") done();
     else if (Math.random() < pressure.shareRefused(standing)) done(refusal);
+    else if (standing === "arriving" && !intake.admit()) done(refusal);
     else turnstile.enter(done);
   });
   app.addHook("onResponse", ({ method }, { statusCode, elapsedTime }, done) => {
