@@ -23,7 +23,11 @@ export default defineConfig({
       project("contract", "contract"),
       project("postgres", "server/test/postgres"),
       project("conformance", "server/test/conformance", withDatabase),
-      project("e2e", "e2e", { exclude: ["e2e/release/**"], expect: { poll: { timeout: 30_000 } } }),
+      project("e2e", "e2e", {
+        globalSetup: "e2e/support/global-setup.ts",
+        exclude: ["e2e/release/**"],
+        expect: { poll: { timeout: 30_000 } },
+      }),
       project("release", "e2e/release", { testTimeout: 900_000 }),
     ],
   },

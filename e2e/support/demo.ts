@@ -1,9 +1,9 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtemp, rm } from "node:fs/promises";
+import { cp, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { vi } from "vitest";
+import { inject, vi } from "vitest";
 import { ROOT } from "../../scripts/commands.js";
 import { freePort } from "../../scripts/postgres.js";
 
@@ -16,6 +16,8 @@ export const FROM_SOURCE = ["--import", "tsx", join(ROOT, "server/src/cli/main.t
 /** The server that `npm start` runs, on a free port and a data folder of its own. */
 export async function startDemo({ samples = false, program = BUILT, env = {}, cwd = ROOT } = {}) {
   const data = await mkdtemp(join(tmpdir(), "repasse-demo-"));
+  const template = inject("dataTemplate");
+  if (template) await cp(template, data, { recursive: true });
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const args = ["demo", "--port", `${port}`, "--data", data, ...(samples ? [] : ["--empty"])];
