@@ -105,7 +105,9 @@ test.each([
   await complete(market, order);
   for (let tries = 0; tries < 6; tries++) await api.advance(6 * MINUTE_SECONDS);
   await api.faults();
-  await api.advance(6 * MINUTE_SECONDS);
+  // The last failure's callback races the look-up. If it lost, one try goes to learning the reason.
+  for (let tries = 0; tries < 2; tries++) await api.advance(6 * MINUTE_SECONDS);
+  expect(await api.movements(market.seller)).toEqual(["payout 30000"]);
   await restore();
 
   const first = { pixKey: market.seller.pixKey };
