@@ -54,7 +54,7 @@ describe("what a ticket says of money", () => {
     const { order } = await openOrder("refunded");
     backend.setTransfer(order.id, "refund", { reason: "duplicate_payment", status: "paid" });
     await see(/This order was paid twice, and this is the extra Pix\. Sent by Pix/);
-    await see("It's on its way to you by Pix.");
+    await see("We'll send it by Pix. You don't need to do anything.");
     expect(screen.getAllByText("Refund of R$330.00")).toHaveLength(2);
   });
 

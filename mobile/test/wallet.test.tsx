@@ -307,7 +307,7 @@ describe("Order Detail", () => {
   it("follows a refund, and asks for a Pix key when it needs one", async () => {
     const { order } = await openOrder("refunded");
     await see("Refund of R$330.00");
-    await see(/on its way to you/);
+    await see(/^We'll send it by Pix/);
     backend.setTransfer(order.id, "refund", { needsKey: true });
     await pass(HOUR);
     await press("Add Pix key");

@@ -53,7 +53,7 @@ export const deletionTexts = defineTexts({
       show: (when: string) => `It waits for the show. Clears when we send it, on ${when}.`,
       newKey: (when: string) =>
         `Your new Pix key can be paid from ${when}. Clears once it is sent.`,
-      bank: "On its way to your Pix key. Clears once the bank has sent it.",
+      bank: "Queued for your Pix key. Clears once the bank has sent it.",
     },
     final: "This can't be undone",
     nothingOpen: "No order or payout stands in the way.",
@@ -161,7 +161,7 @@ export const deletionTexts = defineTexts({
       refused: "O banco recusou, e vamos tentar de novo. Confira sua chave Pix.",
       show: (when) => `Aguarda o show. Resolve-se quando enviarmos: ${when}.`,
       newKey: (when) => `Sua nova chave Pix só recebe a partir de ${when}. Resolve-se com o envio.`,
-      bank: "A caminho da sua chave Pix. Resolve-se quando o banco enviar.",
+      bank: "Na fila para sua chave Pix. Resolve-se quando o banco enviar.",
     },
     final: "Não dá para desfazer",
     nothingOpen: "Nenhum pedido ou pagamento impede a exclusão.",

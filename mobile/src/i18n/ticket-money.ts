@@ -24,7 +24,7 @@ export const transferTexts = defineTexts({
       forced_return: "The bank took this Pix back.",
     } satisfies Partial<Record<TransferReason, string>>,
     stages: {
-      sending: "It's on its way to you by Pix.",
+      sending: "We'll send it by Pix. You don't need to do anything.",
       by_hand: "Our team has to send it by hand.",
       needs_key: "We'll send it once you add your Pix key.",
       refused: "The bank refused your Pix key. Check it: saving a key tries again at once.",
@@ -78,7 +78,7 @@ export const transferTexts = defineTexts({
       forced_return: "O banco estornou este Pix.",
     },
     stages: {
-      sending: "Está a caminho por Pix.",
+      sending: "Vamos enviar por Pix. Você não precisa fazer nada.",
       by_hand: "Nossa equipe precisa enviar o valor manualmente.",
       needs_key: "Enviamos o valor depois que você cadastrar sua chave Pix.",
       refused: "O banco recusou sua chave Pix. Confira: ao salvar uma chave, tentamos na hora.",

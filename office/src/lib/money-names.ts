@@ -25,7 +25,7 @@ export const transferStateNames = pickNames<TransferState>({
   failed: ["Failed", "Falhou"],
   needs_key: ["Waits for a Pix key", "Aguarda chave Pix"],
   by_hand: ["Must be paid by hand", "Precisa de pagamento manual"],
-  queued: ["On its way", "A caminho"],
+  queued: ["Queued", "Na fila"],
 });
 
 /** Why a transfer waits: its holds, and what went wrong on its last try. */
