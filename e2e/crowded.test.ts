@@ -77,6 +77,26 @@ test.each(["busy", "cut"] as const)(
   },
 );
 
+test("a list under another screen loads no more, and Back finds it as it was", async () => {
+  const { page, line } = await openOnLine(await signUp(demo));
+  await page.goto(`/e/${show.id}`);
+  await control(page, /^Select .*R\$100\.00 each/).waitFor();
+  await page.mouse.move(30, 500);
+  await page.mouse.wheel(0, 1200);
+  await press(page, /^Select .*R\$107\.00 each/);
+  const neighbour = control(page, /^Select .*R\$108\.00 each/);
+  const place = await neighbour.boundingBox();
+
+  await press(page, "Continue");
+  await see(page, "Check your order");
+  await page.waitForTimeout(1000);
+  expect(line.requests.filter(({ name }) => name.includes("cursor"))).toEqual([]);
+
+  await press(page, "Back");
+  await expect.poll(() => neighbour.boundingBox()).toEqual(place);
+  await scrollTo(page, control(page, /^Select .*R\$239\.00 each/));
+});
+
 test("a wallet of 103 orders opens whole offline, after any number of starts", async () => {
   const buyer = await signUp(demo);
   const { orders } = await fillWallet(demo, buyer, 103);
@@ -88,6 +108,14 @@ test("a wallet of 103 orders opens whole offline, after any number of starts", a
   };
   await page.goto("/");
   await expect.poll(missing).toBe(0);
+
+  // Under a ticket, too, the Wallet draws only a screenful of them.
+  await press(page, "Wallet");
+  await control(page, /Lua Nova.*Paid/)
+    .first()
+    .click();
+  await see(page, "Your ticket");
+  expect(await page.getByText("Lua Nova").count()).toBeLessThan(30);
 
   // A start that gets only the first page must not cut the list short.
   line.faultFor = ({ searchParams }) => (searchParams.has("cursor") ? "busy" : "none");

@@ -7,6 +7,7 @@ import { Loaded } from "../Loaded";
 import { useFootInset } from "../Screen";
 import { ErrorState, LoadingState } from "../States";
 import { Cell } from "./Cell";
+import { PausedWhileCovered } from "./PausedWhileCovered";
 
 interface Props<Item, Row> extends Omit<FlashListProps<Row>, "data"> {
   read: PagedRead<Item>;
@@ -44,24 +45,26 @@ export function PagedList<Item, Row extends { id: string } = Item & { id: string
 
   return (
     <View style={styles.bleed}>
-      <FlashList
-        data={rows}
-        keyExtractor={(row) => row.id}
-        CellRendererComponent={Cell}
-        ItemSeparatorComponent={Gap}
-        ListEmptyComponent={<Loaded read={read}>{() => empty}</Loaded>}
-        ListHeaderComponentStyle={styles.header}
-        ListFooterComponent={footer ? <View style={{ marginTop: gap }}>{footer}</View> : null}
-        onEndReached={read.loadMore}
-        onEndReachedThreshold={1}
-        refreshing={read.refreshing}
-        onRefresh={read.refresh}
-        // On by default, it would keep a new first row out of sight, above the old one.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
-        {...list}
-      />
+      <PausedWhileCovered>
+        <FlashList
+          data={rows}
+          keyExtractor={(row) => row.id}
+          CellRendererComponent={Cell}
+          ItemSeparatorComponent={Gap}
+          ListEmptyComponent={<Loaded read={read}>{() => empty}</Loaded>}
+          ListHeaderComponentStyle={styles.header}
+          ListFooterComponent={footer ? <View style={{ marginTop: gap }}>{footer}</View> : null}
+          onEndReached={read.loadMore}
+          onEndReachedThreshold={1}
+          refreshing={read.refreshing}
+          onRefresh={read.refresh}
+          // On by default, it would keep a new first row out of sight, above the old one.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+          {...list}
+        />
+      </PausedWhileCovered>
     </View>
   );
 }
