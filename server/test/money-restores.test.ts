@@ -86,6 +86,39 @@ test.each([
   },
 );
 
+test.each([
+  ["withdraw", "completed", 0],
+  ["release", "refunded", 300_00],
+])(
+  "a payout that partly came back and was sent again is found as one, for %s",
+  async (action, status, debtCents) => {
+    const market = await api.market({ days: 2 });
+    const { seller } = market;
+    const order = await api.orderIn("paid", market);
+    const restore = await money.dump();
+    await complete(market, order);
+    await money.returnPayout(order, { amountCents: 100_00 });
+    await api.saveKey(seller, seller.pixKey);
+    await api.advance(0);
+    await restore();
+
+    await money.resolve(order, "refunded");
+    await api.advance(0);
+    await ok(money.act(order, "refund", action));
+    await api.saveKey(seller, seller.pixKey);
+    await api.advance(0);
+    expect(await api.movements(seller)).toEqual([
+      "payout 30000",
+      "payout_return 10000",
+      "payout 10000",
+    ]);
+    expect(await ok(seller.get(`/orders/${order.id}`))).toMatchObject({
+      status,
+      transfers: [{ status: "paid", amountCents: 300_00, debtCents }],
+    });
+  },
+);
+
 test("a payout is found even if the bank has since taken the whole Pix back", async () => {
   const { order } = await restoreBeforePayout();
   await money.forceReturn(order);

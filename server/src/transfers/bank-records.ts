@@ -10,7 +10,7 @@ import { raiseFlag } from "../journal/flags";
 import { addHold } from "../ledger/holds";
 import { postMovements } from "../ledger/movements";
 import { settlePayoutAgainstRefund, type PixOfOrder } from "../ledger/refunded-payouts";
-import { findLive, withId, type Attempt } from "../ledger/rows";
+import { findLive, findPartlyKept, withId, type Attempt } from "../ledger/rows";
 import { moveIfAllowed } from "../orders/move";
 import { checkReturns } from "../payments/returns";
 import { searchSeries, type BankRecord } from "./bank-ids";
@@ -70,7 +70,9 @@ async function adopt(
     attempt.state === "open" || (attempt.id === id && attempt.state === "done");
   if (record.state !== "done" || (await attemptsOf(tx, pix)).some(isKnown)) return;
 
-  const owed = findLive(rows, pix.paymentId, kind);
+  // What came back of a payout may have been sent again, and that is the same payout.
+  const partlyKept = kind === "payout" ? findPartlyKept(rows, pix.paymentId) : undefined;
+  const owed = findLive(rows, pix.paymentId, kind) ?? partlyKept;
   const { returnedCents, reference } = record;
   const amountCents = record.amountCents ?? owed?.amountCents ?? order.totalCents;
   const transfer = owed ?? (await addTransfer(locked, pix.paymentId, kind, amountCents));
