@@ -246,8 +246,8 @@ test.each([
   ["operator_refunded", "disputed", resolve("refunded")],
 ])("a date's cancellation against %s", async (cause, from, move) => {
   // With no payout going out, every order must end undone, whichever side wins.
-  await ok(api.operator.post("/transfers/pause"));
-  const orders = [];
+  const pause = () => ok(api.operator.post("/transfers/pause"));
+  await pause();
   await contestOrder(
     from,
     [false, true],
@@ -259,17 +259,19 @@ test.each([
       );
       expect([200, "move_not_allowed"]).toContain(outcome(reply));
       expect((await api.stock(market.seller, market.listing)).quantityReserved).toBe(0);
-      orders.push(order);
-      return causes(await api.order(order)).includes(cause);
+
+      // In each round, since many rounds of days would outlast the 90 days for a refund.
+      await ok(api.operator.post("/transfers/resume"));
+      await api.advance(5 * MINUTE_SECONDS);
+      await pause();
+      const ended = await api.order(order);
+      expect(["cancelled", "refunded"]).toContain(ended.status);
+      expect([[], ["payment 33000", "refund 33000"]]).toContainEqual(await api.movements(order));
+      return causes(ended).includes(cause);
     },
     { delivery: "within_24h" },
   );
   await ok(api.operator.post("/transfers/resume"));
-  await api.advance(5 * MINUTE_SECONDS);
-  for (const order of orders) {
-    expect(["cancelled", "refunded"]).toContain((await api.order(order)).status);
-    expect([[], ["payment 33000", "refund 33000"]]).toContainEqual(await api.movements(order));
-  }
 });
 
 test("one buyer's requests at the same moment, on both servers", () =>
