@@ -119,6 +119,21 @@ test.each([
   },
 );
 
+test("a payout that came back whole before the refund was withdrawn waits on the list", async () => {
+  const { order, seller } = await restoreBeforePayout();
+  await money.resolve(order, "refunded");
+  await api.advance(0);
+  await money.returnPayout(order);
+  await ok(money.act(order, "refund", "withdraw"));
+  await api.advance(0);
+  expect(await api.movements(seller)).toEqual(["payout 30000", "payout_return 30000"]);
+  expect(await api.attentionKinds(order)).toContain("payout_failed");
+
+  await api.saveKey(seller);
+  await api.advance(0);
+  expect(await api.movements(seller)).toEqual(["payout 30000"]);
+});
+
 test("a payout is found even if the bank has since taken the whole Pix back", async () => {
   const { order } = await restoreBeforePayout();
   await money.forceReturn(order);

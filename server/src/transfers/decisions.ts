@@ -11,7 +11,6 @@ import { reviewPayee } from "../ledger/payee";
 import { openDebt, settlePayoutAgainstRefund } from "../ledger/refunded-payouts";
 import {
   changeTransfer,
-  findPartlyKept,
   FINISHED,
   isOpenAttemptOf,
   NO_TROUBLE,
@@ -73,9 +72,12 @@ export const withdrawRefund = (context: Context, target: TransferRow, signature:
     async ({ tx, order, rows, now }, transfer, shown) => {
       if (!shown.actions.includes("withdraw")) throw new Refusal("refund_not_withdrawable");
       await changeTransfer(tx, transfer.id, { ...FINISHED, status: "void" });
-      const partlyKept = findPartlyKept(rows, transfer.paymentId);
-      if (partlyKept)
-        await changeTransfer(tx, partlyKept.id, { status: "failed", trouble: "came_back" });
+      // The payout was dropped if any of it came back. That much is now owed again.
+      const payout = rows.findLast(
+        ({ kind, paymentId }) => kind === "payout" && paymentId === transfer.paymentId,
+      );
+      if (payout?.status === "void")
+        await changeTransfer(tx, payout.id, { status: "failed", trouble: "came_back" });
       if (transfer.reason === "order_refunded")
         await applyMove(context, tx, order, "payout_stands");
       if (order.eventStatus === "cancelled") await reportPaidOut(tx, order.eventId, now);
