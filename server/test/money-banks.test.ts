@@ -78,6 +78,16 @@ describe("a bank that gives its reasons only in callbacks", () => {
 });
 
 describe("a payout that comes back", () => {
+  test("is found past the 90 days, if the bank could not show it until then", async () => {
+    const { order } = await money.completeUnder();
+    await money.returnPayout(order, { callbacks: 0 });
+    await api.faults({ hidePayouts: true });
+    await api.advance(91 * DAY_SECONDS);
+    await api.faults();
+    await api.advance(7 * DAY_SECONDS);
+    expect(await money.payout(order)).toMatchObject({ status: "failed", sentCents: 0 });
+  });
+
   test.each([1, 0])("is owed again, with %i callbacks", async (callbacks) => {
     const { order, seller } = await money.completeUnder();
     await api.advance(2 * DAY_SECONDS);

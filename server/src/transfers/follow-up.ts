@@ -13,11 +13,14 @@ import { recordCameBack } from "./came-back";
 const AT_ONCE = 4;
 /** A Pix can be sent back for this long. */
 const RETURN_WINDOW = 90 * DAY;
+/** A look-up that finds nothing proves nothing, but a bank may also purge its records. */
+const LONGEST_SEARCH = 365 * DAY;
 
 /** Daily for a week, then weekly. */
-function nextCheckAt({ paidAt, createdAt }: TransferRow, now: Date): Date | null {
+function nextCheckAt({ paidAt, createdAt }: TransferRow, wasSeen: boolean, now: Date): Date | null {
   const age = now.getTime() - (paidAt ?? createdAt).getTime();
-  return age > RETURN_WINDOW ? null : shift(now, age < 7 * DAY ? DAY : 7 * DAY);
+  if (age > (wasSeen ? RETURN_WINDOW : LONGEST_SEARCH)) return null;
+  return shift(now, age < 7 * DAY ? DAY : 7 * DAY);
 }
 
 async function check(context: Context, transfer: TransferRow) {
@@ -27,8 +30,10 @@ async function check(context: Context, transfer: TransferRow) {
     ({ transferId, route }) => transferId === transfer.id && route === "key",
   );
   const sent = own.filter(({ state }) => state === "done");
+  let wasSeen = true;
   for (const attempt of sent) {
     const record = await context.bank.readPayout(attempt.id);
+    wasSeen &&= record !== null;
     if (record?.state !== "done" || record.returnedCents <= attempt.returnedCents) continue;
     await withOrderLocked(context, transfer.orderId, (locked) =>
       recordCameBack(context, locked, attempt, record.returnedCents),
@@ -39,7 +44,7 @@ async function check(context: Context, transfer: TransferRow) {
   const { isOldOrder, pixSettledAt } = await readReadiness(context, db, transfer);
   if (sent.length === 0 || hasPassed(shift(pixSettledAt, RETURN_WINDOW), context.clock.now()))
     await findUnrecorded(context, { ...transfer, attempts, isOldOrder });
-  return { isOver: own.length === 0 };
+  return { isOver: own.length === 0, wasSeen };
 }
 
 /** Asks about money that has gone, since the callback that says it came back may be lost. */
@@ -64,9 +69,10 @@ export const followUpTransfers: Sweep<TransferRow> = {
   async handle(context, transfer) {
     const checked = await check(context, transfer).catch(nullIfUnavailable);
     if (!checked || !transfer.checkAt) return;
+    const { isOver, wasSeen } = checked;
     await context.database.db
       .update(transfers)
-      .set({ checkAt: checked.isOver ? null : nextCheckAt(transfer, context.clock.now()) })
+      .set({ checkAt: isOver ? null : nextCheckAt(transfer, wasSeen, context.clock.now()) })
       .where(and(eq(transfers.id, transfer.id), eq(transfers.checkAt, transfer.checkAt)));
   },
 };
