@@ -118,6 +118,16 @@ describe("a payout that comes back", () => {
     expect(await api.order(order)).toMatchObject({ status: "refunded", refundStatus: "paid" });
     expect((await money.totals()).lossCents).toBe(0);
   });
+
+  test("in part, for a cancelled show, refunds the buyer and leaves the rest as a debt", async () => {
+    const { order, event } = await money.completeUnder();
+    await ok(api.operator.post(`/events/${event.id}/cancel`));
+    await money.returnPayout(order, { amountCents: 100_00 });
+    expect(await api.movements(order)).toEqual(["payment 33000", "refund 33000"]);
+    expect(await api.attention(order)).toContainEqual(
+      expect.objectContaining({ kind: "debt", amountCents: 200_00 }),
+    );
+  });
 });
 
 describe("the operator can always, in the end, take a stuck payout", () => {

@@ -55,6 +55,8 @@ export const BANK_STEPS = {
     if (!order || world.about(order).byHandCents || !(await isRecent(world, order))) return;
     const endToEndId = (await world.money.payout(order)).providerRef;
     const how = { amountCents: b % 3 === 0 ? 40_00 : undefined, callbacks: callbacksFor(world, b) };
+    // If the order is then refunded, what the seller kept is a debt.
+    world.about(order).mayLose ||= how.amountCents !== undefined;
     await attempt(world.api.sandbox.post("/bank/return-payout", { endToEndId, ...how }));
   },
 };
