@@ -18,26 +18,37 @@ import { withAbsoluteImage } from "./show";
 
 const eventKey = z.tuple([cursorTime, catalogueId]);
 
-/** Walks the dates in order until the page is full, from the start of the oldest still running. */
+const columns = sql`e.id, e.name, e.image_url, e.venue_id, e.status, d.starts_at`;
+
+/** Each event with its next date. Walks the dates in order, from the oldest that is still running. */
+const allEvents = (now: Date) => sql`
+  with running as materialized (select starts_at from event_dates where ends_at > ${now})
+  select ${columns} from event_dates d join events e on e.id = d.event_id
+  where ${dateIsOnSale(now)}
+    and d.starts_at >= least(${now}, (select min(starts_at) from running))
+    and not exists (
+      select from event_dates sooner
+      where sooner.event_id = d.event_id and ${dateIsOnSale(now, "sooner")}
+        and (sooner.starts_at, sooner.id) < (d.starts_at, d.id))`;
+
+/** A search starts from the events instead, since few of them may match. */
+const matchingEvents = (now: Date, q: string) => sql`
+  select ${columns} from events e, lateral (
+    select e.id as event_id, min(starts_at) as starts_at from event_dates d
+    where d.event_id = e.id and ${dateIsOnSale(now)}) d
+  where ${eventMatches(q)} and d.starts_at is not null`;
+
 export async function listEvents(
   context: Context,
-  { q = "", cursor, limit }: PageRequest & { q?: string },
+  { q, cursor, limit }: PageRequest & { q?: string },
 ): Promise<Page<EventSummary>> {
   const now = context.clock.now();
   const after = readCursor(cursor, eventKey);
   const rows = await queryPage<EventSummary>(
     context.database.db,
     sql`
-      with running as materialized (select starts_at from event_dates where ends_at > ${now}),
-      page as materialized (
-        select e.id, e.name, e.image_url, e.venue_id, e.status, d.starts_at
-        from event_dates d join events e on e.id = d.event_id
-        where ${dateIsOnSale(now)} and ${eventMatches(q)}
-          and d.starts_at >= least(${now}, (select min(starts_at) from running))
-          and not exists (
-            select from event_dates sooner
-            where sooner.event_id = d.event_id and ${dateIsOnSale(now, "sooner")}
-              and (sooner.starts_at, sooner.id) < (d.starts_at, d.id))
+      with page as materialized (
+        ${q ? matchingEvents(now, q) : allEvents(now)}
           ${after && sql`and (d.starts_at, d.event_id) > (${after[0]}::timestamptz, ${after[1]})`}
         order by d.starts_at, d.event_id ${limitFor(limit)})
       select e.id, e.name, v.city, v.name as "venueName", v.time_zone as "timeZone",

@@ -13,17 +13,15 @@ import { query, queryPage } from "../db/database";
 import { array, iso, literals } from "../db/fragments";
 import { cursorTime, limitFor, readCursor, toPage } from "../http/paging";
 import { waitingMoney } from "../ledger/waiting";
-import { wasDisputed } from "./order-lists";
 
 /** Everything that waits for a person. Only what orders the list is read here, for all its rows. */
 const waitingItems = (now: Date) => sql`(
   select kind, transfer_id::text as subject, since, order_id, transfer_id, user_id, amount_cents, reasons
   from (${waitingMoney(now)}) money
   union all
-  select 'dispute', o.id::text,
-    (select max(at) from order_history where order_id = o.id and status = 'disputed'),
-    o.id, null, null, null, null
-  from orders o where o.status = 'disputed' and ${wasDisputed}
+  select 'dispute', order_id::text, max(at), order_id, null, null, null, null
+  from order_history h where status = 'disputed' group by order_id
+  having (select status from orders where id = h.order_id) = 'disputed'
   union all
   select 'undelivered', o.id::text, d.starts_at, o.id, null, null, null, null
   from orders o join event_dates d on d.event_id = o.event_id and d.id = o.date_id
