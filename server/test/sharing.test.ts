@@ -7,7 +7,7 @@ import { violatedUniqueIndex } from "../src/db/errors";
 import { grouped } from "../src/db/grouped";
 import { hotCommand } from "../src/db/hot";
 import { Intake } from "../src/http/intake";
-import { Pressure } from "../src/http/overload";
+import { Door, Pressure } from "../src/http/overload";
 import { createReadSharer } from "../src/http/shared-reads";
 import { createTurnstile } from "../src/http/turnstile";
 import { openTestDatabase } from "./support/database";
@@ -105,7 +105,31 @@ test("newcomers are kept to a steady rate after an overload, until their surge e
   expect(first).toBeGreaterThan(120);
   expect(later).toBeGreaterThan(first);
   expect(later).toBeLessThan(200);
+  // A second overload cuts the rate by a little, however few came just before it.
+  admitted(3, 0);
+  admitted(8, 0, true);
+  expect(admitted(5, 500)).toBeGreaterThan(0.85 * later);
   expect([admitted(6, 50), admitted(1, 5000)]).toEqual([50, 5000]);
+});
+
+test("in a surge, the wallet is refused only to those who have not been let in lately", () => {
+  const door = new Door();
+  const wallets = () => ["early", "payer", "late"].map((fan) => door.letIn("starting", fan));
+  function overloadFor(seconds) {
+    for (let tick = 0; tick < seconds * 10; tick++) {
+      for (let read = 0; read < 30; read++) door.pressure.noteRead(500);
+      door.tick(0.1);
+    }
+  }
+  expect(door.letIn("starting", "early")).toBe(true);
+  overloadFor(3);
+  expect([door.letIn("never", "payer"), door.letIn("arriving", "late")]).toEqual([true, false]);
+  expect(wallets()).toEqual([true, true, false]);
+
+  overloadFor(125);
+  expect(wallets()).toEqual([false, false, false]);
+  for (let tick = 0; tick < 30; tick++) door.tick(0.1);
+  expect(wallets()).toEqual([true, true, true]);
 });
 
 describe("a crowd of requests", () => {

@@ -14,6 +14,7 @@ const SECURITY_SCHEMES = { open: null, signedIn: "session", operator: "operator"
 /** The payment page and the bank's callbacks stand outside /api, and are never refused either. */
 function standingOf(route: string): Standing {
   if (route === "GET /api/events") return "arriving";
+  if (route === "GET /api/me" || route === "GET /api/orders") return "starting";
   if (/^GET \/api\/(events|listings\/|faq)/.test(route)) return "browsing";
   return /\/api\/(orders\/|operator\/)/.test(route) ? "never" : "signedIn";
 }

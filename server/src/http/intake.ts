@@ -19,8 +19,10 @@ export class Intake {
   private calmSeconds = 0;
   private sinceRefusal = 0;
 
+  isFull = () => this.room < 1;
+
   admit() {
-    if (this.room < 1) {
+    if (this.isFull()) {
       this.sinceRefusal = 0;
       return false;
     }
@@ -31,7 +33,9 @@ export class Intake {
 
   tick(seconds: number, isOverloaded: boolean) {
     if (isOverloaded && !this.wasOverloaded) {
-      this.limit = Math.max(LEAST_PER_SECOND, CUT * Math.min(this.limit, this.usualPerSecond));
+      // Once there is a limit, the average is too low: it counts the seconds when nobody got in.
+      const tooMany = this.limit === Infinity ? this.usualPerSecond : this.limit;
+      this.limit = Math.max(LEAST_PER_SECOND, CUT * tooMany);
     }
     this.wasOverloaded = isOverloaded;
     this.usualPerSecond *= Math.exp(-seconds / MEMORY_SECONDS);

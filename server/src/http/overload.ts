@@ -1,6 +1,7 @@
 import { Refusal } from "@repasse/domain";
 import type { FastifyInstance } from "fastify";
 import { Intake } from "./intake";
+import { Recent } from "./recent";
 import { createTurnstile } from "./turnstile";
 
 const TICK = 100;
@@ -15,7 +16,8 @@ const RETRY_AFTER_SECONDS = 3;
 /** The pressure from which each kind of request starts to be refused; one more, and all of it is. */
 const REFUSED_FROM = { arriving: 1, browsing: 2, signedIn: 3, never: Infinity };
 const MAX_PRESSURE = 4;
-export type Standing = keyof typeof REFUSED_FROM;
+/** The app makes its `starting` reads beside Home's, and again later in a visit. */
+export type Standing = keyof typeof REFUSED_FROM | "starting";
 
 /** Rises while most reads are slow, and falls otherwise. A burst of under a second refuses nobody. */
 export class Pressure {
@@ -40,36 +42,61 @@ export class Pressure {
     this.reads = this.slowReads = this.verySlowReads = 0;
   }
 
-  shareRefused = (standing: Standing) =>
+  shareRefused = (standing: keyof typeof REFUSED_FROM) =>
     Math.min(1, Math.max(0, this.level - REFUSED_FROM[standing]));
+}
+
+/** Decides who gets in. */
+export class Door {
+  readonly pressure = new Pressure();
+  private readonly intake = new Intake();
+  private readonly served = new Recent();
+
+  tick(seconds: number) {
+    this.pressure.tick(seconds);
+    this.intake.tick(seconds, this.pressure.shareRefused("arriving") > 0);
+    this.served.tick(seconds);
+  }
+
+  letIn(standing: Standing, address: string) {
+    const isLetIn = this.allows(standing, address);
+    if (isLetIn) this.served.add(address);
+    return isLetIn;
+  }
+
+  private allows(standing: Standing, address: string): boolean {
+    const isSpared = (kind: keyof typeof REFUSED_FROM) =>
+      Math.random() >= this.pressure.shareRefused(kind);
+    if (standing === "arriving") return isSpared(standing) && this.intake.admit();
+    if (standing !== "starting") return isSpared(standing);
+    if (this.served.has(address)) return isSpared("signedIn");
+    // Otherwise the wallets of those who are turned away would crowd out those who were let in.
+    return isSpared("arriving") && !this.intake.isFull();
+  }
 }
 
 /** Past what the process can serve, serves payers first, and refuses first those who have just come. */
 export function shedLoad(app: FastifyInstance, standingOf: (route: string) => Standing) {
-  const pressure = new Pressure();
-  const intake = new Intake();
+  const door = new Door();
   let lastTick = performance.now();
   const timer = setInterval(() => {
     const now = performance.now();
-    const seconds = (now - lastTick) / 1000;
-    pressure.tick(seconds);
-    intake.tick(seconds, pressure.shareRefused("arriving") > 0);
+    door.tick((now - lastTick) / 1000);
     lastTick = now;
   }, TICK).unref();
   app.addHook("onClose", async () => clearInterval(timer));
 
   const refusal = new Refusal("unavailable", { retryAfterSeconds: RETRY_AFTER_SECONDS });
   const turnstile = createTurnstile();
-  app.addHook("onRequest", ({ method, routeOptions, socket }, _, done) => {
+  app.addHook("onRequest", ({ method, routeOptions, socket, ip }, _, done) => {
     const standing = standingOf(`${method} ${routeOptions.url}`);
     turnstile.notice(socket);
-    if (standing === "never") done();
-    else if (Math.random() < pressure.shareRefused(standing)) done(refusal);
-    else if (standing === "arriving" && !intake.admit()) done(refusal);
+    if (!door.letIn(standing, ip)) done(refusal);
+    else if (standing === "never") done();
     else turnstile.enter(done);
   });
   app.addHook("onResponse", ({ method }, { statusCode, elapsedTime }, done) => {
-    if (method === "GET" && statusCode === 200) pressure.noteRead(elapsedTime);
+    if (method === "GET" && statusCode === 200) door.pressure.noteRead(elapsedTime);
     done();
   });
 }
