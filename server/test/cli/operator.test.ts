@@ -136,6 +136,8 @@ test("a failed payout is taken, handed back, and settled by hand", async () => {
   const market = await server.market();
   await server.faults({ refuseKeys: [market.seller.pixKey] });
   const order = await server.orderIn("completed", market);
+  // A send that is under way when the clock jumps would count as long unanswered.
+  await server.advance(0);
   for (let tries = 0; tries < 5; tries++) await server.advance(DAY_SECONDS / 2);
   const [{ transferId }] = await server.attention(order);
   const settle = ["settle", transferId, "E12345678209906242100abcdefghijk"];
